@@ -1,0 +1,28 @@
+// Writes the table behind turnInSign. Usage: npx tsx scripts/generateLunationTurns.ts
+import { writeFileSync } from 'node:fs';
+
+import { lunationsIn, moonEventsBetween, type Lunation } from '@phaseleaf/astro';
+
+const OUTPUT = 'astro/src/lunationTurns.generated.json';
+
+/** Just before lunation 0, so that a moon's place in the table is its lunation number. */
+const TABLE_START = new Date('2000-01-01');
+const TABLE_END = new Date('2101-01-01');
+
+/** The first moon of each kind and sign from this moment on has turn 0. */
+const FIRST_TURN_FROM = new Date('2027-01-01');
+
+function turnOf(moon: Lunation, moonsOfItsKind: Lunation[]): number {
+    const inSign = moonsOfItsKind.filter((other) => other.sign === moon.sign);
+    const firstTurn = inSign.findIndex((other) => other.moment >= FIRST_TURN_FROM);
+    return Math.abs(inSign.indexOf(moon) - firstTurn) % 2;
+}
+
+function digitsFor(kind: Lunation['kind'], lunations: Lunation[]): string {
+    const moons = lunations.filter((lunation) => lunation.kind === kind);
+    return moons.map((moon) => turnOf(moon, moons)).join('');
+}
+
+const lunations = lunationsIn(moonEventsBetween(TABLE_START, TABLE_END));
+const turns = { new: digitsFor('new', lunations), full: digitsFor('full', lunations) };
+writeFileSync(OUTPUT, `${JSON.stringify(turns, null, 4)}\n`);
