@@ -1,0 +1,85 @@
+import {
+    eclipseAt,
+    HOUR_MS,
+    localDate,
+    lunationById,
+    lunationOnOrBefore,
+    lunationsIn,
+    moonEventsBetween,
+    newMoonIdBefore,
+} from '../src';
+
+const events = moonEventsBetween(new Date('2027-01-01'), new Date('2028-01-01'));
+const lunations = lunationsIn(events);
+
+describe('a lunation id', () => {
+    it('is the same on both sides of the date line', () => {
+        expect(lunationOnOrBefore('2027-04-21', 'Australia/Sydney', events).id).toBe('full-337');
+        expect(lunationOnOrBefore('2027-04-20', 'America/Los_Angeles', events).id).toBe('full-337');
+    });
+
+    it('survives an ephemeris that moves every moon by an hour', () => {
+        const moved = lunationsIn(events.map((event) => ({ ...event, at: event.at + HOUR_MS })));
+
+        expect(moved.map(({ id }) => id)).toEqual(lunations.map(({ id }) => id));
+    });
+
+    it('counts from the new moon of 6 January 2000, as Meeus does', () => {
+        expect(localDate(lunationById('new-0')!.moment, 'UTC')).toBe('2000-01-06');
+    });
+});
+
+describe('lunationById', () => {
+    it('finds each moon of a year again, to the second', () => {
+        expect(lunations.map(({ id }) => lunationById(id))).toEqual(lunations);
+    });
+
+    it.each(['new--2500', 'full--1', 'full-2500'])('reaches %s', (id) => {
+        expect(lunationById(id)?.id).toBe(id);
+    });
+
+    it.each([
+        '',
+        'full',
+        'half-336',
+        'full-3.5',
+        'full-0336',
+        'new--0',
+        'full-336 ',
+        'full-99999999',
+    ])('finds nothing for "%s"', (id) => {
+        expect(lunationById(id)).toBeNull();
+    });
+});
+
+describe('lunationOnOrBefore', () => {
+    it.each([
+        ['2027-03-21', 'new-336'],
+        ['2027-03-22', 'full-336'],
+        ['2027-03-30', 'full-336'],
+    ])('on %s in London is %s', (date, id) => {
+        expect(lunationOnOrBefore(date, 'Europe/London', events).id).toBe(id);
+    });
+});
+
+it('leads from a full moon to the new moon before it', () => {
+    const fullMoon = lunationOnOrBefore('2027-03-22', 'UTC', events);
+    const newMoon = lunationOnOrBefore('2027-03-08', 'UTC', events);
+
+    expect(newMoonIdBefore(fullMoon)).toBe(newMoon.id);
+});
+
+// Eclipse predictions by Fred Espenak and Jean Meeus, NASA's GSFC.
+it('finds the five eclipses of 2027, the very faint one of July among them', () => {
+    const eclipses = lunations
+        .filter((lunation) => eclipseAt(lunation) !== null)
+        .map((lunation) => `${localDate(lunation.moment, 'UTC')} ${eclipseAt(lunation)}`);
+
+    expect(eclipses).toEqual([
+        '2027-02-06 solar',
+        '2027-02-20 lunar',
+        '2027-07-18 lunar',
+        '2027-08-02 solar',
+        '2027-08-17 lunar',
+    ]);
+});
