@@ -1,7 +1,5 @@
 import {
-    addDays,
-    addMonths,
-    firstOfMonth,
+    DAY_MS,
     MOON_DAY_REACH,
     moonDay,
     moonEventsBetween,
@@ -23,8 +21,10 @@ export type MoonCache = {
     fill(today: CalendarDate): Promise<void>;
 };
 
-/** Keyed by the first day of a UTC month, so that travel changes nothing. */
-type StoredMonths = Partial<Record<CalendarDate, { events: MoonEvent[]; checksum: number }>>;
+/** A UTC month, counted from January 1970. Being UTC, it is the same wherever the phone goes. */
+type Month = number;
+
+type StoredMonths = Partial<Record<Month, { events: MoonEvent[]; checksum: number }>>;
 
 const STORAGE_KEY = 'moon-events';
 
@@ -35,37 +35,41 @@ const MONTHS_STORED = 24;
 const MONTHS_BEFORE_TODAY = 11;
 
 export function createMoonCache(storage: KeyValueStorage): MoonCache {
-    const ready = new Map<CalendarDate, MoonEvent[]>();
+    const ready = new Map<Month, MoonEvent[]>();
     let stored: StoredMonths = {};
 
-    function storedEventsOf(month: CalendarDate): MoonEvent[] | undefined {
+    function storedEventsOf(month: Month): MoonEvent[] | undefined {
         const record = stored[month];
         return record && record.checksum === checksumOf(month, record.events)
             ? record.events
             : undefined;
     }
 
-    function eventsOf(month: CalendarDate): MoonEvent[] {
+    function eventsOf(month: Month): MoonEvent[] {
         const found = ready.get(month) ?? storedEventsOf(month) ?? computeMonth(month);
         ready.set(month, found);
         return found;
     }
 
-    function events(from: CalendarDate, to: CalendarDate): MoonEvent[] {
-        // A local day overlaps the UTC day before or after it.
-        const first = firstOfMonth(addDays(from, -1));
-        const last = firstOfMonth(addDays(to, 1));
+    /** Adds a day at each end, because a local day overlaps the UTC day before or after it. */
+    function eventsAround(from: number, to: number): MoonEvent[] {
+        const last = monthAt(to + DAY_MS);
         let found: MoonEvent[] = [];
-        for (let month = first; month <= last; month = addMonths(month, 1)) {
+        for (let month = monthAt(from - DAY_MS); month <= last; month++) {
             found = found.concat(eventsOf(month));
         }
         return found;
     }
 
+    function events(from: CalendarDate, to: CalendarDate): MoonEvent[] {
+        return eventsAround(Date.parse(from), Date.parse(to));
+    }
+
     function day(date: CalendarDate, zone: string): MoonDay {
-        const from = addDays(date, -MOON_DAY_REACH.daysBefore);
-        const to = addDays(date, MOON_DAY_REACH.daysAfter);
-        return moonDay(date, zone, events(from, to));
+        const midnight = Date.parse(date);
+        const from = midnight - MOON_DAY_REACH.daysBefore * DAY_MS;
+        const to = midnight + MOON_DAY_REACH.daysAfter * DAY_MS;
+        return moonDay(date, zone, eventsAround(from, to));
     }
 
     async function load(): Promise<void> {
@@ -100,17 +104,22 @@ export function createMoonCache(storage: KeyValueStorage): MoonCache {
     return { day, events, load, fill };
 }
 
-function computeMonth(month: CalendarDate): MoonEvent[] {
-    return moonEventsBetween(new Date(month), new Date(addMonths(month, 1)));
+function monthAt(timestamp: number): Month {
+    const moment = new Date(timestamp);
+    return (moment.getUTCFullYear() - 1970) * 12 + moment.getUTCMonth();
 }
 
-function monthsAround(today: CalendarDate): CalendarDate[] {
-    const first = addMonths(firstOfMonth(today), -MONTHS_BEFORE_TODAY);
-    return Array.from({ length: MONTHS_STORED }, (_, index) => addMonths(first, index));
+function computeMonth(month: Month): MoonEvent[] {
+    return moonEventsBetween(new Date(Date.UTC(1970, month)), new Date(Date.UTC(1970, month + 1)));
+}
+
+function monthsAround(today: CalendarDate): Month[] {
+    const first = monthAt(Date.parse(today)) - MONTHS_BEFORE_TODAY;
+    return Array.from({ length: MONTHS_STORED }, (_, index) => first + index);
 }
 
 /** Catches what a check of the shape would not, such as a lost event or a changed digit. */
-function checksumOf(month: CalendarDate, events: MoonEvent[]): number {
+function checksumOf(month: Month, events: MoonEvent[]): number {
     const text = JSON.stringify([FORMAT_VERSION, month, events]);
     let checksum = 0;
     for (let index = 0; index < text.length; index++) {
