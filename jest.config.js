@@ -5,6 +5,13 @@ const phoneProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/app/tests/{screens,phone}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/app/tests/support/setup.ts'],
+    // With the React Compiler, as the app ships.
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+    },
     moduleNameMapper,
 });
 

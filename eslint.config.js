@@ -1,0 +1,55 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** Each layer may import only those after it. */
+const APP_LAYERS = ['app', 'components', 'hooks', 'contexts', 'services'].map(
+    (name) => `app/${name}`,
+);
+
+const oneWay = (layers) =>
+    layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
+
+const zones = [
+    ...oneWay(APP_LAYERS),
+    { target: APP_LAYERS, from: 'app/phone', message: 'Only entry points import the phone.' },
+    { target: 'app/components/ui', from: 'app', except: ['./components/ui', './theme'] },
+    { target: ['app', 'astro'], from: 'dev', message: 'Shipped code never imports dev/.' },
+    { target: 'astro', from: 'app' },
+];
+
+module.exports = defineConfig([
+    { ignores: ['**/.expo', '**/dist', '**/ios', '**/android', '**/expo-env.d.ts'] },
+    expo,
+    {
+        settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
+        // It flags the documented use of libraries such as fast-check.
+        rules: { 'import/no-named-as-default-member': 'off' },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        ignores: ['**/tests/**'],
+        rules: {
+            'import/no-restricted-paths': ['error', { zones }],
+            '@typescript-eslint/no-explicit-any': 'error',
+        },
+    },
+    {
+        files: ['{app,astro,contract}/**/*.{ts,tsx}'],
+        ignores: ['**/tests/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        'MemberExpression[property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|toLocale(Date|Time)String)$/]',
+                    message: 'Hermes gets local time wrong. Use the zone functions in astro/.',
+                },
+                {
+                    selector:
+                        'MemberExpression[property.name=/^(toSorted|groupBy|PluralRules|RelativeTimeFormat|ListFormat|Segmenter)$/]',
+                    message: 'Hermes lacks this.',
+                },
+            ],
+        },
+    },
+]);
