@@ -1,0 +1,13 @@
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chips } from './Chips';
+export { Dialog } from './Dialog';
+export { ErrorText } from './ErrorText';
+export { Field } from './Field';
+export { Icon, type IconName } from './Icon';
+export { Row, SwitchRow } from './Row';
+export { Ground, Screen, useContentStyle } from './Screen';
+export { Section } from './Section';
+export { Loading, Message } from './States';
+export { Tappable } from './Tappable';
+export { Text } from './Text';
