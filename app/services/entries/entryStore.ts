@@ -1,0 +1,36 @@
+import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
+import { createRecordStore, type Records, type RecordStore } from '../recordStore';
+import { userKey, type KeyValueStorage } from '../storage';
+import { entrySchema, spanOf, type Entry } from './entry';
+import { datesOf, spansTouching } from './span';
+
+export type EntryStore = RecordStore<Entry>;
+
+export function createEntryStore(storage: KeyValueStorage, userId: string): EntryStore {
+    return createRecordStore({
+        storage,
+        name: userKey(userId, 'entry'),
+        schema: entrySchema,
+        groupsOf: utcDatesOf,
+    });
+}
+
+/** Entries are filed under UTC dates, so that a zone change needs no refiling. */
+function utcDatesOf(entry: Entry): CalendarDate[] {
+    const { first, last } = datesOf(spanOf(entry), 'UTC');
+    return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
+}
+
+export function entriesOn(entries: Records<Entry>, date: CalendarDate, zone: string): Entry[] {
+    const touchesDate = spansTouching(date, zone);
+    const nearby = [-1, 0, 1].flatMap((days) => entries.inGroup(addDays(date, days)));
+    return [...new Set(nearby)].filter((entry) => touchesDate(spanOf(entry)));
+}
+
+export function toggleDone(store: EntryStore, id: string): Promise<void> {
+    return store.update(id, (entry) =>
+        entry?.type === 'note'
+            ? { ...entry, done: !entry.done, updatedAt: new Date().toISOString() }
+            : entry,
+    );
+}

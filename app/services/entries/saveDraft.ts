@@ -1,0 +1,35 @@
+import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
+import { contentOf, spanOf, type Entry } from './entry';
+import type { EntryStore } from './entryStore';
+import { mergeInto } from './merge';
+import { timedSpan, type Span } from './span';
+
+/** Stores a draft that `checkDraft` has passed. */
+export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
+    return entries.update(draft.id, (current) => {
+        const entry = entryOf(draft, current?.type === 'note' && current.done);
+        if (!current) return entry;
+        // An edit from the phone's calendar may have arrived while the editor was open.
+        return mergeInto(entry, contentOf(current), draft.original && contentOf(draft.original));
+    });
+}
+
+function entryOf(draft: Draft, done: boolean): Entry {
+    const common = {
+        id: draft.id,
+        title: draft.title.trim(),
+        body: draft.body,
+        updatedAt: new Date().toISOString(),
+    };
+    return draft.type === 'note'
+        ? { ...common, type: 'note', date: draft.startDate, done }
+        : { ...common, type: 'appointment', span: spanOfDraft(draft) };
+}
+
+function spanOfDraft(draft: Draft): Span {
+    // The fields cannot tell the two halves of a repeated hour apart, but the stored span can.
+    if (draft.original && keepsTimingOf(draft, draft.original)) return spanOf(draft.original);
+    if (draft.allDay) return { allDay: true, first: draft.startDate, last: draft.endDate };
+    const { start, end } = momentsOfDraft(draft);
+    return timedSpan(start, end);
+}

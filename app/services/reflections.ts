@@ -1,0 +1,49 @@
+import { SIGNS, type Lunation } from '@phaseleaf/astro';
+import { z } from 'zod';
+import { pieceFor } from './dayTexts';
+import { storedTextSchema } from './entries/entry';
+import { momentSchema } from './entries/span';
+import { createRecordStore, type RecordStore } from './recordStore';
+import { userKey, type KeyValueStorage } from './storage';
+
+export const REFLECTION_LIMIT = 2000;
+
+export const reflectionSchema = z.object({
+    /** The lunation's id. */
+    id: z.string().regex(/^(new|full)--?\d{1,4}$/),
+    kind: z.enum(['new', 'full']),
+    sign: z.enum(SIGNS),
+    moment: momentSchema,
+    /** The questions as they were worded when they were answered. */
+    questions: z.tuple([storedTextSchema, storedTextSchema]).readonly(),
+    text: storedTextSchema,
+    updatedAt: momentSchema,
+});
+
+export type Reflection = z.infer<typeof reflectionSchema>;
+
+export type ReflectionStore = RecordStore<Reflection>;
+
+export function createReflectionStore(storage: KeyValueStorage, userId: string): ReflectionStore {
+    return createRecordStore({
+        storage,
+        name: userKey(userId, 'reflection'),
+        schema: reflectionSchema,
+    });
+}
+
+/** Clearing the text removes the reflection. */
+export function saveReflection(store: ReflectionStore, lunation: Lunation, text: string) {
+    if (text.trim() === '') return store.remove(lunation.id);
+    return store.update(lunation.id, (current) => ({
+        ...lunation,
+        moment: lunation.moment.toISOString(),
+        questions: current?.questions ?? pieceFor(lunation).questions,
+        text,
+        updatedAt: new Date().toISOString(),
+    }));
+}
+
+export function newestFirst(reflections: Reflection[]): Reflection[] {
+    return [...reflections].sort((a, b) => Date.parse(b.moment) - Date.parse(a.moment));
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { timedSpan } from '@/services/entries/span';
+
+const common = () => ({ id: randomUUID(), body: '', updatedAt: '2027-03-01T12:00:00.000Z' });
+
+export const between = (start: string, end: string) => timedSpan(new Date(start), new Date(end));
+
+export function aNote(fields = {}) {
+    return {
+        ...common(),
+        type: 'note' as const,
+        title: 'Repot the basil',
+        date: '2027-03-18',
+        done: false,
+        ...fields,
+    };
+}
+
+export function anAppointment(fields = {}) {
+    const span = between('2027-03-18T15:00Z', '2027-03-18T16:00Z');
+    return { ...common(), type: 'appointment' as const, title: 'Dentist', span, ...fields };
+}
+
+export function aReflection(fields = {}) {
+    return {
+        id: 'full-336',
+        kind: 'full',
+        sign: 'Libra',
+        moment: '2027-03-22T10:44:00.000Z',
+        questions: ['What was asked first?', 'What was asked second?'],
+        text: 'I said yes again.',
+        updatedAt: '2027-03-22T20:00:00.000Z',
+        ...fields,
+    } as const;
+}
+
+export function fileOf(content: string | Uint8Array) {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    return { size: bytes.length, bytes: async () => bytes };
+}

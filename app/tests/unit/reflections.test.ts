@@ -1,0 +1,36 @@
+import { lunationById } from '@phaseleaf/astro';
+import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
+import { createReflectionStore, saveReflection } from '@/services/reflections';
+import { aReflection } from '../support/records';
+
+const libra = lunationById('full-336');
+
+let store;
+
+beforeEach(() => {
+    store = createReflectionStore(createMemoryStorage(), 'ana');
+});
+
+it('stores the questions with the answer', async () => {
+    await saveReflection(store, libra, 'Ask Sam');
+
+    expect(store.get().byId('full-336').questions[0]).toBe(
+        'Where did you keep the peace at your own cost?',
+    );
+});
+
+it('keeps the questions that were answered when the piece has since been reworded', async () => {
+    await store.save(aReflection());
+
+    await saveReflection(store, libra, 'Ask Sam');
+
+    expect(store.get().byId('full-336').questions).toEqual(aReflection().questions);
+});
+
+it('removes a reflection whose text is cleared', async () => {
+    await store.save(aReflection());
+
+    await saveReflection(store, libra, ' ');
+
+    expect(store.get().all()).toEqual([]);
+});
