@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { contentSchema } from '../entries/entry';
+import { createRecordStore, type RecordStore } from '../recordStore';
+import { userKey, type KeyValueStorage } from '../storage';
+
+const linkSchema = z.object({
+    /** The entry's id. */
+    id: z.uuid(),
+    /** Null until we know that the event has been created. */
+    eventId: z.string().nullable(),
+    /** What the event held when we last read or wrote it. */
+    lastSeen: contentSchema,
+    /**
+     * `removed`: the user deleted the event in the phone's calendar.
+     * `recurring`: they made it a series there, which we leave alone.
+     */
+    state: z.enum(['linked', 'removed', 'recurring']),
+});
+
+/** Ties an entry to its event. It outlives a deleted entry until the event is deleted too. */
+export type Link = z.infer<typeof linkSchema>;
+
+export type LinkStore = RecordStore<Link>;
+
+export function createLinkStore(storage: KeyValueStorage, userId: string): LinkStore {
+    return createRecordStore({ storage, name: userKey(userId, 'link'), schema: linkSchema });
+}

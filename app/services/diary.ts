@@ -1,0 +1,37 @@
+import { createCalendarSync } from './calendar/calendarSync';
+import { createCalendarView } from './calendar/calendarView';
+import { createLinkStore } from './calendar/links';
+import { createDraftStore } from './entries/draft';
+import { createEntryStore } from './entries/entryStore';
+import { createPreferences } from './preferences';
+import { createReflectionStore } from './reflections';
+import type { Services } from './services';
+
+export type Diary = ReturnType<typeof createDiary>;
+
+/** All that one account keeps on this phone. */
+export function createDiary(
+    { storage, calendar, readRegion }: Pick<Services, 'storage' | 'calendar' | 'readRegion'>,
+    userId: string,
+) {
+    const zone = () => readRegion().zone;
+    const stores = {
+        entries: createEntryStore(storage, userId),
+        links: createLinkStore(storage, userId),
+        drafts: createDraftStore(storage, userId),
+        reflections: createReflectionStore(storage, userId),
+        preferences: createPreferences(storage, userId),
+    };
+    const calendarSync = createCalendarSync({ ...stores, calendar, zone });
+    const calendarView = createCalendarView(calendar, zone);
+
+    /** Loads what has not loaded yet, and catches up with the phone's calendar. */
+    async function refresh() {
+        // A store that fails to load says so in its own status.
+        await Promise.allSettled(Object.values(stores).map((store) => store.load()));
+        await Promise.all([calendarView.refresh(), calendarSync.syncAll()]);
+        await calendarView.refresh();
+    }
+
+    return { ...stores, calendarSync, calendarView, refresh };
+}
