@@ -1,0 +1,29 @@
+import type { Permission } from '@/services/permission';
+import type { Notifier, Reminder, ReminderTarget } from '@/services/reminders/notifier';
+
+/** Keeps reminders in memory and shows none. `allows` answers the permission prompt. */
+export function createStandInNotifier(allows: () => boolean) {
+    const handlers = new Set<(target: ReminderTarget) => void>();
+    let permission: Permission = 'unasked';
+    let pending: Reminder[] = [];
+
+    const notifier: Notifier = {
+        permission: async () => permission,
+        async requestPermission() {
+            if (permission === 'unasked') permission = allows() ? 'granted' : 'denied';
+            return permission;
+        },
+        replaceAll: async (reminders) => void (pending = reminders),
+        clear: async () => void (pending = []),
+        onOpen(handler) {
+            handlers.add(handler);
+            return () => handlers.delete(handler);
+        },
+    };
+
+    return {
+        ...notifier,
+        pending: () => pending,
+        tap: (reminder: Reminder) => handlers.forEach((handler) => handler(reminder.opens)),
+    };
+}
