@@ -1,0 +1,8 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar } from '@/components/frame/TabBar';
+
+export default function TabsLayout() {
+    return (
+        <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+    );
+}

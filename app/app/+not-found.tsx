@@ -1,0 +1,5 @@
+import { MissingScreen } from '@/components/frame/MissingScreen';
+
+export default function NotFoundRoute() {
+    return <MissingScreen />;
+}

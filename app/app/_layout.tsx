@@ -1,0 +1,42 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { NoticeBanner } from '@/components/frame/NoticeBanner';
+import { ClockProvider } from '@/contexts/ClockContext';
+import { MoonProvider } from '@/contexts/MoonContext';
+import { NoticeProvider } from '@/contexts/NoticeContext';
+import '@/i18n';
+import { colors } from '@/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
+
+const NAVIGATION_THEME = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: colors.ground },
+};
+
+export default function RootLayout() {
+    return (
+        <ThemeProvider value={NAVIGATION_THEME}>
+            <StatusBar style="light" />
+            <KeyboardProvider>
+                <ClockProvider>
+                    <MoonProvider>
+                        <NoticeProvider>
+                            <RootStack />
+                            <NoticeBanner />
+                        </NoticeProvider>
+                    </MoonProvider>
+                </ClockProvider>
+            </KeyboardProvider>
+        </ThemeProvider>
+    );
+}
+
+function RootStack() {
+    useEffect(() => hideSplash(), []);
+
+    return <Stack screenOptions={{ headerShown: false }} />;
+}

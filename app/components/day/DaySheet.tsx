@@ -1,0 +1,37 @@
+import type { CalendarDate } from '@phaseleaf/astro';
+import { StyleSheet, View } from 'react-native';
+import { PlanList } from '@/components/entries/PlanList';
+import { Text } from '@/components/ui';
+import { useMoonDay } from '@/hooks/useMoonDay';
+import { thoughtFor } from '@/services/dayTexts';
+import { space } from '@/theme';
+import { ADD_BUTTON_SIZE } from './AddButton';
+import { PieceCard, SignNoteCard } from './MoonNote';
+import { SheetHead } from './SheetHead';
+
+type Props = { date: CalendarDate };
+
+export function DaySheet({ date }: Props) {
+    const { day, openMoon } = useMoonDay(date);
+
+    return (
+        <View style={styles.sheet}>
+            <SheetHead day={day} onOpenMoon={openMoon} />
+            <Text variant="thought">{thoughtFor(date)}</Text>
+            {day.lunation ? (
+                <PieceCard day={day} lunation={day.lunation} onPress={openMoon} />
+            ) : (
+                <SignNoteCard day={day} onPress={openMoon} />
+            )}
+            <PlanList date={date} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sheet: {
+        gap: space.md,
+        padding: space.lg + space.xs,
+        paddingBottom: ADD_BUTTON_SIZE + space.lg,
+    },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useAnnounceChange } from '@/hooks/useAnnounceChange';
+import { usePadSlots } from '@/hooks/usePadSlots';
+import { useClock } from '@/contexts/ClockContext';
+import { colors, corners, space } from '@/theme';
+import { Binding } from './Binding';
+import { SheetPager } from './SheetPager';
+
+/** The tear-off calendar: a gold binding, and under it a sheet for each day. */
+export function Pad() {
+    const { format } = useClock();
+    const { pagerKey, ...pager } = usePadSlots();
+
+    useAnnounceChange(format.day(pager.shownDate));
+
+    return (
+        <View style={styles.pad}>
+            <View style={styles.sheetsBelow} />
+            <Binding />
+            <SheetPager key={pagerKey} {...pager} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    pad: { flex: 1, overflow: 'hidden' },
+    sheetsBelow: {
+        position: 'absolute',
+        left: space.xl + space.xs,
+        right: space.xl + space.xs,
+        bottom: space.sm,
+        height: space.xxxl,
+        borderRadius: corners.lg,
+        backgroundColor: colors.card,
+    },
+});

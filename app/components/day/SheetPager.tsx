@@ -1,0 +1,87 @@
+import type { CalendarDate } from '@phaseleaf/astro';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { useServices } from '@/contexts/ServicesContext';
+import type { PagerHandle } from '@/services/controls';
+import { AddButton } from './AddButton';
+import { RestingSheet, TearingSheet, type SheetScrolls } from './TearingSheet';
+
+type Props = {
+    slots: CalendarDate[];
+    shownDate: CalendarDate;
+    onSwipe: (date: CalendarDate) => void;
+    onRest: () => void;
+};
+
+/**
+ * The native pager owns the gesture and the sheet at rest, but it can only slide pages side by
+ * side. So while it moves its pages turn invisible, and copies behind it act out the tear.
+ */
+export function SheetPager({ slots, shownDate, onSwipe, onRest }: Props) {
+    const { Pager } = useServices();
+    const tears = !useReducedMotion();
+    const shownPage = slots.indexOf(shownDate);
+
+    const pager = useRef<PagerHandle>(null);
+    const selectedPage = useRef(shownPage);
+    const restingPage = useRef(shownPage);
+    const position = useSharedValue(shownPage);
+    const scrolls = useSharedValue<SheetScrolls>({});
+
+    useEffect(() => {
+        if (shownPage !== selectedPage.current) pager.current?.setPage(shownPage);
+        selectedPage.current = shownPage;
+    }, [shownPage]);
+
+    function select(page: number) {
+        selectedPage.current = page;
+        onSwipe(slots[page]);
+    }
+
+    function rest() {
+        if (selectedPage.current !== restingPage.current) impactAsync(ImpactFeedbackStyle.Light);
+        restingPage.current = selectedPage.current;
+        onRest();
+    }
+
+    const isInReach = (page: number) => Math.abs(page - shownPage) <= 1;
+    const motion = { position, scrolls };
+
+    return (
+        <View style={styles.pager}>
+            {tears && (
+                <View aria-hidden style={styles.copies}>
+                    {slots.map(
+                        (date, page) =>
+                            isInReach(page) && (
+                                <TearingSheet key={date} date={date} page={page} {...motion} />
+                            ),
+                    )}
+                </View>
+            )}
+            <Pager
+                ref={pager}
+                initialPage={shownPage}
+                position={position}
+                onPageSelected={select}
+                onIdle={rest}
+            >
+                {slots.map((date, page) => (
+                    <View key={date} aria-hidden={page !== shownPage} style={styles.pager}>
+                        {isInReach(page) && (
+                            <RestingSheet date={date} page={page} tears={tears} {...motion} />
+                        )}
+                    </View>
+                ))}
+            </Pager>
+            <AddButton date={shownDate} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    pager: { flex: 1 },
+    copies: { ...StyleSheet.absoluteFill, zIndex: 0, pointerEvents: 'none' },
+});

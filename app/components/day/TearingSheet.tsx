@@ -1,0 +1,83 @@
+import type { CalendarDate } from '@phaseleaf/astro';
+import { LinearGradient } from 'expo-linear-gradient';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { colors, gradients, shadows } from '@/theme';
+import { DaySheet } from './DaySheet';
+import { Paper, SHEET_FRAME, SHEET_MARGIN } from './Paper';
+import { isMoving, tornPose } from './tear';
+
+/** How far each sheet is scrolled, by date, so that its copy shows the same part. */
+export type SheetScrolls = Partial<Record<CalendarDate, number>>;
+
+type Props = {
+    date: CalendarDate;
+    page: number;
+    position: SharedValue<number>;
+    scrolls: SharedValue<SheetScrolls>;
+};
+
+/** The sheet that one reads and taps. Unless it `tears`, it simply slides with the pager. */
+export function RestingSheet({ date, page, position, scrolls, tears }: Props & { tears: boolean }) {
+    const visibility = useAnimatedStyle(() => ({
+        opacity: tears && isMoving(position.get() - page) ? 0 : 1,
+    }));
+
+    const noteScroll = (y: number) => scrolls.set({ ...scrolls.get(), [date]: y });
+
+    return (
+        <Animated.View style={[StyleSheet.absoluteFill, visibility]}>
+            <Paper>
+                <ScrollView
+                    onLayout={() => noteScroll(0)}
+                    onScroll={(event) => noteScroll(event.nativeEvent.contentOffset.y)}
+                    scrollEventThrottle={16}
+                    indicatorStyle="white"
+                >
+                    <DaySheet date={date} />
+                </ScrollView>
+            </Paper>
+        </Animated.View>
+    );
+}
+
+/** A sheet's copy, seen only while it is being torn off or uncovered. */
+export function TearingSheet({ date, page, position, scrolls }: Props) {
+    const { width } = useWindowDimensions();
+
+    const pose = useAnimatedStyle(() => ({
+        opacity: isMoving(position.get() - page) ? 1 : 0,
+        transform: tornPose(position.get() - page, width),
+    }));
+    const lifted = useAnimatedStyle(() => ({ opacity: clamp((position.get() - page) * 8, 0, 1) }));
+    const shaded = useAnimatedStyle(() => ({ opacity: clamp(page - position.get(), 0, 1) ** 2 }));
+    const scrolled = useAnimatedStyle(() => ({
+        transform: [{ translateY: -(scrolls.get()[date] ?? 0) }],
+    }));
+
+    return (
+        <Animated.View testID={`tearing-${date}`} style={[styles.hinged, { zIndex: -page }, pose]}>
+            <Animated.View style={[styles.shadow, lifted]} />
+            <Paper>
+                <Animated.View style={scrolled}>
+                    <DaySheet date={date} />
+                </Animated.View>
+                <Animated.View style={[StyleSheet.absoluteFill, lifted]}>
+                    <LinearGradient
+                        colors={gradients.sheen}
+                        start={[0.4, 0]}
+                        end={[1, 0]}
+                        style={StyleSheet.absoluteFill}
+                    />
+                </Animated.View>
+                <Animated.View style={[styles.shade, shaded]} />
+            </Paper>
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    hinged: { ...StyleSheet.absoluteFill, transformOrigin: [SHEET_MARGIN, 0, 0] },
+    shadow: { ...SHEET_FRAME, boxShadow: shadows.lifted },
+    shade: { ...StyleSheet.absoluteFill, backgroundColor: colors.shade },
+});

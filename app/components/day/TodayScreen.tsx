@@ -1,0 +1,54 @@
+import { addDays } from '@phaseleaf/astro';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Masthead } from '@/components/frame/Masthead';
+import { Button, Ground } from '@/components/ui';
+import { useClock } from '@/contexts/ClockContext';
+import { useShownDay } from '@/contexts/ShownDayContext';
+import { canTurn } from '@/services/padDates';
+import { Pad } from './Pad';
+
+/** In less width than this, at the usual text size, the Today button takes the name's place. */
+const FULL_MASTHEAD_WIDTH = 370;
+
+export function TodayScreen() {
+    const { t } = useTranslation();
+    const { today } = useClock();
+    const { shownDate, show } = useShownDay();
+    const { width, fontScale } = useWindowDimensions();
+    const isAway = shownDate !== today;
+
+    const header = (
+        <Masthead hidesName={isAway && width / fontScale < FULL_MASTHEAD_WIDTH}>
+            {isAway && (
+                <Button
+                    variant="soft"
+                    color="gold"
+                    label={t('day.today')}
+                    spokenLabel={t('day.backToToday')}
+                    onPress={() => show(today)}
+                />
+            )}
+            <Button
+                variant="round"
+                icon="chevron-left"
+                label={t('day.previous')}
+                disabled={!canTurn(shownDate, -1, today)}
+                onPress={() => show(addDays(shownDate, -1))}
+            />
+            <Button
+                variant="round"
+                icon="chevron-right"
+                label={t('day.next')}
+                disabled={!canTurn(shownDate, 1, today)}
+                onPress={() => show(addDays(shownDate, 1))}
+            />
+        </Masthead>
+    );
+
+    return (
+        <Ground header={header}>
+            <Pad />
+        </Ground>
+    );
+}

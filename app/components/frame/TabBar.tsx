@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tappable, Text } from '@/components/ui';
+import { colors, corners, space } from '@/theme';
+
+const TABS = [{ route: 'index', label: 'tabs.today', icon: 'sunrise' }] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+    const { t } = useTranslation();
+
+    return (
+        <View
+            role="tablist"
+            style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
+        >
+            {TABS.map(({ route, label, icon }) => {
+                const isOpen = state.routes[state.index].name === route;
+                const color = isOpen ? 'gold' : 'muted';
+                return (
+                    <Tappable
+                        key={route}
+                        role="tab"
+                        aria-label={t(label)}
+                        aria-selected={isOpen}
+                        onPress={() => navigation.navigate(route)}
+                        style={styles.tab}
+                    >
+                        <View style={[styles.halo, isOpen && styles.lit]}>
+                            <Icon name={icon} color={color} size={20} />
+                        </View>
+                        <Text variant="tab" color={color} maxFontSizeMultiplier={1.3}>
+                            {t(label)}
+                        </Text>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', paddingTop: space.xs, backgroundColor: colors.tabBar },
+    tab: { flex: 1, alignItems: 'center' },
+    halo: { padding: space.sm, borderRadius: corners.pill, overflow: 'hidden' },
+    lit: { backgroundColor: colors.goldWash },
+});

@@ -1,0 +1,44 @@
+import { localDate, MINUTE_MS, type CalendarDate } from '@phaseleaf/astro';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createFormats, type Formats } from '@/services/formats';
+import type { Region } from '@/services/region';
+import { onForeground } from './appState';
+import { useRequired } from './required';
+import { useServices } from './ServicesContext';
+
+type Clock = Region & { today: CalendarDate; format: Formats };
+
+const ClockContext = createContext<Clock | null>(null);
+
+export const useClock = () => useRequired(ClockContext);
+
+function clockIn(region: Region): Clock {
+    const today = localDate(new Date(), region.zone);
+    return { ...region, today, format: createFormats(region, today) };
+}
+
+/** Looks at the phone's date and settings as each minute starts, and on return to the foreground. */
+export function ClockProvider({ children }: { children: ReactNode }) {
+    const { readRegion } = useServices();
+    const [clock, setClock] = useState(() => clockIn(readRegion()));
+
+    useEffect(() => {
+        let timer: ReturnType<typeof setTimeout> | undefined;
+
+        function check() {
+            const next = clockIn(readRegion());
+            setClock((known) => (JSON.stringify(known) === JSON.stringify(next) ? known : next));
+            clearTimeout(timer);
+            timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
+        }
+
+        check();
+        const stopListening = onForeground(check);
+        return () => {
+            clearTimeout(timer);
+            stopListening();
+        };
+    }, [readRegion]);
+
+    return <ClockContext value={clock}>{children}</ClockContext>;
+}

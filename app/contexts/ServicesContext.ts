@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+import type { Services } from '@/services/services';
+import { useRequired } from './required';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = () => useRequired(ServicesContext);

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useDiary } from '@/contexts/DiaryContext';
+import { useTell } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { SyncOutcome } from '@/services/calendar/calendarSync';
+import type { Draft } from '@/services/entries/draft';
+import { saveDraft } from '@/services/entries/saveDraft';
+
+/** Each action settles once the app has stored it. The phone's calendar follows in the background. */
+export function useEntryActions() {
+    const { t } = useTranslation();
+    const { confirm } = useServices();
+    const { entries, calendarSync, calendarView } = useDiary();
+    const tell = useTell();
+
+    function report(outcome: SyncOutcome) {
+        if (outcome !== 'done') tell(t(`calendar.notice.${outcome}`));
+        calendarView.refresh();
+    }
+
+    return {
+        async save(draft: Draft) {
+            await saveDraft(entries, draft);
+            calendarSync.entryChanged(draft.id).then(report);
+        },
+        confirmDelete: () => confirm(t('editor.confirmDelete', { returnObjects: true })),
+        async remove(id: string) {
+            await entries.remove(id);
+            calendarSync.entryChanged(id).then(report);
+        },
+        putBack: (id: string) => calendarSync.putBack(id).then(report),
+    };
+}

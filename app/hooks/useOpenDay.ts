@@ -1,0 +1,14 @@
+import type { CalendarDate } from '@phaseleaf/astro';
+import { router } from 'expo-router';
+import { useShownDay } from '@/contexts/ShownDayContext';
+
+/** Returns a function that opens a day's sheet from any screen. */
+export function useOpenDay() {
+    const { show } = useShownDay();
+
+    return (date: CalendarDate) => {
+        show(date);
+        if (router.canDismiss()) router.dismissTo('/');
+        else router.navigate('/');
+    };
+}

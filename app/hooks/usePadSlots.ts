@@ -1,0 +1,39 @@
+import { daysBetween, type CalendarDate } from '@phaseleaf/astro';
+import { useState } from 'react';
+import { useClock } from '@/contexts/ClockContext';
+import { useShownDay } from '@/contexts/ShownDayContext';
+import { needsNewSlots, slotsAround } from '@/services/padDates';
+
+/**
+ * The dates that the pager holds. On iOS its children cannot change safely, so after a jump, or at
+ * rest near the last slot, `pagerKey` changes and a new pager is mounted around the shown day.
+ */
+export function usePadSlots() {
+    const { today } = useClock();
+    const { shownDate, show } = useShownDay();
+    const [pagerKey, setPagerKey] = useState(0);
+    const [slots, setSlots] = useState(() => slotsAround(shownDate, today));
+    const [lastDate, setLastDate] = useState(shownDate);
+
+    function recentre() {
+        setSlots(slotsAround(shownDate, today));
+        setPagerKey(pagerKey + 1);
+    }
+
+    if (shownDate !== lastDate) {
+        setLastDate(shownDate);
+        const isOneTurn = Math.abs(daysBetween(lastDate, shownDate)) === 1;
+        if (!isOneTurn || !slots.includes(shownDate)) recentre();
+    }
+
+    function onSwipe(date: CalendarDate) {
+        setLastDate(date);
+        show(date);
+    }
+
+    function onRest() {
+        if (needsNewSlots(slots, shownDate, today)) recentre();
+    }
+
+    return { pagerKey, slots, shownDate, onSwipe, onRest };
+}

@@ -1,0 +1,16 @@
+import { useDiary } from '@/contexts/DiaryContext';
+import type { Preferences } from '@/services/preferences';
+import { useObservable } from './useObservable';
+import { useReportUnsaved } from './useReportUnsaved';
+
+/** A switch is off until the preferences have been read. */
+export function usePreference(name: keyof Preferences) {
+    const { preferences } = useDiary();
+    const reportUnsaved = useReportUnsaved();
+    const isOn = useObservable(preferences)?.[name] ?? false;
+
+    const setOn = (value: boolean) =>
+        preferences.update((others) => ({ ...others, [name]: value })).catch(reportUnsaved);
+
+    return [isOn, setOn] as const;
+}

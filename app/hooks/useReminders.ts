@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { onForeground } from '@/contexts/appState';
+import { useClock } from '@/contexts/ClockContext';
+import { useDiary } from '@/contexts/DiaryContext';
+import { useMoon } from '@/contexts/MoonContext';
+import { useTell } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { ReminderTarget } from '@/services/reminders/notifier';
+import { planReminders } from '@/services/reminders/planReminders';
+import { useObservable } from './useObservable';
+import { useOpenDay } from './useOpenDay';
+
+/** Keeps the phone's pending reminders those of the open diary, and opens the one that is tapped. */
+export function useReminders() {
+    const { t } = useTranslation();
+    const { notifier } = useServices();
+    const { zone } = useClock();
+    const diary = useDiary();
+    const moon = useMoon();
+    const tell = useTell();
+    const openDay = useOpenDay();
+    const preferences = useObservable(diary.preferences);
+    const entries = useObservable(diary.entries);
+
+    const schedule = useEffectEvent(() => {
+        if (!preferences || entries.status !== 'ready') return;
+        const situation = { now: new Date(), zone, preferences, moon, entries: entries.all() };
+        notifier.replaceAll(planReminders(situation)).catch(() => tell(t('reminders.failed')));
+    });
+
+    const open = useEffectEvent((target: ReminderTarget) => {
+        if ('date' in target) openDay(target.date);
+        else router.push(`/moon/${target.lunationId}`);
+    });
+
+    useEffect(() => {
+        schedule();
+        return onForeground(() => schedule());
+    }, [zone, preferences, entries]);
+
+    useEffect(() => notifier.onOpen((target) => open(target)), [notifier]);
+}

@@ -1,0 +1,24 @@
+import { setUpTests } from 'react-native-reanimated';
+import { systemCalendar } from './fakeExpoCalendar';
+
+jest.mock('expo-calendar', () => jest.requireActual('./fakeExpoCalendar').fakeExpoCalendar);
+jest.mock(
+    'expo-calendar/legacy',
+    () => jest.requireActual('./fakeExpoCalendar').fakeExpoCalendarLegacy,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-haptics', () => ({
+    ...jest.requireActual('expo-haptics'),
+    impactAsync: jest.fn(),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+setUpTests();
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    systemCalendar.reset();
+});

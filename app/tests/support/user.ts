@@ -1,0 +1,67 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets storage, the calendar and the renders that follow them finish. */
+export async function settle() {
+    await wait(0);
+    await wait(0);
+}
+
+export async function tap(name: Name, role = 'button') {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await settle();
+}
+
+export async function type(label: Name, text: string) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+}
+
+/** Sets a date (`YYYY-MM-DD`) or a time (`HH:MM`). */
+export async function pick(title: string, value: string) {
+    await tap(new RegExp(`^${title},`));
+    await type(/YYYY-MM-DD|HH:MM/, value);
+    await tap('Done');
+}
+
+export const pager = () => screen.getByTestId('pager');
+
+export const shownPage = () =>
+    pager().props.children.findIndex((slot) => !slot.props.children.props['aria-hidden']);
+
+/** Sends the events that the native pager sends for a swipe. */
+export async function swipe(direction: 'left' | 'right') {
+    const position = shownPage() + (direction === 'left' ? 1 : -1);
+    fireEvent(pager(), 'pageSelected', { nativeEvent: { position } });
+    fireEvent(pager(), 'pageScrollStateChanged', { nativeEvent: { pageScrollState: 'idle' } });
+    await settle();
+}
+
+export async function startNote(title: string) {
+    await tap('Add an entry');
+    await type('Title', title);
+}
+
+export async function startAppointment(title: string, time: string) {
+    await startNote(title);
+    await tap('Appointment', 'radio');
+    await pick('Start time', time);
+}
+
+export async function addNote(title: string) {
+    await startNote(title);
+    await tap('Save');
+}
+
+export async function addAppointment(title: string, time: string) {
+    await startAppointment(title, time);
+    await tap('Save');
+}
+
+export const sheetFor = (day: Name) => screen.getByRole('heading', { name: day });
+
+export const tearingSheets = () =>
+    screen.queryAllByTestId(/^tearing-/, { includeHiddenElements: true });

@@ -1,0 +1,68 @@
+import { addDays } from '@phaseleaf/astro';
+import { isMoving, tornPose } from '@/components/day/tear';
+import { litPath } from '@/services/moonShape';
+import { canTurn, needsNewSlots, slotsAround } from '@/services/padDates';
+
+const today = '2027-03-18';
+
+describe('the pad', () => {
+    it.each([1, -1] as const)('ends 366 days away in direction %i', (step) => {
+        expect(canTurn(addDays(today, 365 * step), step, today)).toBe(true);
+        expect(canTurn(addDays(today, 366 * step), step, today)).toBe(false);
+    });
+
+    it('has no slot past its end', () => {
+        expect(slotsAround(addDays(today, 360), today).at(-1)).toBe(addDays(today, 366));
+    });
+
+    it('does not ask for new slots at its end', () => {
+        const last = addDays(today, 366);
+
+        expect(needsNewSlots(slotsAround(last, today), last, today)).toBe(false);
+    });
+
+    it('gives a day beyond it a single sheet', () => {
+        expect(slotsAround('2020-01-01', today)).toEqual(['2020-01-01']);
+    });
+});
+
+describe('a tearing sheet', () => {
+    const pose = (progress: number) => Object.assign({}, ...tornPose(progress, 390));
+
+    it('is at rest on whole pages only', () => {
+        expect([-1, -0.5, 0, 0.5, 1].map(isMoving)).toEqual([false, true, false, true, false]);
+    });
+
+    it('lies still while the one above it goes', () => {
+        expect(pose(-0.5)).toEqual(pose(0));
+    });
+
+    it('first swings from its corner', () => {
+        expect(pose(0.1).translateX).toBeCloseTo(0);
+        expect(parseFloat(pose(0.1).rotate)).toBeGreaterThan(3);
+    });
+
+    it('ends off the screen', () => {
+        expect(pose(1).translateX).toBeCloseTo(-390);
+    });
+});
+
+describe('the moon’s lit part', () => {
+    it.each([
+        [
+            'a waxing crescent, on the right',
+            0.14,
+            true,
+            'M50 0 A50 50 0 0 1 50 100 A36.00 50 0 0 0 50 0Z',
+        ],
+        [
+            'a waning gibbous moon, on the left',
+            0.8,
+            false,
+            'M50 0 A50 50 0 0 0 50 100 A30.00 50 0 0 0 50 0Z',
+        ],
+        ['a full moon, all over', 1, true, 'M50 0 A50 50 0 0 1 50 100 A50.00 50 0 0 1 50 0Z'],
+    ])('is drawn for %s', (_name, illumination, waxing, path) => {
+        expect(litPath({ illumination, waxing })).toBe(path);
+    });
+});
