@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { emailField } from './fields';
+
+export const inviteRequestSchema = z.object({ email: emailField });
+
+export const friendParamsSchema = z.object({ id: z.uuid() });
+
+const score = z.int().min(0).max(100);
+
+const matchSchema = z.object({
+    score,
+    subScores: z.object({ emotion: score, communication: score, attraction: score }),
+    text: z.string(),
+});
+
+export type Match = z.infer<typeof matchSchema>;
+
+const friendSchema = z.object({
+    id: z.uuid(),
+    /** The other person's. */
+    email: z.string(),
+    /** `pending`: you invited them. `request`: they invited you. */
+    status: z.enum(['pending', 'request', 'joined']),
+    /** Null until joined. */
+    match: matchSchema.nullable(),
+});
+
+export type Friend = z.infer<typeof friendSchema>;
+
+export const friendListSchema = z.object({ friends: z.array(friendSchema) });

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { zoneField } from './fields';
+
+export const READING_KINDS = ['week', 'career', 'love', 'year'] as const;
+
+export type ReadingKind = (typeof READING_KINDS)[number];
+
+export const readingParamsSchema = z.object({ kind: z.enum(READING_KINDS) });
+
+export const readingQuerySchema = z.object({ zone: zoneField });
+
+export const readingSchema = z.object({
+    kind: z.enum(READING_KINDS),
+    periodStart: z.iso.date(),
+    /** The last date that it covers. */
+    periodEnd: z.iso.date(),
+    /** Paragraphs, with a blank line between them. */
+    text: z.string(),
+    createdAt: z.iso.datetime(),
+});
+
+export type Reading = z.infer<typeof readingSchema>;
