@@ -9,3 +9,8 @@ export function sectorAt<Sector>(angle: number, sectors: readonly Sector[]): Sec
     if (sector === undefined) throw new RangeError(`Not an angle: ${angle}`);
     return sector;
 }
+
+/** The shorter way round from one angle to another, from -180° to 180°. Forwards is positive. */
+export function turnBetween(from: number, to: number): number {
+    return wrapDegrees(to - from + 180) - 180;
+}

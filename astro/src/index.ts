@@ -1,3 +1,5 @@
+export { aspectBetween, type Aspect, type AspectName } from './aspects';
+export { birthMoments, type Birth, type BirthPlace } from './birth';
 export {
     addDays,
     addMonths,
@@ -10,6 +12,7 @@ export {
     weekdayOf,
     type CalendarDate,
 } from './calendarDate';
+export { castChart, wholeSignHouse, type Chart } from './chart';
 export { eclipseAt } from './eclipses';
 export { quartersAfter } from './eventLookup';
 export {
@@ -22,10 +25,13 @@ export {
 export { turnInSign } from './lunationTurns';
 export { MOON_DAY_REACH, moonDay, type MoonDay, type PhaseName } from './moonDay';
 export { moonEventsBetween, type MoonEvent, type QuarterName } from './moonEvents';
+export { isRetrograde, longitudeOf, PLANETS, type Planet } from './planets';
+export { birthTimeForRisingSign, signsRisingOn } from './risingTimes';
 export { signAt, SIGNS, type Sign } from './signs';
+export { skyAt, type Sky } from './sky';
+export { isZone } from './zoneRules';
 export {
     hemisphereOf,
-    isZone,
     localDate,
     localTime,
     momentAt,

@@ -1,6 +1,7 @@
-import { Body, EclipticGeoMoon, Illumination, MoonPhase } from 'astronomy-engine';
+import { Body, Illumination, MoonPhase } from 'astronomy-engine';
 
 import { DAY_MS } from './calendarDate';
+import { longitudeOf } from './planets';
 import { findChanges, type ChangeSearch } from './search';
 import { signAt, SIGNS, type Sign } from './signs';
 
@@ -65,5 +66,5 @@ function lightBetween(from: Date, to: Date): LightEvent[] {
 }
 
 function moonLongitudeAt(moment: Date): number {
-    return EclipticGeoMoon(moment).lon;
+    return longitudeOf('Moon', moment);
 }

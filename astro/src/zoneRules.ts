@@ -1,0 +1,39 @@
+import { tz, type MomentZone } from 'moment-timezone';
+
+export type ZoneRules = Pick<MomentZone, 'untils' | 'utcOffset'>;
+
+const START_OF_1970 = 0;
+
+export function isZone(name: string): boolean {
+    return tz.zone(name) !== null;
+}
+
+export function rulesOf(zone: string): MomentZone {
+    const rules = tz.zone(zone);
+    if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
+    return rules;
+}
+
+/**
+ * IANA merges zones whose clocks have agreed since 1970, so moment-timezone gives Oslo the past of
+ * Berlin. These rules give such a zone its own.
+ */
+export function historicalRulesOf(zone: string): ZoneRules {
+    const modern = rulesOf(zone);
+    // Required here, so that the app starts without loading the table.
+    const earlyZones: Record<string, string | undefined> = require('./earlyZones.generated.json');
+    const packed = earlyZones[modern.name];
+    if (packed === undefined) return modern;
+
+    const early = tz.unpack(packed);
+    return {
+        untils: [
+            ...early.untils.filter((until) => until < START_OF_1970),
+            ...modern.untils.filter((until) => until >= START_OF_1970),
+        ],
+        utcOffset(timestamp) {
+            if (timestamp >= START_OF_1970) return modern.utcOffset(timestamp);
+            return early.offsets[early.untils.findIndex((until) => timestamp < until)] ?? NaN;
+        },
+    };
+}
