@@ -43,9 +43,9 @@ function differsFromLibrary(zone: string, periods: Period[]): boolean {
         });
 }
 
-function pack(periods: Period[]): string {
+function pack(zone: string, periods: Period[]): string {
     return tz.pack({
-        name: '',
+        name: zone,
         abbrs: periods.map(() => ''),
         offsets: periods.map(({ offset }) => -offset / 60),
         untils: [...periods.slice(1).map(({ start }) => start), Infinity],
@@ -57,7 +57,7 @@ for (const zone of tz.names()) {
     // zdump takes a name that it does not know for UTC.
     if (!existsSync(`/usr/share/zoneinfo/${zone}`)) continue;
     const periods = periodsOf(zone);
-    if (differsFromLibrary(zone, periods)) table[zone] = pack(periods);
+    if (differsFromLibrary(zone, periods)) table[zone] = pack(zone, periods);
 }
 
 if (!table['Europe/Oslo']) throw new Error('This tzdata was built without backzone');
