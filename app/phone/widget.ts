@@ -1,0 +1,12 @@
+import { Platform } from 'react-native';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import type { Widget } from '@/services/widget';
+import { androidWidget, drawOnRequest } from './widgetAndroid';
+import { iosWidget } from './widgetIos';
+
+export const widget: Widget = Platform.OS === 'ios' ? iosWidget : androidWidget;
+
+/** Call at the top level of an entry point: Android runs the task without mounting the app. */
+export function registerWidgetTask(): void {
+    if (Platform.OS === 'android') registerWidgetTaskHandler(drawOnRequest);
+}
