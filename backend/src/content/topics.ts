@@ -1,0 +1,224 @@
+import type { Planet, Sign } from '@phaseleaf/astro';
+
+export type TopicId =
+    | 'looks'
+    | 'love'
+    | 'work'
+    | 'money'
+    | 'travel'
+    | 'home'
+    | 'rest'
+    | 'study'
+    | 'friends'
+    | 'sport'
+    | 'endings'
+    | 'general';
+
+/** The planets whose retrogrades are brief enough to plan around. */
+export type QuickPlanet = 'Mercury' | 'Venus' | 'Mars';
+
+export type Topic = {
+    label: string;
+    /** The part of the moon's cycle that suits it. */
+    tide: 'growing' | 'full' | 'fading';
+    /** These finish a sentence such as "The day falls on a new moon, …". */
+    waxing: string;
+    waning: string;
+    /** The signs that suit it. Each line finishes "The moon is in Leo, …". */
+    signs: Partial<Record<Sign, string>>;
+    house: number;
+    chartPlanets: readonly Planet[];
+    /** The retrogrades to avoid, each with what to do where it cannot be avoided. */
+    retrogrades: Partial<Record<QuickPlanet, string>>;
+    needsWeekday?: true;
+};
+
+export const TOPICS: Record<TopicId, Topic> = {
+    looks: {
+        label: 'Hair and looks',
+        tide: 'growing',
+        waxing: 'the old almanacs’ choice for a change you want noticed',
+        waning: 'which suits a tidy-up more than a whole new look',
+        signs: {
+            Taurus: 'a sign that likes good materials and a result that lasts',
+            Leo: 'the sign of the lion, which takes a mane seriously',
+            Virgo: 'the sign with the steadiest hand for detail',
+            Libra: 'a sign with a good eye for what suits you',
+        },
+        house: 1,
+        chartPlanets: ['Venus', 'Sun'],
+        retrogrades: { Venus: 'choose a change that you could undo' },
+    },
+    love: {
+        label: 'Love',
+        tide: 'full',
+        waxing: 'a time when feelings are easier to show',
+        waning: 'which suits something quiet more than a grand gesture',
+        signs: {
+            Taurus: 'an affectionate sign that is in no hurry to leave',
+            Cancer: 'a tender sign, in which people lower their guard',
+            Leo: 'a warm sign that says what it feels out loud',
+            Libra: 'the sign of pairs and of meeting halfway',
+        },
+        house: 7,
+        chartPlanets: ['Venus', 'Moon', 'Mars'],
+        retrogrades: { Venus: 'leave the other person time to think' },
+    },
+    work: {
+        label: 'Work',
+        tide: 'growing',
+        waxing: 'which favours putting yourself forward',
+        waning: 'so lead with what you have already done',
+        signs: {
+            Aries: 'a sign that is not afraid to ask',
+            Leo: 'a sign at ease with all eyes on it',
+            Virgo: 'where careful preparation gets noticed',
+            Capricorn: 'the sign of ambition and of being taken seriously',
+        },
+        house: 10,
+        chartPlanets: ['Sun', 'Saturn', 'Mercury'],
+        retrogrades: {
+            Mercury: 'get whatever is agreed in writing',
+            Mars: 'allow longer than usual for an answer',
+        },
+        needsWeekday: true,
+    },
+    money: {
+        label: 'Money',
+        tide: 'growing',
+        waxing: 'the traditional time for plans that build slowly',
+        waning: 'the traditional time for taking stock',
+        signs: {
+            Taurus: 'a patient sign that knows what things are worth',
+            Virgo: 'a sign that reads the small print',
+            Scorpio: 'a sign that asks what has been left unsaid',
+            Capricorn: 'a sober sign that takes the long view',
+        },
+        house: 2,
+        chartPlanets: ['Jupiter', 'Venus'],
+        retrogrades: {
+            Mercury: 'read every figure twice',
+            Venus: 'give yourself a night to think it over',
+        },
+        needsWeekday: true,
+    },
+    travel: {
+        label: 'Travel',
+        tide: 'growing',
+        waxing: 'the traditional time for setting out',
+        waning: 'which suits a slow pace or a place you already know',
+        signs: {
+            Aries: 'a sign that is first out of the door',
+            Gemini: 'a curious sign that enjoys the getting there',
+            Sagittarius: 'the traveller’s sign, happiest a long way from home',
+            Aquarius: 'a sign with a taste for the unfamiliar',
+        },
+        house: 9,
+        chartPlanets: ['Jupiter', 'Mercury'],
+        retrogrades: { Mercury: 'check the tickets and leave room between connections' },
+    },
+    home: {
+        label: 'Home and garden',
+        tide: 'growing',
+        waxing: 'the traditional time for putting down roots',
+        waning: 'so begin with the sorting and clearing',
+        signs: {
+            Taurus: 'a settled sign, good for things that are meant to stay put',
+            Cancer: 'the sign most attached to home',
+            Virgo: 'a practical sign that measures before it lifts',
+        },
+        house: 4,
+        chartPlanets: ['Moon', 'Saturn', 'Venus'],
+        retrogrades: { Mercury: 'confirm times and measurements beforehand' },
+    },
+    rest: {
+        label: 'Rest',
+        tide: 'fading',
+        waxing: 'so guard the time before other plans claim it',
+        waning: 'when even the sky is winding down',
+        signs: {
+            Taurus: 'the sign that is best at being comfortable',
+            Cancer: 'a sign that likes a closed door and something warm',
+            Pisces: 'a dreamy sign with no interest in the clock',
+        },
+        house: 12,
+        chartPlanets: ['Moon', 'Venus'],
+        retrogrades: {},
+    },
+    study: {
+        label: 'Study and paperwork',
+        tide: 'growing',
+        waxing: 'which favours taking the next step',
+        waning: 'which suits checking and finishing',
+        signs: {
+            Gemini: 'a quick sign that finds the right word',
+            Virgo: 'a sign that catches the mistake on page three',
+            Capricorn: 'a sign that stays at the desk until it is done',
+            Aquarius: 'a cool-headed sign that sees how the parts fit',
+        },
+        house: 3,
+        chartPlanets: ['Mercury', 'Saturn'],
+        retrogrades: { Mercury: 'read everything once more than seems necessary' },
+        needsWeekday: true,
+    },
+    friends: {
+        label: 'Friends and family',
+        tide: 'full',
+        waxing: 'a time when people are readier to say yes',
+        waning: 'which suits a small table more than a crowd',
+        signs: {
+            Gemini: 'a talkative sign that leaves no awkward silences',
+            Leo: 'a generous sign that loves an occasion',
+            Libra: 'a gracious sign that puts people at ease',
+            Aquarius: 'the sign of friendship',
+        },
+        house: 11,
+        chartPlanets: ['Venus', 'Jupiter', 'Moon'],
+        retrogrades: { Mercury: 'make sure everyone has the same time and place' },
+    },
+    sport: {
+        label: 'Sport and exercise',
+        tide: 'growing',
+        waxing: 'which favours anything you mean to build on',
+        waning: 'so think more of form than of records',
+        signs: {
+            Aries: 'the sign that most enjoys a starting line',
+            Leo: 'a proud sign that rises to a challenge',
+            Sagittarius: 'a restless sign that wants to be outdoors',
+            Capricorn: 'the sign of the mountain goat, which keeps climbing',
+        },
+        house: 6,
+        chartPlanets: ['Mars', 'Sun'],
+        retrogrades: { Mars: 'be content with a modest first goal' },
+    },
+    endings: {
+        label: 'Endings and clear-outs',
+        tide: 'fading',
+        waxing: 'so keep in mind what you are making room for',
+        waning: 'the traditional time for letting things go',
+        signs: {
+            Virgo: 'a sign that can tell what is still of use',
+            Scorpio: 'the sign that knows how to finish a thing properly',
+            Capricorn: 'a firm sign that keeps to a decision',
+            Aquarius: 'a sign that can look at the past without clinging',
+        },
+        house: 8,
+        chartPlanets: ['Saturn', 'Mars'],
+        retrogrades: {},
+    },
+    general: {
+        label: 'General plans',
+        tide: 'growing',
+        waxing: 'the traditional time for getting something under way',
+        waning: 'which suits a plan you have already thought through',
+        signs: {
+            Aries: 'a sign that gets on with it',
+            Taurus: 'a steady sign that sees things through',
+            Leo: 'a sign that lends a little confidence',
+            Sagittarius: 'a hopeful sign that is willing to try',
+        },
+        house: 1,
+        chartPlanets: ['Sun', 'Jupiter'],
+        retrogrades: { Mercury: 'check the details beforehand' },
+    },
+};

@@ -1,0 +1,63 @@
+import { localDate, lunationsIn, type Chart, type Lunation } from '@phaseleaf/astro';
+
+import { OWN_NEW_MOON_LINE, SLOW_TRANSITS } from '../../content/yearLines';
+import type { LocalDay } from './localDays';
+import { placementPassage } from './placements';
+import { mercuryRetrogradesOfYear } from './retrogrades';
+import { degreesFrom, longitudeAt, moonEventsCovering } from './skyBlocks';
+import { byDate, pairOf, transitPassages, transitsWithLines } from './transitPassages';
+import type { DatedTransit } from './transits';
+import { uniqueBy } from './uniqueBy';
+import { dateWithYear } from './wording';
+
+/** A third of a year. */
+const PART_DAYS = 122;
+const TRANSITS_A_PART = 2;
+
+export function yearParagraphs(days: LocalDay[], chart: Chart, zone: string): string[] {
+    const passages = transitPassages(
+        transitsAcrossYear(days, chart),
+        SLOW_TRANSITS,
+        (date) => `around ${dateWithYear(date)}`,
+    );
+    return [
+        placementPassage('Jupiter', 'year', days, chart),
+        placementPassage('Saturn', 'year', days, chart),
+        ...groupsOf(TRANSITS_A_PART, passages).map((group) => group.join(' ')),
+        ownNewMoonPassage(days, chart, zone),
+        mercuryRetrogradesOfYear(days),
+    ];
+}
+
+/** Chosen from each part of the year, so that someone who reads it late still has dates ahead. */
+function transitsAcrossYear(days: LocalDay[], chart: Chart): DatedTransit[] {
+    const chosen: DatedTransit[] = [];
+    for (const part of groupsOf(PART_DAYS, days)) {
+        const told = chosen.map(pairOf);
+        const untold = transitsWithLines(SLOW_TRANSITS, part, chart).filter(
+            (transit) => !told.includes(pairOf(transit)),
+        );
+        chosen.push(...uniqueBy(untold, ({ passing }) => passing).slice(0, TRANSITS_A_PART));
+    }
+    return chosen.sort(byDate);
+}
+
+function ownNewMoonPassage(days: LocalDay[], chart: Chart, zone: string): string {
+    const { start } = days[0];
+    const { end } = days[days.length - 1];
+    const distance = ({ moment }: Lunation) =>
+        Math.abs(degreesFrom(chart.longitudes.Sun, longitudeAt('Sun', moment.getTime())));
+
+    const events = moonEventsCovering(start, end).filter(({ at }) => start <= at && at < end);
+    const [nearest] = lunationsIn(events)
+        .filter(({ kind }) => kind === 'new')
+        .sort((a, b) => distance(a) - distance(b));
+    const date = dateWithYear(localDate(nearest.moment, zone));
+    return `The new moon closest to your Sun comes on ${date}, in ${nearest.sign}. ${OWN_NEW_MOON_LINE}`;
+}
+
+function groupsOf<Item>(size: number, items: Item[]): Item[][] {
+    return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+        items.slice(index * size, (index + 1) * size),
+    );
+}
