@@ -23,7 +23,9 @@ export function useBackup() {
         if (!file) return;
         const read = await readBackup(file);
         if ('refusal' in read) {
-            return tell(t(`backup.refusal.${read.refusal}`, { limit: SIZE_LIMIT_MB }));
+            return tell(
+                t(`backup.refusal.${read.refusal}`, { limit: SIZE_LIMIT_MB, place: read.place }),
+            );
         }
         tell(t('backup.imported', { count: await mergeWriting(diary, read) }));
         diary.refresh();

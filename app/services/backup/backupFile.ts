@@ -18,14 +18,18 @@ const writingSchema = z.object({
 
 export type Writing = z.infer<typeof writingSchema>;
 
-type Refusal = 'tooLarge' | 'notOurs' | 'notUtf8' | 'damaged' | 'newerVersion';
+type Refused = {
+    refusal: 'tooLarge' | 'notOurs' | 'notUtf8' | 'damaged' | 'badValue' | 'newerVersion';
+    /** Where the bad value is, such as `entries[3].date`. */
+    place?: string;
+};
 
 export function writeBackup(writing: Writing): string {
     return JSON.stringify({ format: FORMAT, version: VERSION, ...writing }, null, 2);
 }
 
 /** Checks the whole file, so that a refused one changes nothing. */
-export async function readBackup(file: PickedFile): Promise<Writing | { refusal: Refusal }> {
+export async function readBackup(file: PickedFile): Promise<Writing | Refused> {
     if (file.size > SIZE_LIMIT_MB * 1_000_000) return { refusal: 'tooLarge' };
 
     const text = decodeUtf8(await file.bytes());
@@ -33,10 +37,19 @@ export async function readBackup(file: PickedFile): Promise<Writing | { refusal:
     if (!text.includes(FORMAT)) return { refusal: 'notOurs' };
 
     const json = parseJson(text);
-    const header = headerSchema.safeParse(json).data;
-    if (!header) return { refusal: 'damaged' };
-    if (header.version > VERSION) return { refusal: 'newerVersion' };
-    return writingSchema.safeParse(json).data ?? { refusal: 'damaged' };
+    if (json === undefined) return { refusal: 'damaged' };
+    const header = headerSchema.safeParse(json);
+    if (!header.success) return refuseValue(header.error);
+    if (header.data.version > VERSION) return { refusal: 'newerVersion' };
+
+    const writing = writingSchema.safeParse(json);
+    return writing.success ? writing.data : refuseValue(writing.error);
+}
+
+function refuseValue({ issues: [{ path }] }: z.ZodError): Refused {
+    return path.length === 0
+        ? { refusal: 'notOurs' }
+        : { refusal: 'badValue', place: z.core.toDotPath(path) };
 }
 
 function decodeUtf8(bytes: Uint8Array): string | null {

@@ -9,8 +9,10 @@ export const isCovered = (date: CalendarDate) => date >= FIRST_DATE && date <= L
 
 export const dateSchema = z.iso.date().refine(isCovered);
 
-/** Always as `Date.toISOString` writes it, so that moments compare and sort as text. */
-export const momentSchema = z.iso.datetime({ precision: 3 });
+/** Comes out as `Date.toISOString` writes it, so that moments compare and sort as text. */
+export const momentSchema = z.iso
+    .datetime({ offset: true, abort: true })
+    .overwrite((text) => new Date(text).toISOString());
 
 const allDaySpanSchema = z
     .object({ allDay: z.literal(true), first: dateSchema, last: dateSchema })

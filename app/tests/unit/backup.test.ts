@@ -14,6 +14,10 @@ const exported = writeBackup(writing);
 describe('reading a file', () => {
     it.each([
         ['as exported', exported],
+        [
+            'with a moment spelt in another zone',
+            exported.replace('T15:00:00.000Z', 'T20:30:00+05:30'),
+        ],
         ['saved again on Windows', `\uFEFF${exported.replaceAll('\n', '\r\n')}`],
     ])('gives back the writing %s', async (_how, text) => {
         expect(await readBackup(fileOf(text))).toEqual(writing);
@@ -23,11 +27,21 @@ describe('reading a file', () => {
         ['an empty file', '', 'notOurs'],
         ['other JSON', '{"entries": []}', 'notOurs'],
         ['a file cut short', exported.slice(0, -40), 'damaged'],
-        ['an impossible date', exported.replace('"2027-03-18"', '"2027-02-30"'), 'damaged'],
+
         ['a newer version', exported.replace('"version": 1', '"version": 2'), 'newerVersion'],
         ['another encoding', Buffer.from(exported, 'latin1'), 'notUtf8'],
     ])('refuses %s', async (_what, content, refusal) => {
         expect(await readBackup(fileOf(content))).toEqual({ refusal });
+    });
+
+    it.each([
+        ['"2027-03-18"', '"18/03/2027"', 'entries[0].date'],
+        ['"2027-03-18T15:00:00.000Z"', '"3 pm"', 'entries[1].span.start'],
+    ])('names the place where %s became %s', async (good, bad, place) => {
+        expect(await readBackup(fileOf(exported.replace(good, bad)))).toEqual({
+            refusal: 'badValue',
+            place,
+        });
     });
 
     it('refuses a file over 50 MB without reading it', async () => {
