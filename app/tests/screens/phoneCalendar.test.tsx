@@ -3,7 +3,7 @@ import { wholeDay } from '@/services/entries/span';
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import { createPhone, openApp } from '../support/phone';
 import { between } from '../support/records';
-import { addAppointment, addNote, startAppointment, swipe, tap, type } from '../support/user';
+import { addAppointment, addNote, startAppointment, tap, type } from '../support/user';
 
 const eventTitles = () => systemCalendar.events().map(({ title }) => title);
 

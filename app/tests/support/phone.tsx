@@ -6,11 +6,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { phoneCalendar } from '@/phone/calendar';
+import { Pager } from '@/phone/Pager';
 import { systemCalendar } from './fakeExpoCalendar';
 import { settle } from './user';
-
-// Importing the router's testing library mocks Reanimated, and the tear needs the real one.
-jest.dontMock('react-native-reanimated');
 
 export type Phone = ReturnType<typeof createPhone>;
 
@@ -40,7 +38,7 @@ export function createPhone({
         notifier: createStandInNotifier(() => allowsNotifications),
         files: { share: jest.fn().mockResolvedValue(undefined), pick: jest.fn() },
         confirm: jest.fn().mockResolvedValue(true),
-        Pager: jest.requireActual('@/phone/Pager').Pager,
+        Pager,
         Picker: TypedPicker,
     };
 

@@ -16,6 +16,13 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// The router's testing library puts this module in Reanimated's place. The tear needs the real one.
+jest.mock('react-native-reanimated/mock', () => ({
+    __esModule: true,
+    ...jest.requireActual('react-native-reanimated'),
+    useReducedMotion: jest.fn(() => false),
+}));
+
 setUpTests();
 
 beforeEach(() => {
