@@ -1,7 +1,9 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { join, relative } from 'node:path';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { version } from './package.json';
 import palette from './theme/palette.json';
+import widget from './widget/identity.json';
 
 const RELEASE = { name: 'Phaseleaf', slug: 'phaseleaf', id: 'app.phaseleaf' };
 const DEVELOPMENT = { name: 'Phaseleaf Dev', slug: 'phaseleaf-dev', id: 'app.phaseleaf.dev' };
@@ -10,11 +12,62 @@ const CALENDAR_REASON =
     'Phaseleaf puts your appointments in your calendar and shows your other events on each ' +
     'day’s sheet. Your events are never sent to us.';
 
+const MICROPHONE_REASON = 'Phaseleaf uses the microphone only while you speak a question in Ask.';
+
+const SPEECH_REASON =
+    'Phaseleaf turns a question that you speak in Ask into text. Your phone may send the audio ' +
+    'to Apple to do this.';
+
+const WIDGET_TITLE = 'Today’s sheet';
+const WIDGET_DESCRIPTION = 'The date, the moon and a thought for the day.';
+
+const WIDGET_FONTS = [
+    '@expo-google-fonts/manrope/600SemiBold/Manrope_600SemiBold.ttf',
+    '@expo-google-fonts/noto-serif/400Regular/NotoSerif_400Regular.ttf',
+    '@expo-google-fonts/noto-serif/400Regular_Italic/NotoSerif_400Regular_Italic.ttf',
+    '@expo-google-fonts/noto-serif/600SemiBold/NotoSerif_600SemiBold.ttf',
+];
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     const { name, slug, id } = process.env.APP_VARIANT === 'development' ? DEVELOPMENT : RELEASE;
 
     // Expo reads paths from the project that it builds, which is not always this folder.
-    const file = (path: string) => `./${relative(projectRoot, join(__dirname, path))}`;
+    const fromProject = (path: string) => `./${relative(projectRoot, path)}` as const;
+    const file = (path: string) => fromProject(join(__dirname, path));
+
+    const iosWidgets = {
+        bundleIdentifier: `${id}.widget`,
+        groupIdentifier: `group.${id}`,
+        widgets: [
+            {
+                name: widget.name,
+                displayName: WIDGET_TITLE,
+                description: WIDGET_DESCRIPTION,
+                ios: {
+                    supportedFamilies: ['systemSmall', 'systemMedium'],
+                    contentMarginsDisabled: true,
+                },
+            },
+        ],
+    };
+    const androidWidgets: WithAndroidWidgetsParams = {
+        fonts: WIDGET_FONTS.map((font) => fromProject(require.resolve(font))),
+        widgets: [
+            {
+                name: widget.name,
+                label: WIDGET_TITLE,
+                description: WIDGET_DESCRIPTION,
+                previewImage: file('assets/widget-preview.png'),
+                minWidth: '110dp',
+                minHeight: '110dp',
+                targetCellWidth: 4,
+                targetCellHeight: 2,
+                resizeMode: 'horizontal|vertical',
+                // For phones whose battery saver drops the midnight alarm.
+                updatePeriodMillis: 30 * 60 * 1000,
+            },
+        ],
+    };
 
     return {
         name,
@@ -51,6 +104,14 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
             ['expo-localization', { supportsRTL: false }],
             ['expo-notifications', { icon: file('assets/notification.png'), color: palette.gold }],
+            ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+            [
+                'expo-speech-recognition',
+                {
+                    microphonePermission: MICROPHONE_REASON,
+                    speechRecognitionPermission: SPEECH_REASON,
+                },
+            ],
             [
                 'expo-splash-screen',
                 {
@@ -60,6 +121,11 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                 },
             ],
             ['expo-status-bar', { style: 'light' }],
+            ['expo-widgets', iosWidgets],
+            // Plugins write their files last to first, and this one replaces a file of the next.
+            [file('plugins/withMidnightUpdates.ts'), { widgetName: widget.name }],
+            ['react-native-android-widget', androidWidgets],
+            file('plugins/withAlignedWorkManager.ts'),
             file('plugins/withAccentColor.ts'),
             file('plugins/withBackup.ts'),
             file('plugins/withExactAlarms.ts'),

@@ -1,14 +1,19 @@
-// Generates the shipped app's native projects and checks their permissions and backup settings.
+// Generates the native projects and checks their permissions, backup settings and widgets.
 // Usage: npx tsx scripts/checkPrebuild.ts
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { fonts } from '../app/theme';
+import widget from '../app/widget/identity.json';
 
 const ROOT = join(__dirname, '..');
-const APP = join(ROOT, 'app');
+const PROJECTS = [
+    { folder: 'app', name: 'Phaseleaf', id: 'app.phaseleaf' },
+    { folder: 'dev/phone', name: 'PhaseleafDev', id: 'app.phaseleaf.dev' },
+];
 const GENERATED = ['ios', 'android', '.expo'];
 
 // Expo runs expo-dev-client's plugin on every project of the workspace, linked or not.
@@ -17,9 +22,8 @@ const DEV_LAUNCHER_REASON =
 
 // Prebuild rewrites package.json and replaces the native folders, so it runs on a copy.
 const workspace = mkdtempSync(join(tmpdir(), 'phaseleaf-prebuild-'));
-const copy = join(workspace, 'app');
 
-const read = (path: string) => readFileSync(join(copy, path), 'utf8');
+const read = (path: string, folder = 'app') => readFileSync(join(workspace, folder, path), 'utf8');
 const infoPlist = () => read('ios/Phaseleaf/Info.plist');
 const xcodeProject = () => read('ios/Phaseleaf.xcodeproj/project.pbxproj');
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
@@ -36,15 +40,19 @@ function extractionRules(section: string): string {
 }
 
 before(() => {
-    cpSync(APP, copy, {
-        recursive: true,
-        filter: (path) => !GENERATED.includes(relative(APP, path)),
-    });
     symlinkSync(join(ROOT, 'node_modules'), join(workspace, 'node_modules'), 'junction');
-    execSync('npx expo prebuild --no-install', {
-        cwd: copy,
-        env: { ...process.env, APP_VARIANT: 'release' },
-    });
+    for (const { folder } of PROJECTS) {
+        const [source, copy] = [join(ROOT, folder), join(workspace, folder)];
+        cpSync(source, copy, {
+            recursive: true,
+            filter: (path) => !GENERATED.includes(relative(source, path)),
+        });
+        // dev/phone's config picks its own variant.
+        execSync('npx expo prebuild --no-install', {
+            cwd: copy,
+            env: { ...process.env, APP_VARIANT: 'release' },
+        });
+    }
 });
 
 after(() => rmSync(workspace, { recursive: true }));
@@ -54,11 +62,13 @@ describe('iOS', () => {
         assert.match(xcodeProject(), /PRODUCT_BUNDLE_IDENTIFIER = "?app\.phaseleaf"?;/);
     });
 
-    it('asks for the calendar and nothing else', () => {
+    it('asks for the calendar, the microphone and speech, and nothing else', () => {
         const released = infoPlist().replace(DEV_LAUNCHER_REASON, '');
         assert.deepEqual(captures(released, /<key>(\w+UsageDescription)<\/key>/g), [
             'NSCalendarsFullAccessUsageDescription',
             'NSCalendarsUsageDescription',
+            'NSMicrophoneUsageDescription',
+            'NSSpeechRecognitionUsageDescription',
         ]);
     });
 
@@ -86,6 +96,7 @@ describe('Android', () => {
         assert.deepEqual(captures(kept, /<uses-permission android:name="([^"]+)"/g), [
             'android.permission.INTERNET',
             'android.permission.READ_CALENDAR',
+            'android.permission.RECORD_AUDIO',
             'android.permission.SCHEDULE_EXACT_ALARM',
             'android.permission.USE_EXACT_ALARM',
             'android.permission.VIBRATE',
@@ -154,3 +165,72 @@ describe('backup on Android 7 and 8, which cannot encrypt it', () => {
         assert.deepEqual(excluded, ['database', 'external', 'file', 'root', 'sharedpref']);
     });
 });
+
+for (const { folder, name, id } of PROJECTS) {
+    describe(`the iOS widget of ${folder}`, () => {
+        const file = (path: string) => read(`ios/${path}`, folder);
+
+        it('is an extension under the app’s id', () => {
+            const project = file(`${name}.xcodeproj/project.pbxproj`);
+            const ids = captures(project, /PRODUCT_BUNDLE_IDENTIFIER = "?([\w.]+)/g);
+            assert.match(project, /com\.apple\.product-type\.app-extension/);
+            assert.deepEqual([...new Set(ids)], [id, `${id}.widget`]);
+        });
+
+        it('has the name that the app writes its timeline under', () => {
+            const source = file(`ExpoWidgetsTarget/${widget.name}.swift`);
+            assert.deepEqual(captures(source, /let name: String = "(\w+)"/g), [widget.name]);
+        });
+
+        it('shares a group with the app', () => {
+            for (const target of [name, 'ExpoWidgetsTarget']) {
+                const entitlements = file(`${target}/${target}.entitlements`);
+                assert.deepEqual(captures(entitlements, /<string>group\.([\w.]+)</g), [id]);
+            }
+        });
+    });
+
+    describe(`the Android widget of ${folder}`, () => {
+        const main = 'android/app/src/main';
+        const file = (path: string) => read(`${main}/${path}`, folder);
+
+        it('hears of updates, taps, and changes to the clock, zone and language', () => {
+            const receiver = new RegExp(
+                `<receiver [^>]*"\\.widget\\.${widget.name}"(.*?)</receiver>`,
+                'gs',
+            );
+            const filters = captures(file('AndroidManifest.xml'), receiver).join();
+            assert.deepEqual(captures(filters, /<action android:name="([^"]+)"/g), [
+                'android.appwidget.action.APPWIDGET_UPDATE',
+                'android.intent.action.LOCALE_CHANGED',
+                'android.intent.action.TIMEZONE_CHANGED',
+                'android.intent.action.TIME_SET',
+                `${id}.WIDGET_CLICK`,
+            ]);
+        });
+
+        it('has our provider, which sets the midnight alarm', () => {
+            const source = file(`java/${id.replaceAll('.', '/')}/widget/${widget.name}.java`);
+            assert.deepEqual(captures(source, /^package ([\w.]+);/gm), [`${id}.widget`]);
+            assert.deepEqual(captures(source, /^public class (\w+)/gm), [widget.name]);
+            assert.match(source, /setExactAndAllowWhileIdle/);
+        });
+
+        it('also updates every half hour', () => {
+            const settings = file(`res/xml/widgetprovider_${widget.name.toLowerCase()}.xml`);
+            assert.match(settings, /android:updatePeriodMillis="1800000"/);
+        });
+
+        it('has the fonts that it draws with', () => {
+            const used = [fonts.sansBold, fonts.serif, fonts.serifItalic, fonts.serifBold];
+            assert.deepEqual(
+                readdirSync(join(workspace, folder, main, 'assets/fonts')).sort(),
+                used.map((font) => `${font}.ttf`),
+            );
+        });
+
+        it('aligns the two halves of WorkManager', () => {
+            assert.match(read('android/app/build.gradle', folder), /work-runtime-ktx:2\.8\.1/);
+        });
+    });
+}
