@@ -1,0 +1,3 @@
+export type SignInCode = { email: string; codeHash: string; attempts: number; expiresAt: Date };
+
+export type StoredSession = { tokenHash: string; accountId: string; expiresAt: Date };

@@ -1,0 +1,23 @@
+import { readConfig } from './config';
+import { failToStart, serve } from './lifecycle';
+import { openDatabase } from './repositories/postgres/database';
+import { buildServer } from './server';
+import { smtpMailer } from './smtpMailer';
+
+async function main(): Promise<void> {
+    const config = readConfig(process.env);
+    const database = await openDatabase(config.DATABASE_URL).catch((error) =>
+        failToStart('Cannot open the database at DATABASE_URL.', error),
+    );
+    const server = await buildServer({
+        repositories: database.repositories,
+        mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
+        clock: () => new Date(),
+        authSecret: config.AUTH_SECRET,
+        trustProxy: config.TRUST_PROXY,
+        log: { level: 'info', stream: process.stdout },
+    });
+    await serve(server, database, { host: config.HOST, port: config.PORT });
+}
+
+main().catch((error) => failToStart('The server cannot start.', error));

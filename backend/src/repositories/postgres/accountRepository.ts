@@ -1,0 +1,37 @@
+import { eq, inArray } from 'drizzle-orm';
+import type { AccountRepository } from '../repositories';
+import { accounts, codes, counters, friendships } from './tables';
+import { inTransaction, type Database } from './transaction';
+
+export function accountRepository(db: Database): AccountRepository {
+    return {
+        async findOrCreate(email) {
+            // An update that changes nothing, because DO NOTHING would return no row.
+            const [account] = await db
+                .insert(accounts)
+                .values({ email })
+                .onConflictDoUpdate({ target: accounts.email, set: { email } })
+                .returning();
+            return account;
+        },
+
+        async findByEmails(emails) {
+            if (emails.length === 0) return [];
+            return db.select().from(accounts).where(inArray(accounts.email, emails));
+        },
+
+        async update({ id, birth, chart, risingSign }) {
+            await db.update(accounts).set({ birth, chart, risingSign }).where(eq(accounts.id, id));
+        },
+
+        async remove({ id, email }) {
+            await inTransaction(db, async (tx) => {
+                await tx.delete(accounts).where(eq(accounts.id, id));
+                // These can name an address that has no account, so no foreign key removes them.
+                await tx.delete(friendships).where(eq(friendships.invitee, email));
+                await tx.delete(codes).where(eq(codes.email, email));
+                await tx.delete(counters).where(eq(counters.subject, email));
+            });
+        },
+    };
+}

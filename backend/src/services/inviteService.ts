@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@phaseleaf/astro';
+import type { Account } from '../entities/account';
+import type { Friendship } from '../entities/friendship';
+import type { Dependencies } from './dependencies';
+import type { MailService } from './mailService';
+import type { PushService } from './pushService';
+import type { Quota, QuotaService } from './quotaService';
+import { Refusal } from './refusal';
+import { requireBirthData } from './requireBirthData';
+
+const INVITES: Quota = {
+    name: 'invites',
+    max: 20,
+    periodMs: DAY_MS,
+    refusal: () =>
+        new Refusal('invite_limit', 'You have used today’s invites. Try again in a day.'),
+};
+
+export function createInviteService(
+    { repositories: { friendships } }: Dependencies,
+    quotas: QuotaService,
+    mail: MailService,
+    pushes: PushService,
+) {
+    async function mailOrDiscard({ id, inviter, invitee }: Friendship): Promise<void> {
+        try {
+            await mail.sendInvite(invitee, inviter);
+        } catch (error) {
+            // Otherwise the next try would be refused as a duplicate.
+            await friendships.discard(id);
+            throw error;
+        }
+    }
+
+    async function place(invite: Friendship): Promise<void> {
+        const { outcome, friendship } = await friendships.invite(invite);
+        switch (outcome) {
+            case 'created':
+                return mailOrDiscard(friendship);
+            case 'renewed':
+                return;
+            case 'joined':
+                return pushes.announceJoin(friendship);
+            case 'already_invited':
+                throw new Refusal('duplicate_invite', 'You have already invited that address.');
+            case 'already_friends':
+                throw new Refusal('duplicate_invite', 'You two are already friends.');
+        }
+    }
+
+    return {
+        async send(account: Account, invitee: string): Promise<void> {
+            const inviter = account.email;
+            if (invitee === inviter) {
+                throw new Refusal('own_email', 'That is your own address. Try a friend’s.');
+            }
+            requireBirthData(account);
+            const invite: Friendship = { id: randomUUID(), inviter, invitee, status: 'pending' };
+            await quotas.spendOn(INVITES, inviter, () => place(invite));
+        },
+    };
+}

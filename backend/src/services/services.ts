@@ -1,0 +1,36 @@
+import { createAskService } from './askService';
+import { createClientLimitService } from './clientLimitService';
+import { createCodeService } from './codeService';
+import type { Dependencies } from './dependencies';
+import { createFriendService } from './friendService';
+import { createInviteService } from './inviteService';
+import { createMailService } from './mailService';
+import { createPlanService } from './planService';
+import { createProfileService } from './profileService';
+import { createPushService } from './pushService';
+import { createQuotaService } from './quotaService';
+import { createReadingService } from './readingService';
+import { createSessionService } from './sessionService';
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(dependencies: Dependencies) {
+    const mail = createMailService(dependencies);
+    const plans = createPlanService(dependencies);
+    const pushes = createPushService(dependencies);
+    const quotas = createQuotaService(dependencies);
+    const friends = createFriendService(dependencies, pushes);
+
+    return {
+        asks: createAskService(dependencies, plans, quotas),
+        clientLimits: createClientLimitService(dependencies, quotas),
+        codes: createCodeService(dependencies, quotas, mail),
+        friends,
+        invites: createInviteService(dependencies, quotas, mail, pushes),
+        plans,
+        profiles: createProfileService(dependencies, plans, friends),
+        readings: createReadingService(dependencies, plans),
+        sessions: createSessionService(dependencies),
+        checkHealth: () => dependencies.repositories.ping(),
+    };
+}
