@@ -70,7 +70,7 @@ export const CAREER_LINES: WeeklyLines = {
                 hard: 'Enthusiasm may start three things where there is time for one.',
             },
             Saturn: {
-                easy: 'You have patience and push together, which is what the long task needs.',
+                easy: 'Patience and drive are both to hand, so give them to your longest task.',
                 hard: 'It may feel like cycling with the brake on, so find what is rubbing before you pedal harder.',
             },
         },

@@ -82,7 +82,7 @@ export const LOVE_LINES: WeeklyLines = {
             'An invitation sent then has the mood on its side.',
             'A small kindness goes a long way that day.',
             'It is a good day to ring someone you miss.',
-            'Linger a little longer than you planned.',
+            'If the company is good, stay a little longer than you planned.',
         ],
         hard: [
             'Try not to read much into a short reply.',

@@ -8,7 +8,7 @@ export type MatchArea = keyof Match['subScores'];
 /** Each follows "Your strongest link runs". */
 export const LINK_NAMES = {
     moons: 'between your two Moons, which stand for moods and needs',
-    mercuries: 'through Mercury, the planet of thought and talk',
+    mercuries: 'through Mercury, the planet of words and ideas',
     venusAndMars: 'between affectionate Venus in one chart and bold Mars in the other',
     venuses: 'through Venus, the planet of affection and taste',
 };
@@ -16,23 +16,21 @@ export const LINK_NAMES = {
 export const NO_LINK_LINE =
     'No single link stands out between your charts, so what you have is mostly of your own making.';
 
-export const AREA_LINES: Record<MatchArea, Record<AspectName | 'none', string>> = {
+export const AREA_LINES: Record<MatchArea, Record<AspectName, string>> = {
     emotion: {
         conjunction: 'The same things comfort you both, and a bad day seldom needs explaining.',
         sextile: 'Each of you has a knack for lifting the other’s mood.',
         square: 'When upset you need different things, and one person’s comfort can be the other’s fuss.',
-        trine: 'Feelings pass easily between you, and so does a long silence.',
+        trine: 'Feelings are safe between you, and even a long silence is comfortable.',
         opposition: 'Your moods work like a seesaw, with one steady while the other wobbles.',
-        none: 'Your moods keep separate timetables, so asking works better than guessing.',
     },
     communication: {
         conjunction: 'In conversation, half a sentence is often enough.',
         sextile: 'Hand each other an idea and it tends to come back improved.',
-        square: 'It is possible for you to argue for an hour and then find that you agreed.',
+        square: 'You can argue for an hour and then find that you agreed.',
         trine: 'Talk comes easily, and picks up wherever you last left it.',
         opposition:
             'You start from different ends of a question, and between you little gets missed.',
-        none: 'In conversation you take different routes, and sometimes have to wait for each other.',
     },
     attraction: {
         conjunction: 'In a full room, you are likely to end up in the same corner.',
@@ -40,8 +38,26 @@ export const AREA_LINES: Record<MatchArea, Record<AspectName | 'none', string>> 
         square: 'Your ideas of a good time can clash, though the result is rarely dull.',
         trine: 'Liking each other takes no effort, and even an errand together can be fun.',
         opposition: 'Much of the appeal is that each has something the other lacks.',
-        none: 'Fondness here is the slow kind, built from things done together.',
     },
+};
+
+/** Most pairs have an area with no link, so someone with several friends needs several wordings. */
+export const UNLINKED_LINES: Record<MatchArea, readonly string[]> = {
+    emotion: [
+        'Your moods keep separate timetables, so asking works better than guessing.',
+        'Reading each other’s feelings takes practice, and improves with it.',
+        'You are moved by different things, which leaves plenty to find out.',
+    ],
+    communication: [
+        'In conversation you take different routes, and sometimes have to wait for each other.',
+        'Your minds work differently enough that neither can predict the other’s next remark.',
+        'A story may need telling twice before it lands, but it gets there.',
+    ],
+    attraction: [
+        'Fondness here is the slow kind, built from things done together.',
+        'Your tastes overlap only in places, and finding those is half the fun.',
+        'The pull between you is a quiet one that grows with time in each other’s company.',
+    ],
 };
 
 /** A last word for the area with the lowest score. */

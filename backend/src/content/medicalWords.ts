@@ -17,7 +17,7 @@ export const MEDICAL_WORDS = `
     medical treatment, dental treatment, ivf, i v f, iud, fertility, egg freezing, freeze my eggs,
     embryo, pregnancy test, get pregnant, give birth, induce labour, induce labor, caesarean,
     cesarean, c section, abortion, contraception, birth control, circumcision, spay, spayed,
-    neuter, neutered`;
+    neuter, neutered, hair loss treatment, remove a mole, fillings`;
 
 /** The endings of procedures, which are too many to list. */
 export const MEDICAL_ENDING = /(ectom|oscop|plast)(y|ies)$/;
@@ -27,7 +27,7 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
     {
         words: 'treatment, therapy, therapist, clinic',
         unless: `
-            hair, keratin, spa, beauty, salon, facial, nail, lash, brow, massage, wood, timber,
+            hair, keratin, spa, beauty, salon, scalp, facial, nail, lash, brow, massage, wood, timber,
             fence, lawn, damp, pest, film, script, bike, interview, job as, job at, job in`,
     },
     {
@@ -44,13 +44,14 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
             neurologist, urologist, gynaecologist, gynecologist, paediatrician, pediatrician, vet,
             hospital, medical, medicine, drug`,
         unless: `
-            interview, job as, job at, job in, new job, work as, career, become, apply, degree,
+            interview, job as, job at, job in, new job, work as, career, become, degree,
             study, studying, medical school, dental school, volunteer, date with, marry,
-            fundraiser`,
+            apply to, apply for, fundraiser`,
     },
 ];
 
 /** Everyday phrases that hold one of the words above. */
 export const HARMLESS_PHRASES = `
     operations, co operation, tree surgeon, tree surgery, doctor who, retail therapy, check up on,
-    sweet tooth, drug store, dr martens, medicine ball`;
+    sweet tooth, drug store, dr martens, medicine ball, im a nurse, am a nurse, as a nurse,
+    im a doctor, am a doctor, as a doctor`;

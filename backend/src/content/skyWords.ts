@@ -8,7 +8,7 @@ export const CHART_MEANINGS: Record<Planet, string> = {
     Venus: 'which shows what you love and value',
     Mars: 'the source of your drive',
     Jupiter: 'the optimist in your chart',
-    Saturn: 'where you keep your staying power',
+    Saturn: 'the steady hand in your chart',
     Uranus: 'the rebel in your chart',
     Neptune: 'the dreamer in your chart',
     Pluto: 'which shows how you change',
@@ -46,7 +46,7 @@ export const PHASE_WORDS: Record<PhaseName, string> = {
     firstQuarter: 'under a growing half moon',
     waxingGibbous: 'in the run-up to a full moon',
     full: 'on a full moon',
-    waningGibbous: 'in the week after a full moon',
+    waningGibbous: 'in the days after a full moon',
     lastQuarter: 'under a fading half moon',
     waningCrescent: 'under a fading crescent moon',
 };
@@ -66,13 +66,44 @@ export const SIGN_MOODS: Record<Sign, string> = {
     Pisces: 'soft and unhurried',
 };
 
+/** The outer three move too slowly to set one day apart from the next. */
+export type VisiblePlanet = Exclude<Planet, 'Uranus' | 'Neptune' | 'Pluto'>;
+
 /** What a passing planet lends to a day when it is at an easy angle to the chart. */
-export const PLANET_GIFTS: Partial<Record<Planet, string>> = {
-    Sun: 'Take a little extra confidence from that.',
-    Moon: 'That puts the mood of the day on your side.',
-    Mercury: 'It is a help in saying just what you want.',
-    Venus: 'You may find people easier to win over.',
-    Mars: 'That lends you the nerve to go ahead.',
-    Jupiter: 'Astrologers count this among the luckier links.',
-    Saturn: 'That is good backing for anything meant to last.',
+export const PLANET_GIFTS: Record<VisiblePlanet, readonly string[]> = {
+    Sun: [
+        'That is good for a little extra confidence.',
+        'It may be easier than usual to know your own mind.',
+        'It helps you come across as you really are.',
+    ],
+    Moon: [
+        'That puts the mood of the day on your side.',
+        'Small things may fall into place more readily.',
+        'You may feel more at ease than you expected.',
+        'That makes it a good day for you in particular.',
+        'Think of it as a light wind at your back.',
+    ],
+    Mercury: [
+        'That helps you say just what you want.',
+        'Arrangements may be simpler to make.',
+        'It is good for keeping a clear head.',
+    ],
+    Venus: [
+        'You may find people more obliging than usual.',
+        'That can make the whole business more pleasant.',
+        'It takes the edge off anything awkward.',
+    ],
+    Mars: [
+        'That lends you a little extra resolve.',
+        'Getting started may take less of a push.',
+        'It helps you get from intending to doing.',
+    ],
+    Jupiter: [
+        'Astrologers count this among the kindest links.',
+        'It helps you see the larger picture.',
+    ],
+    Saturn: [
+        'That is good backing for anything meant to last.',
+        'It lends patience where you need it.',
+    ],
 };

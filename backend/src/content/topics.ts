@@ -30,14 +30,17 @@ export type Topic = {
     chartPlanets: readonly Planet[];
     /** The retrogrades to avoid, each with what to do where it cannot be avoided. */
     retrogrades: Partial<Record<QuickPlanet, string>>;
+    /** For plans that wait on offices being open. */
     needsWeekday?: true;
+    /** Said after the reasons, where they could be mistaken for advice. */
+    caution?: string;
 };
 
 export const TOPICS: Record<TopicId, Topic> = {
     looks: {
         label: 'Hair and looks',
         tide: 'growing',
-        waxing: 'the old almanacs’ choice for a change you want noticed',
+        waxing: 'which suits a change you want noticed',
         waning: 'which suits a tidy-up more than a whole new look',
         signs: {
             Taurus: 'a sign that likes good materials and a result that lasts',
@@ -56,7 +59,7 @@ export const TOPICS: Record<TopicId, Topic> = {
         waning: 'which suits something quiet more than a grand gesture',
         signs: {
             Taurus: 'an affectionate sign that is in no hurry to leave',
-            Cancer: 'a tender sign, in which people lower their guard',
+            Cancer: 'a tender sign that coaxes people out of their shells',
             Leo: 'a warm sign that says what it feels out loud',
             Libra: 'the sign of pairs and of meeting halfway',
         },
@@ -101,6 +104,7 @@ export const TOPICS: Record<TopicId, Topic> = {
             Venus: 'give yourself a night to think it over',
         },
         needsWeekday: true,
+        caution: 'The sky can suggest a day, but it cannot tell you whether the sums add up.',
     },
     travel: {
         label: 'Travel',

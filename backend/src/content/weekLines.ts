@@ -24,7 +24,7 @@ export const WEEK_LINES: WeeklyLines = {
         },
         Mercury: {
             Sun: {
-                easy: 'Say what you think in the first sentence, and see how well it goes down.',
+                easy: 'Say what you think in the first sentence, and save the reasons for the second.',
                 hard: 'A passing remark may sound more personal than it was meant to.',
             },
             Moon: {
@@ -55,12 +55,12 @@ export const WEEK_LINES: WeeklyLines = {
             },
             Mars: {
                 easy: 'Do something purely because it sounds like fun.',
-                hard: 'Ease and effort both want the afternoon, and can have half each.',
+                hard: 'If you are torn between the list and the sofa, give each half the afternoon.',
             },
         },
         Mars: {
             Sun: {
-                easy: 'There is extra push to hand, so give it something heavy to move.',
+                easy: 'You may have more push than usual, so find it something worth shifting.',
                 hard: 'Pick one thing worth the effort and let the small contests go.',
             },
             Moon: {

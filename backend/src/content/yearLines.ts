@@ -12,7 +12,7 @@ export const SLOW_TRANSITS: TransitLines = {
             hard: 'You may want fewer people and more quiet for a while, and it is fine to ask for help with the load.',
         },
         Mercury: {
-            easy: 'A difficult subject will repay regular hours now more than bursts of brilliance.',
+            easy: 'Take up a difficult subject, and trust regular hours over bursts of brilliance.',
             hard: 'Doubts can make good editors, provided you let them see a draft.',
         },
         Venus: {

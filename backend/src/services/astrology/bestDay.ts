@@ -31,6 +31,6 @@ export function findBestDay({ text, windowDays, zone, chart, now }: Question): A
         to,
         best: best.day.date,
         alternatives: [second.day.date, third.day.date],
-        reasons: reasonsFor(best.factors, best.day.moon, topic, zone),
+        reasons: reasonsFor(best.factors, best.day.moon, topic, zone).concat(topic.caution ?? []),
     };
 }

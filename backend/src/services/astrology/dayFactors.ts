@@ -5,9 +5,9 @@ import {
     type Chart,
     type MoonDay,
     type PhaseName,
-    type Planet,
 } from '@phaseleaf/astro';
 
+import type { VisiblePlanet } from '../../content/skyWords';
 import type { QuickPlanet, Topic } from '../../content/topics';
 import type { MoonlitDay } from './localDays';
 import { isRetrogradeAt, longitudeAt } from './skyBlocks';
@@ -17,7 +17,7 @@ import { toneOf, wellPlaced, type Transit } from './transits';
 export type Factor = { points: number } & (
     | { kind: 'phase' | 'sign' | 'house' | 'weekend' }
     | { kind: 'retrograde'; planet: QuickPlanet }
-    | { kind: 'transit'; transit: Transit }
+    | { kind: 'transit'; transit: Transit & { passing: VisiblePlanet } }
 );
 
 const PHASE_POINTS: Record<PhaseName, Record<Topic['tide'], number>> = {
@@ -34,7 +34,7 @@ const PHASE_POINTS: Record<PhaseName, Record<Topic['tide'], number>> = {
 const POINTS = { signAllDay: 3, signPartOfDay: 2, house: 1.5, retrograde: -3, weekend: -4 };
 
 /** A transit is worth `points` when exact at midday, and nothing once it is `orb` degrees off. */
-const PASSING_PLANETS: readonly { passing: Planet; orb: number; points: number }[] = [
+const PASSING_PLANETS: readonly { passing: VisiblePlanet; orb: number; points: number }[] = [
     { passing: 'Moon', orb: 6, points: 2.5 },
     { passing: 'Sun', orb: 2, points: 2 },
     { passing: 'Mercury', orb: 2, points: 1.5 },

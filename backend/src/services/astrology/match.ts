@@ -6,9 +6,11 @@ import {
     LINK_NAMES,
     MATCH_TIPS,
     NO_LINK_LINE,
+    UNLINKED_LINES,
     type MatchArea,
 } from '../../content/matchLines';
 import { degreesFrom } from './skyBlocks';
+import { lineAt } from './wording';
 
 type Pairing = { planets: [Planet, Planet]; name: string };
 type Link = {
@@ -91,7 +93,7 @@ function matchText(links: Link[]): string {
     const weakest = ranked[ranked.length - 1];
 
     const passages = [strongest, ...ranked.filter((link) => link !== strongest)].map((link) => {
-        const line = AREA_LINES[link.area][link.aspect];
+        const line = areaLine(link);
         return link === weakest && link.score < TIP_BELOW
             ? `${line} ${MATCH_TIPS[link.area]}`
             : line;
@@ -99,9 +101,13 @@ function matchText(links: Link[]): string {
     return [opening(strongest), ...passages].join(' ');
 }
 
+function areaLine({ area, aspect, score }: Link): string {
+    return aspect === 'none' ? lineAt(UNLINKED_LINES[area], score) : AREA_LINES[area][aspect];
+}
+
 function opening({ aspect, name }: Link): string {
     if (aspect === 'none') return NO_LINK_LINE;
     return aspect === 'square'
-        ? `Your strongest link is a testing one, and it runs ${name}.`
+        ? `Your strongest link is also your most testing, and runs ${name}.`
         : `Your strongest link runs ${name}.`;
 }

@@ -32,7 +32,7 @@ export function placementPassage(
     });
     const later = signs.slice(1).map((sign) => `in ${sign}, ${meanings[sign]}`);
     const path = `${planet}, ${role}, moves from ${first} ${listOf(moves)}. In ${first} it ${verb} ${meanings[first]}; ${later.join('; ')}.`;
-    return houses ? `${path} The way leads through ${houses}.` : path;
+    return houses ? `${path} That takes it through ${houses}.` : path;
 }
 
 /** "your chart’s fourth house (home and roots)" */

@@ -1,10 +1,10 @@
-import { localTime, type MoonDay } from '@phaseleaf/astro';
+import { localTime, type CalendarDate, type MoonDay } from '@phaseleaf/astro';
 
 import { HOUSES, PHASE_WORDS, PLANET_GIFTS, SIGN_MOODS } from '../../content/skyWords';
 import type { Topic } from '../../content/topics';
 import type { Factor } from './dayFactors';
 import { uniqueBy } from './uniqueBy';
-import { capitalised, explainedTransitClause } from './wording';
+import { capitalised, explainedTransitClause, lineOfDay } from './wording';
 
 type Reason = { points: number; text: string };
 
@@ -16,7 +16,9 @@ export function reasonsFor(factors: Factor[], moon: MoonDay, topic: Topic, zone:
         const text = skyReason(factor, moon, topic, zone);
         return text ? [{ points: factor.points, text }] : [];
     });
-    return [...skyReasons, ...transitReasons(factors)].sort(strongestFirst).map(({ text }) => text);
+    return [...skyReasons, ...transitReasons(factors, moon.date)]
+        .sort(strongestFirst)
+        .map(({ text }) => text);
 }
 
 function skyReason(factor: Factor, moon: MoonDay, topic: Topic, zone: string): string | null {
@@ -50,7 +52,7 @@ function phaseReason({ phaseName, waxing }: MoonDay, topic: Topic): string {
     return `The day falls ${PHASE_WORDS[phaseName]}, ${isRising ? topic.waxing : topic.waning}.`;
 }
 
-function transitReasons(factors: Factor[]): Reason[] {
+function transitReasons(factors: Factor[], date: CalendarDate): Reason[] {
     const helpful = factors
         .filter((factor) => factor.kind === 'transit')
         .filter(({ points }) => points > 0)
@@ -58,10 +60,10 @@ function transitReasons(factors: Factor[]): Reason[] {
     const onePerPlanet = uniqueBy(helpful, ({ transit }) => transit.passing);
     return uniqueBy(onePerPlanet, ({ transit }) => transit.natal)
         .slice(0, MOST_TRANSITS)
-        .map(({ points, transit }) => ({
-            points,
-            text: `${capitalised(explainedTransitClause(transit))}. ${PLANET_GIFTS[transit.passing]}`,
-        }));
+        .map(({ points, transit }) => {
+            const gift = lineOfDay(PLANET_GIFTS[transit.passing], date);
+            return { points, text: `${capitalised(explainedTransitClause(transit))}. ${gift}` };
+        });
 }
 
 function strongestFirst(a: { points: number }, b: { points: number }): number {

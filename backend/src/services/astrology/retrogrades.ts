@@ -4,7 +4,7 @@ import { RETROGRADE_LINES } from '../../content/retrogradeLines';
 import type { QuickPlanet } from '../../content/topics';
 import type { LocalDay } from './localDays';
 import { isRetrogradeAt } from './skyBlocks';
-import { dateWithWeekday, dateWithYear, listOf } from './wording';
+import { dateSpan, dateWithWeekday, dateWithYear, listOf } from './wording';
 
 /** Empty in a week when the planet only moves forwards. */
 export function retrogradeOfWeek(planet: QuickPlanet, days: readonly LocalDay[]): string {
@@ -24,13 +24,14 @@ export function retrogradeOfWeek(planet: QuickPlanet, days: readonly LocalDay[])
 }
 
 export function mercuryRetrogradesOfYear(days: readonly LocalDay[]): string {
-    const turns = turningDays('Mercury', days).map(({ date }) => dateWithYear(date));
-    const spells = isRetrogradeAt('Mercury', days[0].start) ? [`until ${turns.shift()}`] : [];
-    for (let index = 0; index < turns.length; index += 2) {
-        const [from, to] = turns.slice(index);
-        spells.push(to ? `from ${from} to ${to}` : `from ${from} onwards`);
-    }
-    return `Leave some slack in your plans while Mercury is retrograde, or seems to move backwards: ${listOf(spells)}.`;
+    const turns = turningDays('Mercury', days);
+    const spells = turns.flatMap(({ date, end }, index) => {
+        if (!isRetrogradeAt('Mercury', end))
+            return index === 0 ? `until ${dateWithYear(date)}` : [];
+        const next = turns.at(index + 1);
+        return next ? dateSpan(date, next.date) : `for three weeks from ${dateWithYear(date)}`;
+    });
+    return `Mercury is retrograde, seeming to move backwards, ${listOf(spells)}. Leave some slack in the plans you make for those weeks.`;
 }
 
 function turningDays(planet: Planet, days: readonly LocalDay[]): LocalDay[] {

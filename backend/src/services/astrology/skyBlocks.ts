@@ -4,7 +4,6 @@ import {
     longitudeOf,
     MINUTE_MS,
     moonEventsBetween,
-    PLANETS,
     type MoonEvent,
     type Planet,
 } from '@phaseleaf/astro';
@@ -24,30 +23,33 @@ type Track = {
     turnsAt: number;
 };
 
-type Block = { start: number; moonEvents: MoonEvent[]; tracks: Record<Planet, Track> };
+/** Each part is worked out when first needed, since no ask looks at the costly outer planets. */
+type Block = { start: number; moonEvents?: MoonEvent[]; tracks: Partial<Record<Planet, Track>> };
 
 /** The sky is the same in every zone and for every user, so all requests share these. */
 const blocks = new Map<number, Block>();
 
 /** Read between two midnights, which is right to a tenth of a degree even for the moon. */
 export function longitudeAt(planet: Planet, timestamp: number): number {
-    const { start, tracks } = blockAt(timestamp);
-    const { longitudes } = tracks[planet];
-    const days = (timestamp - start) / DAY_MS;
+    const block = blockAt(timestamp);
+    const { longitudes } = trackOf(planet, block);
+    const days = (timestamp - block.start) / DAY_MS;
     const day = Math.floor(days);
     const travelled = degreesFrom(longitudes[day], longitudes[day + 1]) * (days - day);
     return (longitudes[day] + travelled + 360) % 360;
 }
 
 export function isRetrogradeAt(planet: Planet, timestamp: number): boolean {
-    const { startsRetrograde, turnsAt } = blockAt(timestamp).tracks[planet];
+    const { startsRetrograde, turnsAt } = trackOf(planet, blockAt(timestamp));
     return timestamp < turnsAt ? startsRetrograde : !startsRetrograde;
 }
 
 export function moonEventsCovering(from: number, to: number): MoonEvent[] {
     const events: MoonEvent[] = [];
     for (let start = blockAt(from).start; start <= to; start += BLOCK_MS) {
-        events.push(...blockAt(start).moonEvents);
+        const block = blockAt(start);
+        block.moonEvents ??= moonEventsBetween(new Date(start), new Date(start + BLOCK_MS));
+        events.push(...block.moonEvents);
     }
     return events;
 }
@@ -66,18 +68,13 @@ function blockAt(timestamp: number): Block {
         const [oldest] = blocks.keys();
         blocks.delete(oldest);
     }
-    const block = computeBlock(number * BLOCK_MS);
+    const block = { start: number * BLOCK_MS, tracks: {} };
     blocks.set(number, block);
     return block;
 }
 
-function computeBlock(start: number): Block {
-    const tracks = PLANETS.map((planet) => [planet, computeTrack(planet, start)]);
-    return {
-        start,
-        moonEvents: moonEventsBetween(new Date(start), new Date(start + BLOCK_MS)),
-        tracks: Object.fromEntries(tracks),
-    };
+function trackOf(planet: Planet, { start, tracks }: Block): Track {
+    return (tracks[planet] ??= computeTrack(planet, start));
 }
 
 function computeTrack(planet: Planet, start: number): Track {

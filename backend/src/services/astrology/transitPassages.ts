@@ -25,8 +25,8 @@ export function byDate(a: DatedTransit, b: DatedTransit): number {
 }
 
 /**
- * For each transit, what happens and what to make of it. The date leads and follows in turn, and
- * a planet of the chart is explained only the first time.
+ * For each transit, what happens and what to make of it. Neighbours differ in shape, and a
+ * planet of the chart is explained only the first time.
  */
 export function transitPassages(
     transits: readonly DatedTransit[],
@@ -41,7 +41,8 @@ export function transitPassages(
 
         if (transits[index - 1]?.date === date) return `At the same time, ${clause}. ${advice}`;
         if (index % 2 === 0) return `${capitalised(sayWhen(date))}, ${clause}. ${advice}`;
-        return `${capitalised(clause)}${isNew ? ',' : ''} ${sayWhen(date)}. ${advice}`;
+        if (isNew) return `Then ${sayWhen(date)}, ${clause}. ${advice}`;
+        return `${capitalised(clause)} ${sayWhen(date)}. ${advice}`;
     });
 }
 

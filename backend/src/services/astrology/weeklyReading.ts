@@ -43,7 +43,7 @@ const FOCUS: Record<WeeklyKind, Focus> = {
     },
 };
 
-const QUARTERS: readonly PhaseName[] = ['new', 'firstQuarter', 'full', 'lastQuarter'];
+const HALF_MOONS: readonly PhaseName[] = ['firstQuarter', 'lastQuarter'];
 const MOST_TRANSITS = 3;
 
 export function weeklyParagraphs(kind: WeeklyKind, days: MoonlitDay[], chart: Chart): string[] {
@@ -70,7 +70,9 @@ export function weeklyParagraphs(kind: WeeklyKind, days: MoonlitDay[], chart: Ch
 }
 
 function phasePassage(days: MoonlitDay[], { risingSign }: Chart): string {
-    const quarterDay = days.find(({ moon }) => QUARTERS.includes(moon.phaseName));
+    const quarterDay =
+        days.find(({ moon }) => moon.lunation) ??
+        days.find(({ moon }) => HALF_MOONS.includes(moon.phaseName));
     const { date, moon } = quarterDay ?? days[0];
     const { event, advice } = PHASE_LINES[moon.phaseName];
     const line = lineOfWeek(advice, days[0].date);

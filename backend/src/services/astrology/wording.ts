@@ -11,6 +11,8 @@ const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', {
 });
 const LIST = new Intl.ListFormat('en-GB');
 
+const A_MONDAY = '1900-01-01';
+
 /** "Tuesday 12 January" */
 export function dateWithWeekday(date: CalendarDate): string {
     return `${WEEKDAY.format(new Date(date))} ${DAY_AND_MONTH.format(new Date(date))}`;
@@ -19,6 +21,12 @@ export function dateWithWeekday(date: CalendarDate): string {
 /** "12 January 2027" */
 export function dateWithYear(date: CalendarDate): string {
     return `${DAY_AND_MONTH.format(new Date(date))} ${date.slice(0, 4)}`;
+}
+
+/** "from 9 February to 3 March 2027" */
+export function dateSpan(from: CalendarDate, to: CalendarDate): string {
+    const sameYear = from.slice(0, 4) === to.slice(0, 4);
+    return `from ${sameYear ? DAY_AND_MONTH.format(new Date(from)) : dateWithYear(from)} to ${dateWithYear(to)}`;
 }
 
 export function listOf(items: readonly string[]): string {
@@ -31,7 +39,8 @@ export function capitalised(text: string): string {
 
 /** "the moon stands opposite your Venus" */
 export function transitClause({ passing, aspect, natal }: Transit): string {
-    return `${nameInSky(passing)} ${ASPECT_VERBS[aspect]} your ${natal}`;
+    const whose = passing === natal ? 'your own' : 'your';
+    return `${nameInSky(passing)} ${ASPECT_VERBS[aspect]} ${whose} ${natal}`;
 }
 
 /** "the moon stands opposite your Mars, the source of your drive" */
@@ -39,9 +48,18 @@ export function explainedTransitClause(transit: Transit): string {
     return `${transitClause(transit)}, ${CHART_MEANINGS[transit.natal]}`;
 }
 
+/** Counts round and round the lines. */
+export function lineAt(lines: readonly string[], count: number): string {
+    return lines[count % lines.length];
+}
+
+export function lineOfDay(lines: readonly string[], date: CalendarDate): string {
+    return lineAt(lines, daysBetween(A_MONDAY, date));
+}
+
 /** Takes the lines in turn, so that no two weeks running have the same one. */
-export function lineOfWeek(lines: readonly string[], monday: CalendarDate): string {
-    return lines[Math.floor(daysBetween('1900-01-01', monday) / 7) % lines.length];
+export function lineOfWeek(lines: readonly string[], date: CalendarDate): string {
+    return lineAt(lines, Math.floor(daysBetween(A_MONDAY, date) / 7));
 }
 
 function nameInSky(planet: Planet): string {
