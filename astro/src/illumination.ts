@@ -1,8 +1,9 @@
 import { DAY_MS } from './calendarDate';
+import { cubicThrough } from './cubic';
 import { firstFrom, isLight, lastBefore } from './eventLookup';
 import type { MoonEvent } from './moonEvents';
 
-/** The lit fraction, read off the cubic (in Lagrange's form) through the four nearest midnights. */
+/** The lit fraction, read off the cubic through the four nearest midnights. */
 export function illuminationAt(timestamp: number, events: readonly MoonEvent[]): number {
     const previous = lastBefore(timestamp, events, isLight);
     const beforePrevious = lastBefore(previous.at, events, isLight);
@@ -10,10 +11,9 @@ export function illuminationAt(timestamp: number, events: readonly MoonEvent[]):
     const afterNext = firstFrom(next.at + DAY_MS, events, isLight);
 
     const t = (timestamp - previous.at) / DAY_MS;
-    const fraction =
-        (-beforePrevious.fraction * t * (t - 1) * (t - 2)) / 6 +
-        (previous.fraction * (t + 1) * (t - 1) * (t - 2)) / 2 -
-        (next.fraction * (t + 1) * t * (t - 2)) / 2 +
-        (afterNext.fraction * (t + 1) * t * (t - 1)) / 6;
+    const fraction = cubicThrough(
+        [beforePrevious.fraction, previous.fraction, next.fraction, afterNext.fraction],
+        t,
+    );
     return Math.min(Math.max(fraction, 0), 1);
 }

@@ -1,7 +1,8 @@
 import { Body, Ecliptic, EclipticGeoMoon, GeoVector, SunPosition } from 'astronomy-engine';
 
 import { turnBetween } from './angles';
-import { HOUR_MS } from './calendarDate';
+import { MINUTE_MS } from './calendarDate';
+import { plutoFromEarth } from './pluto';
 
 /** As astrology counts them, with the Sun and the Moon. */
 export const PLANETS = [
@@ -23,16 +24,21 @@ export type Planet = (typeof PLANETS)[number];
 export function longitudeOf(planet: Planet, moment: Date): number {
     if (planet === 'Sun') return SunPosition(moment).elon;
     if (planet === 'Moon') return EclipticGeoMoon(moment).lon;
+    if (planet === 'Pluto') return Ecliptic(plutoFromEarth(moment)).elon;
     return Ecliptic(GeoVector(Body[planet], moment, true)).elon;
 }
 
 export function isRetrograde(planet: Planet, moment: Date): boolean {
+    return isRetrogradeFrom(longitudeOf(planet, moment), planet, moment);
+}
+
+/** For a caller that already has the planet's longitude at that moment. */
+export function isRetrogradeFrom(longitude: number, planet: Planet, moment: Date): boolean {
     if (planet === 'Sun' || planet === 'Moon') return false;
 
-    // Looking only ahead of the moment would date every turn too early.
-    const before = longitudeOf(planet, new Date(moment.getTime() - HOUR_MS));
-    const after = longitudeOf(planet, new Date(moment.getTime() + HOUR_MS));
-    return turnBetween(before, after) < 0;
+    // A turn is dated early by half of this step, so it must stay short.
+    const aMinuteLater = longitudeOf(planet, new Date(moment.getTime() + MINUTE_MS));
+    return turnBetween(longitude, aMinuteLater) < 0;
 }
 
 export function longitudesAt(moment: Date): Record<Planet, number> {

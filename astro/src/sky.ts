@@ -1,5 +1,5 @@
 import { aspectsAmong, type Aspect } from './aspects';
-import { isRetrograde, longitudesAt, PLANETS, type Planet } from './planets';
+import { isRetrogradeFrom, longitudesAt, PLANETS, type Planet } from './planets';
 import { signAt, type Sign } from './signs';
 
 export type Sky = { moonSign: Sign; retrogrades: Planet[]; aspects: Aspect[] };
@@ -10,7 +10,9 @@ export function skyAt(moment: Date): Sky {
     const longitudes = longitudesAt(moment);
     return {
         moonSign: signAt(longitudes.Moon),
-        retrogrades: PLANETS.filter((planet) => isRetrograde(planet, moment)),
+        retrogrades: PLANETS.filter((planet) =>
+            isRetrogradeFrom(longitudes[planet], planet, moment),
+        ),
         aspects: aspectsAmong(longitudes, MAX_ORB),
     };
 }
