@@ -58,10 +58,12 @@ function middleMinuteOf(span: RisingSpan, { date, rules }: RisingDay): RisingTim
     for (const candidate of [middle, middle + MINUTE_MS]) {
         const birthTime = timeShownAt(candidate, rules);
         const occurrences = timestampsShowing(wallClockOf(date, birthTime), rules);
-        const index = occurrences.findIndex((at) => at >= span.start && at < span.end);
-        if (index === -1) continue;
+        const minute = occurrences.find((at) => Math.abs(candidate - at) < MINUTE_MS);
+        if (minute === undefined || minute < span.start || minute >= span.end) continue;
         if (occurrences.length === 1) return { birthTime, windowMin };
-        return { birthTime, birthTimeOccurrence: index === 0 ? 'first' : 'second', windowMin };
+
+        const birthTimeOccurrence = minute === occurrences[0] ? 'first' : 'second';
+        return { birthTime, birthTimeOccurrence, windowMin };
     }
     return null;
 }
