@@ -1,9 +1,10 @@
 import type { Planet } from '@phaseleaf/astro';
 
+export type PlanetPair = `${Planet} ${Planet}`;
 export type AspectMood = 'joined' | 'easy' | 'tense';
 
 /** Each phrase must read well after every one of `MEANING_LEAD_INS`. A pair is listed once. */
-export const ASPECT_MEANINGS: Partial<Record<`${Planet} ${Planet}`, Record<AspectMood, string>>> = {
+export const ASPECT_MEANINGS: Partial<Record<PlanetPair, Record<AspectMood, string>>> = {
     'Sun Moon': {
         joined: 'a clean page, with head and heart wanting the same thing',
         easy: 'feeling at home with what you are doing',
@@ -20,7 +21,7 @@ export const ASPECT_MEANINGS: Partial<Record<`${Planet} ${Planet}`, Record<Aspec
         tense: 'a choice between pleasing others and pleasing yourself',
     },
     'Sun Mars': {
-        joined: 'the nerve to begin something',
+        joined: 'the drive to begin something',
         easy: 'steady courage and effort that feels good',
         tense: 'short tempers and an itch to compete',
     },
@@ -166,7 +167,7 @@ export const ASPECT_MEANINGS: Partial<Record<`${Planet} ${Planet}`, Record<Aspec
     },
     'Mars Uranus': {
         joined: 'a sudden urge to break loose',
-        easy: 'the daring to try another way',
+        easy: 'the nerve to try another way',
         tense: 'impatience with rules and delays',
     },
     'Mars Neptune': {

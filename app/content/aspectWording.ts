@@ -13,15 +13,19 @@ export const ASPECT_WORDING: Record<AspectName, AspectWording> = {
             'are passing each other in our sky',
             'share the same patch of sky',
             'look close together from Earth',
+            'have drawn level on their way round the sky',
+            'are meeting, as seen from here',
         ],
     },
     sextile: {
         mood: 'easy',
         title: 'get along',
         sightings: [
-            'are two signs apart, a friendly distance',
+            'are at a friendly angle, seen from Earth',
             'sit a comfortable sixth of a circle apart',
             'make a gentle angle of about 60 degrees',
+            'are spaced like clock hands at two o’clock',
+            'keep a neighbourly distance in our sky',
         ],
     },
     square: {
@@ -31,6 +35,8 @@ export const ASPECT_WORDING: Record<AspectName, AspectWording> = {
             'stand at a right angle, seen from Earth',
             'are an awkward quarter of a circle apart',
             'make a sharp corner in our sky',
+            'are set like clock hands at three o’clock',
+            'lie an uneasy 90 degrees apart',
         ],
     },
     trine: {
@@ -39,7 +45,9 @@ export const ASPECT_WORDING: Record<AspectName, AspectWording> = {
         sightings: [
             'are a third of a circle apart, the easiest angle',
             'make a wide, relaxed angle in our sky',
-            'keep an easy distance of four signs',
+            'keep an easy distance of 120 degrees',
+            'are spread like clock hands at four o’clock',
+            'mark two corners of an even triangle round Earth',
         ],
     },
     opposition: {
@@ -49,11 +57,13 @@ export const ASPECT_WORDING: Record<AspectName, AspectWording> = {
             'are on opposite sides of our sky',
             'have Earth in between them',
             'sit across the sky like two ends of a seesaw',
+            'are half a circle apart',
+            'take turns in the sky, one rising as the other sets',
         ],
     },
 };
 
-/** One for each planet, so that no two aspects of the same planet have to share one. */
+/** Fourteen of these against five sightings, so that no two pairs of planets share both. */
 export const MEANING_LEAD_INS: readonly string[] = [
     'People link this with',
     'Astrologers take it to mean',
@@ -65,4 +75,8 @@ export const MEANING_LEAD_INS: readonly string[] = [
     'In astrology, this points to',
     'It is said to go with',
     'Star lore ties this to',
+    'The usual reading is',
+    'That is thought to signal',
+    'Its traditional theme is',
+    'For chart readers, it speaks of',
 ];

@@ -1,6 +1,6 @@
-import { PLANETS, type Aspect, type Planet, type Sign } from '@phaseleaf/astro';
+import type { Aspect, Planet, Sign } from '@phaseleaf/astro';
 
-import { ASPECT_MEANINGS } from '@/content/aspectMeanings';
+import { ASPECT_MEANINGS, type PlanetPair } from '@/content/aspectMeanings';
 import { ASPECT_WORDING, MEANING_LEAD_INS } from '@/content/aspectWording';
 import { MOON_SIGN_LINES } from '@/content/moonSignLines';
 import { RETROGRADE_LINES } from '@/content/retrogradeLines';
@@ -21,16 +21,21 @@ export function aspectTitle({ planets, name }: Aspect): string {
 }
 
 export function aspectLine({ planets, name }: Aspect): string {
-    const [first, second] = planets;
-    const meanings = ASPECT_MEANINGS[`${first} ${second}`] ?? ASPECT_MEANINGS[`${second} ${first}`];
-    if (!meanings) throw new RangeError(`${first} makes no aspect to ${second}`);
+    const pair = pairOf(planets);
+    const meanings = ASPECT_MEANINGS[pair];
+    if (!meanings) throw new RangeError(`Not a pair of planets: ${pair}`);
 
     // The pair picks the wording, so cards differ from each other but not from visit to visit.
-    const turn = PLANETS.indexOf(first) + PLANETS.indexOf(second);
+    const turn = Object.keys(ASPECT_MEANINGS).indexOf(pair);
     const { mood, sightings } = ASPECT_WORDING[name];
     const sighting = sightings[turn % sightings.length];
     const leadIn = MEANING_LEAD_INS[turn % MEANING_LEAD_INS.length];
     return `${subjectOf(planets)} ${sighting}. ${leadIn} ${meanings[mood]}.`;
+}
+
+function pairOf([first, second]: Aspect['planets']): PlanetPair {
+    const pair: PlanetPair = `${first} ${second}`;
+    return pair in ASPECT_MEANINGS ? pair : `${second} ${first}`;
 }
 
 function subjectOf([first, second]: Aspect['planets']): string {
