@@ -1,5 +1,5 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { LimitedAction } from '../services/clientLimitService';
 import { Refusal } from '../services/refusal';
 import type { Services } from '../services/services';

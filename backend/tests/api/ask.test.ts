@@ -1,0 +1,85 @@
+import { DAY_MS, HOUR_MS } from '@phaseleaf/astro';
+import { ANA, BEN, inParallel } from '../support/samples';
+import {
+    countStatus,
+    createTestApi,
+    refusal,
+    type TestApi,
+    type TestUser,
+} from '../support/testApi';
+import { setUpDatabase } from '../support/testDatabase';
+
+const database = setUpDatabase();
+let api: TestApi;
+let ana: TestUser;
+
+beforeEach(async () => {
+    api = await createTestApi(database);
+    ana = await api.signUp(ANA);
+    await ana.buy('monthly');
+});
+
+const HAIRCUT = { text: 'Best day for a haircut', windowDays: 7, zone: 'Europe/Berlin' };
+
+const ask = (changes: object = {}) => ana.post('/ask', { ...HAIRCUT, ...changes });
+const askAtOnce = (times: number) => inParallel(times, () => ask());
+
+it('searches 90 days from the local today by default', async () => {
+    const { body } = await ask({ windowDays: undefined, zone: 'Pacific/Auckland' });
+    expect(body).toMatchObject({ from: '2027-03-11', to: '2027-06-08' });
+});
+
+it('refuses someone with only the one-time unlock', async () => {
+    const ben = await api.signUp(BEN);
+    await ben.buy('birthTimeUnlock');
+    expect(await ben.post('/ask', HAIRCUT)).toMatchObject(refusal(403, 'plan_required'));
+});
+
+it('refuses once the plan has lapsed', async () => {
+    api.passTime(31 * DAY_MS);
+    expect(await ask()).toMatchObject(refusal(403, 'plan_required'));
+});
+
+it('needs birth data', async () => {
+    const ben = await api.signIn(BEN);
+    await ben.buy('monthly');
+    expect(await ben.post('/ask', HAIRCUT)).toMatchObject(refusal(409, 'birth_data_required'));
+});
+
+it('does not time medical treatment', async () => {
+    expect(await ask({ text: 'My knee surgery' })).toMatchObject(refusal(422, 'medical_request'));
+});
+
+describe('the daily limit', () => {
+    it('answers 20 of 50 parallel asks', async () => {
+        expect(countStatus(await askAtOnce(50), 200)).toBe(20);
+    });
+
+    it('does not count a refused ask', async () => {
+        await ask({ text: 'My knee surgery' });
+        expect(countStatus(await askAtOnce(20), 200)).toBe(20);
+    });
+
+    it('does not count a failed ask', async () => {
+        jest.spyOn(database.repositories.asks, 'add').mockRejectedValueOnce(new Error('down'));
+        await ask();
+        expect(countStatus(await askAtOnce(20), 200)).toBe(20);
+    });
+
+    it.each([
+        ['Europe/Berlin', 'tomorrow at 01:00'],
+        ['America/Los_Angeles', 'today at 16:00'],
+    ])('tells someone in %s to ask again %s', async (zone, when) => {
+        await askAtOnce(20);
+        expect((await ask({ zone })).body).toEqual({
+            code: 'ask_limit',
+            message: expect.stringContaining(when),
+        });
+    });
+
+    it('renews at midnight UTC', async () => {
+        await askAtOnce(20);
+        api.passTime(12 * HOUR_MS);
+        expect((await ask()).status).toBe(200);
+    });
+});

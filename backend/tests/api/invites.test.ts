@@ -1,0 +1,184 @@
+import { ANA, BEN, CAI, inParallel, PARIS_BIRTH } from '../support/samples';
+import { createTestApi, refusal, type TestApi, type TestUser } from '../support/testApi';
+import { setUpDatabase } from '../support/testDatabase';
+
+const database = setUpDatabase();
+let api: TestApi;
+let ana: TestUser;
+
+beforeEach(async () => {
+    api = await createTestApi(database);
+    ana = await api.signUp(ANA);
+});
+
+const inviteMails = () => api.mails.filter(({ subject }) => subject.includes('invited'));
+
+async function removeOnlyFriend(user: TestUser): Promise<void> {
+    const [{ id }] = await user.friends();
+    await user.delete(`/friends/${id}`);
+}
+
+describe('inviting', () => {
+    it('lists the address as pending', async () => {
+        await ana.invite(BEN);
+        expect(await ana.friends()).toMatchObject([{ email: BEN, status: 'pending', match: null }]);
+    });
+
+    it('mails the address and names the inviter', async () => {
+        await ana.invite(BEN);
+        expect(inviteMails()).toMatchObject([{ to: BEN, text: expect.stringContaining(ANA) }]);
+    });
+
+    it('refuses one’s own address in any letter case', async () => {
+        expect(await ana.invite('ANA@example.com')).toMatchObject(refusal(400, 'own_email'));
+    });
+
+    it('refuses a duplicate in any letter case', async () => {
+        await ana.invite(BEN);
+        expect(await ana.invite('Ben@Example.com')).toMatchObject(refusal(409, 'duplicate_invite'));
+    });
+
+    it('refuses someone who is already a friend', async () => {
+        await ana.invite(BEN);
+        const ben = await api.signUp(BEN);
+        expect(await ben.invite(ANA)).toMatchObject(refusal(409, 'duplicate_invite'));
+    });
+
+    it('needs birth data', async () => {
+        const ben = await api.signIn(BEN);
+        expect(await ben.invite(CAI)).toMatchObject(refusal(409, 'birth_data_required'));
+    });
+
+    it('sends one mail for the same invite made many times at once', async () => {
+        await inParallel(10, () => ana.invite(BEN));
+        expect(inviteMails()).toHaveLength(1);
+    });
+
+    it('sends no second mail after removing and inviting again', async () => {
+        await ana.invite(BEN);
+        await removeOnlyFriend(ana);
+        expect((await ana.invite(BEN)).status).toBe(204);
+        expect(inviteMails()).toHaveLength(1);
+    });
+
+    it('sends 20 of 50 parallel invites in a day', async () => {
+        await inParallel(50, (index) => ana.invite(`friend${index}@example.com`));
+        expect(inviteMails()).toHaveLength(20);
+    });
+
+    it('can be tried again after the mail failed', async () => {
+        jest.spyOn(api.mailer, 'send').mockRejectedValueOnce(new Error('down'));
+        expect(await ana.invite(BEN)).toMatchObject(refusal(424, 'mail_failed'));
+        await ana.invite(BEN);
+        expect(inviteMails()).toHaveLength(1);
+    });
+});
+
+describe('an invited newcomer', () => {
+    beforeEach(() => ana.invite(BEN));
+
+    it('sees who invited them before they have birth data', async () => {
+        const ben = await api.signIn(BEN);
+        expect(await ben.friends()).toMatchObject([{ email: ANA, status: 'request' }]);
+    });
+
+    it('cannot accept before they have birth data', async () => {
+        const ben = await api.signIn(BEN);
+        const [{ id }] = await ben.friends();
+        expect(await ben.post(`/friends/${id}/accept`)).toMatchObject(
+            refusal(409, 'birth_data_required'),
+        );
+    });
+
+    it('joins on first saving birth data', async () => {
+        await api.signUp(BEN);
+        expect(await ana.friends()).toMatchObject([{ email: BEN, status: 'joined' }]);
+    });
+
+    it('keeps an unticked invite as a request', async () => {
+        const cai = await api.signUp(CAI);
+        await cai.invite(BEN);
+        const [{ id }] = await cai.friends();
+        const ben = await api.signUp(BEN, { ...PARIS_BIRTH, joinInvites: [id] });
+        expect(await ben.friends()).toMatchObject([
+            { email: ANA, status: 'request' },
+            { email: CAI, status: 'joined' },
+        ]);
+    });
+
+    it('joins nothing on a later save', async () => {
+        const ben = await api.signUp(BEN, { ...PARIS_BIRTH, joinInvites: [] });
+        await ben.put('/profile', PARIS_BIRTH);
+        expect(await ben.friends()).toMatchObject([{ status: 'request' }]);
+    });
+
+    it('is the only one who can join with the invite’s id', async () => {
+        const [{ id }] = await ana.friends();
+        await api.signUp(CAI, { ...PARIS_BIRTH, joinInvites: [id] });
+        expect(await ana.friends()).toMatchObject([{ status: 'pending' }]);
+    });
+});
+
+describe('an invited account', () => {
+    let ben: TestUser;
+
+    beforeEach(async () => {
+        ben = await api.signUp(BEN);
+        await ana.invite(BEN);
+    });
+
+    it('looks to the inviter like an address without one', async () => {
+        expect(await ana.friends()).toEqual([
+            { id: expect.any(String), email: BEN, status: 'pending', match: null },
+        ]);
+    });
+
+    it('joins by accepting', async () => {
+        const [{ id }] = await ben.friends();
+        await ben.post(`/friends/${id}/accept`);
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+
+    it('cannot be accepted for by the inviter', async () => {
+        const [{ id }] = await ana.friends();
+        expect(await ana.post(`/friends/${id}/accept`)).toMatchObject(refusal(404, 'not_found'));
+    });
+
+    it('no longer sees a request that it declined', async () => {
+        await removeOnlyFriend(ben);
+        expect(await ben.friends()).toEqual([]);
+    });
+
+    it('changes nothing for the inviter by declining', async () => {
+        const before = [await ana.friends(), await ana.invite(BEN)];
+        await removeOnlyFriend(ben);
+        expect([await ana.friends(), await ana.invite(BEN)]).toEqual(before);
+    });
+
+    it('can undo a decline by inviting back', async () => {
+        await removeOnlyFriend(ben);
+        await ben.invite(ANA);
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+});
+
+describe('races', () => {
+    it('makes one friendship of crossed invites', async () => {
+        await inParallel(15, async (index) => {
+            const email = `friend${index}@example.com`;
+            const friend = await api.signUp(email);
+            await Promise.all([ana.invite(email), friend.invite(ANA)]);
+            expect(await friend.friends()).toMatchObject([{ email: ANA, status: 'joined' }]);
+        });
+    });
+
+    it('leaves an invite that races a sign-up joined, or there to accept', async () => {
+        await inParallel(15, async (index) => {
+            const email = `friend${index}@example.com`;
+            const friend = await api.signIn(email);
+            await Promise.all([ana.invite(email), friend.put('/profile', PARIS_BIRTH)]);
+            const [{ status }] = await friend.friends();
+            expect(['joined', 'request']).toContain(status);
+        });
+    });
+});
