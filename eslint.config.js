@@ -6,15 +6,22 @@ const APP_LAYERS = ['app', 'components', 'hooks', 'contexts', 'services'].map(
     (name) => `app/${name}`,
 );
 
+const BACKEND_LAYERS = ['controllers', 'services', 'repositories', 'entities'].map(
+    (name) => `backend/src/${name}`,
+);
+
 const oneWay = (layers) =>
     layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
 const zones = [
     ...oneWay(APP_LAYERS),
+    ...oneWay(BACKEND_LAYERS),
+    ...oneWay(['dev', 'app', 'contract', 'astro']),
+    ...oneWay(['dev', 'backend', 'contract', 'astro']),
+    { target: 'app', from: 'backend' },
+    { target: 'backend', from: 'app' },
     { target: APP_LAYERS, from: 'app/phone', message: 'Only entry points import the phone.' },
     { target: 'app/components/ui', from: 'app', except: ['./components/ui', './theme'] },
-    { target: ['app', 'astro'], from: 'dev', message: 'Shipped code never imports dev/.' },
-    { target: 'astro', from: 'app' },
 ];
 
 module.exports = defineConfig([

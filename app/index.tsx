@@ -1,5 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { phoneServices } from './phone/services';
+import { createPhoneServices } from './phone/services';
+import { registerWidgetTask } from './phone/widget';
 
-registerRootComponent(() => <App services={phoneServices} />);
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!serverUrl)
+    throw new Error('Build the app with EXPO_PUBLIC_API_URL set to the server’s address.');
+
+const services = createPhoneServices(serverUrl);
+
+registerRootComponent(() => <App services={services} />);
+registerWidgetTask();

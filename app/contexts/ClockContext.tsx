@@ -9,8 +9,13 @@ import { useServices } from './ServicesContext';
 type Clock = Region & { today: CalendarDate; format: Formats };
 
 const ClockContext = createContext<Clock | null>(null);
+const NowContext = createContext<Date | null>(null);
 
+/** Changes only with the date or the phone's settings. */
 export const useClock = () => useRequired(ClockContext);
+
+/** Changes every minute. */
+export const useNow = () => useRequired(NowContext);
 
 function clockIn(region: Region): Clock {
     const today = localDate(new Date(), region.zone);
@@ -21,6 +26,7 @@ function clockIn(region: Region): Clock {
 export function ClockProvider({ children }: { children: ReactNode }) {
     const { readRegion } = useServices();
     const [clock, setClock] = useState(() => clockIn(readRegion()));
+    const [now, setNow] = useState(() => new Date());
 
     useEffect(() => {
         let timer: ReturnType<typeof setTimeout> | undefined;
@@ -28,6 +34,7 @@ export function ClockProvider({ children }: { children: ReactNode }) {
         function check() {
             const next = clockIn(readRegion());
             setClock((known) => (JSON.stringify(known) === JSON.stringify(next) ? known : next));
+            setNow(new Date());
             clearTimeout(timer);
             timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
         }
@@ -40,5 +47,9 @@ export function ClockProvider({ children }: { children: ReactNode }) {
         };
     }, [readRegion]);
 
-    return <ClockContext value={clock}>{children}</ClockContext>;
+    return (
+        <ClockContext value={clock}>
+            <NowContext value={now}>{children}</NowContext>
+        </ClockContext>
+    );
 }

@@ -11,7 +11,7 @@ export const useDiary = () => useRequired(DiaryContext);
 
 type Props = { userId: string; children: ReactNode };
 
-/** Give it `userId` as its key too, so that nothing of one account outlives it. */
+/** For another user it must be mounted anew. */
 export function DiaryProvider({ userId, children }: Props) {
     const services = useServices();
     const { zone } = useClock();

@@ -3,11 +3,13 @@ import { createContext, useState, type ReactNode } from 'react';
 import { useClock } from './ClockContext';
 import { useRequired } from './required';
 
-type ShownDay = { shownDate: CalendarDate; show: (date: CalendarDate) => void };
+// Two contexts, so that a swipe does not redraw the screens that only link to a day.
+const ShownDateContext = createContext<CalendarDate | null>(null);
+const ShowDayContext = createContext<((date: CalendarDate) => void) | null>(null);
 
-const ShownDayContext = createContext<ShownDay | null>(null);
+export const useShownDate = () => useRequired(ShownDateContext);
 
-export const useShownDay = () => useRequired(ShownDayContext);
+export const useShowDay = () => useRequired(ShowDayContext);
 
 /** The top sheet of the pad. It follows today until the user turns to another day. */
 export function ShownDayProvider({ children }: { children: ReactNode }) {
@@ -18,8 +20,8 @@ export function ShownDayProvider({ children }: { children: ReactNode }) {
     if (otherDate === today) setOtherDate(null);
 
     return (
-        <ShownDayContext value={{ shownDate: otherDate ?? today, show: setOtherDate }}>
-            {children}
-        </ShownDayContext>
+        <ShowDayContext value={setOtherDate}>
+            <ShownDateContext value={otherDate ?? today}>{children}</ShownDateContext>
+        </ShowDayContext>
     );
 }

@@ -1,13 +1,19 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from '@/services/backup/files';
 
+// A shared file must outlive the share sheet, because the receiving app may read it later.
+const sharedFolder = () => new Directory(Paths.cache, 'exports');
+
 export const files: Files = {
     async share(name, json) {
-        const file = new File(Paths.cache, name);
-        file.create({ overwrite: true });
+        const file = new File(sharedFolder(), name);
+        file.create({ intermediates: true, overwrite: true });
         file.write(json);
         await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    async discardShared() {
+        if (sharedFolder().exists) sharedFolder().delete();
     },
     // Any type of file, since mail and cloud apps often label JSON as something else.
     pick: async () => (await File.pickFileAsync({ mimeTypes: '*/*' })).result,

@@ -1,21 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { Services } from '@/services/services';
+import { billing } from './billing';
 import { phoneCalendar } from './calendar';
 import { confirm } from './confirm';
 import { files } from './files';
 import { notifier } from './notifier';
 import { Pager } from './Pager';
 import { AndroidPicker, IosPicker } from './Picker';
+import { push } from './push';
 import { readRegion } from './region';
+import { tokenVault } from './tokenVault';
+import { transcriber } from './transcriber';
+import { widget } from './widget';
 
-export const phoneServices: Services = {
-    storage: AsyncStorage,
-    readRegion,
-    calendar: phoneCalendar,
-    notifier,
-    files,
-    confirm,
-    Pager,
-    Picker: Platform.OS === 'ios' ? IosPicker : AndroidPicker,
-};
+export function createPhoneServices(serverUrl: string): Services {
+    return {
+        server: { url: serverUrl, fetch },
+        storage: AsyncStorage,
+        tokenVault,
+        readRegion,
+        calendar: phoneCalendar,
+        notifier,
+        push,
+        billing,
+        transcriber,
+        widget,
+        files,
+        confirm,
+        Pager,
+        Picker: Platform.OS === 'ios' ? IosPicker : AndroidPicker,
+    };
+}

@@ -1,5 +1,19 @@
+import { createStandInBilling } from '@phaseleaf/dev-stand-ins/billing';
+import { createStandInPush } from '@phaseleaf/dev-stand-ins/push';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { App } from '@/App';
-import { phoneServices } from '@/phone/services';
+import { createPhoneServices } from '@/phone/services';
+import { registerWidgetTask } from '@/phone/widget';
 
-registerRootComponent(() => <App services={phoneServices} />);
+// The dev server runs on the computer that serves this bundle.
+const computer = Constants.expoConfig?.hostUri?.split(':')[0];
+
+const services = {
+    ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${computer}:8080`),
+    billing: createStandInBilling(),
+    push: createStandInPush(),
+};
+
+registerRootComponent(() => <App services={services} />);
+registerWidgetTask();

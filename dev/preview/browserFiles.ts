@@ -8,6 +8,7 @@ export const browserFiles: Files = {
         link.download = name;
         link.click();
     },
+    discardShared: async () => {},
     pick: () =>
         new Promise((resolve) => {
             const input = document.createElement('input');

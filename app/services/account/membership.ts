@@ -1,0 +1,29 @@
+import { createBirthTest } from '../birthTime/birthTest';
+import type { Services } from '../services';
+import type { Account } from './account';
+import { createPurchases } from './purchases';
+
+export type Membership = ReturnType<typeof createMembership>;
+
+/** What a signed-in account keeps on the phone until the server has heard of it. */
+export function createMembership(services: Services, account: Account, userId: string) {
+    const purchases = createPurchases(services, account, userId);
+    const birthTest = createBirthTest(services.storage, account, userId);
+
+    async function sendPushToken() {
+        const token = await services.push.register();
+        if (token) await account.api.savePushToken(token);
+    }
+
+    /** Whatever fails here is tried again at the next start or return to the foreground. */
+    async function catchUp() {
+        const steps = [purchases.resend, purchases.sendRenewals, birthTest.sendSign, sendPushToken];
+        const isOnline = await account.refresh().then(
+            () => true,
+            () => false,
+        );
+        if (isOnline) for (const step of steps) await step().catch(() => {});
+    }
+
+    return { purchases, birthTest, catchUp };
+}

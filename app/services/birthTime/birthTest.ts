@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { TEST_QUESTIONS } from '@/content/testQuestions';
+import type { Account } from '../account/account';
+import { userKey, type KeyValueStorage } from '../storage';
+import { createStoredValue } from '../storedValue';
+import { birthOf } from './birthForm';
+import { scoreAnswers } from './scoring';
+
+const takenSchema = z.object({
+    /** The chosen option of each question. The result is worked out from these when it is shown. */
+    answers: z.array(z.int().min(0).max(3)).length(TEST_QUESTIONS.length),
+    isInProfile: z.boolean(),
+});
+
+export function createBirthTest(storage: KeyValueStorage, account: Account, userId: string) {
+    const taken = createStoredValue({
+        storage,
+        key: userKey(userId, 'birth-test'),
+        schema: takenSchema.nullable(),
+        initial: null,
+    });
+
+    /** The test works offline, so its sign may reach the profile later. */
+    async function sendSign() {
+        const test = await taken.load();
+        const profile = account.get();
+        if (!test || test.isInProfile || profile?.userId !== userId || !profile.birthDate) return;
+
+        const { risingSign } = scoreAnswers(test.answers, profile.birthDate, profile.birthPlace);
+        await account.save({ ...birthOf(profile), risingSign });
+        await taken.update((latest) => (latest === test ? { ...test, isInProfile: true } : latest));
+    }
+
+    return {
+        ...taken,
+        sendSign,
+        submit: (answers: number[]) => taken.update(() => ({ answers, isInProfile: false })),
+    };
+}

@@ -1,0 +1,48 @@
+import {
+    addDays,
+    addMonths,
+    daysBetween,
+    weekdayOf,
+    type CalendarDate,
+    type Lunation,
+} from '@phaseleaf/astro';
+import { plansOn, type PlanSources } from './dayPlans';
+import type { MoonCache } from './moonCache';
+
+const WEEK_DAYS = 7;
+const A_SUNDAY = '2000-01-02';
+
+export type MonthDay = { date: CalendarDate; lunation: Lunation | null; planCount: number };
+
+/** `month` is the month's first day. */
+export function monthDays(
+    month: CalendarDate,
+    zone: string,
+    moon: MoonCache,
+    sources: PlanSources,
+): MonthDay[] {
+    return Array.from({ length: daysBetween(month, addMonths(month, 1)) }, (_, index) => {
+        const date = addDays(month, index);
+        return {
+            date,
+            lunation: moon.day(date, zone).lunation,
+            planCount: plansOn(date, zone, sources).length,
+        };
+    });
+}
+
+/** Rows of seven, with null for the places that belong to other months. */
+export function inWeeks(days: MonthDay[], firstWeekday: number): (MonthDay | null)[][] {
+    const blanks = (weekdayOf(days[0].date) - firstWeekday + WEEK_DAYS) % WEEK_DAYS;
+    return Array.from({ length: Math.ceil((blanks + days.length) / WEEK_DAYS) }, (_, week) =>
+        Array.from(
+            { length: WEEK_DAYS },
+            (_, place) => days[week * WEEK_DAYS + place - blanks] ?? null,
+        ),
+    );
+}
+
+/** Seven dates whose weekdays head the columns. */
+export function sampleWeek(firstWeekday: number): CalendarDate[] {
+    return Array.from({ length: WEEK_DAYS }, (_, place) => addDays(A_SUNDAY, firstWeekday + place));
+}

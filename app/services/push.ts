@@ -1,0 +1,7 @@
+/** Messages from our server. */
+export type Push = {
+    /** The device's push token, or null while notifications are not allowed. It never prompts. */
+    register(): Promise<string | null>;
+    /** Returns a function that stops listening. */
+    onReceive(handler: () => void): () => void;
+};
