@@ -5,6 +5,8 @@ const phoneProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/app/tests/{screens,phone}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/app/tests/support/setup.ts'],
+    // The in-memory server that the screens talk to runs on these.
+    fakeTimers: { doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
     // With the React Compiler, as the app ships.
     transform: {
         '\\.[jt]sx?$': [

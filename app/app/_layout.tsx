@@ -4,9 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NoticeBanner } from '@/components/frame/NoticeBanner';
+import { AccountProvider, useAccount } from '@/contexts/AccountContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { MoonProvider } from '@/contexts/MoonContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
+import { useObservable } from '@/hooks/useObservable';
+import { useWidget } from '@/hooks/useWidget';
 import '@/i18n';
 import { colors } from '@/theme';
 
@@ -25,7 +28,9 @@ export default function RootLayout() {
                 <ClockProvider>
                     <MoonProvider>
                         <NoticeProvider>
-                            <RootStack />
+                            <AccountProvider>
+                                <RootStack />
+                            </AccountProvider>
                             <NoticeBanner />
                         </NoticeProvider>
                     </MoonProvider>
@@ -36,7 +41,19 @@ export default function RootLayout() {
 }
 
 function RootStack() {
-    useEffect(() => hideSplash(), []);
+    const isSignedIn = Boolean(useObservable(useAccount()));
 
-    return <Stack screenOptions={{ headerShown: false }} />;
+    useEffect(() => hideSplash(), []);
+    useWidget();
+
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+                <Stack.Screen name="(diary)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+        </Stack>
+    );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useShownDay } from '@/contexts/ShownDayContext';
+import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { checkDraft } from '@/services/entries/checkDraft';
 import { hasChanges, type Draft } from '@/services/entries/draft';
 import { entriesOn } from '@/services/entries/entryStore';
@@ -21,7 +21,8 @@ export function useEntryForm(initial: Draft) {
     const { confirm } = useServices();
     const { zone } = useClock();
     const { entries, drafts } = useDiary();
-    const { shownDate, show } = useShownDay();
+    const shownDate = useShownDate();
+    const show = useShowDay();
     const actions = useEntryActions();
     const navigation = useNavigation();
     const goBack = useEffectEvent(useGoBack());

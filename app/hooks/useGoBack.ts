@@ -1,7 +1,13 @@
-import { useRouter } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
-/** A screen opened by a link may have nothing behind it. */
+/** Returns a function that closes this screen, unless the user has already left it. */
 export function useGoBack() {
-    const router = useRouter();
-    return () => (router.canGoBack() ? router.back() : router.replace('/'));
+    const navigation = useNavigation();
+
+    return () => {
+        if (!navigation.isFocused()) return;
+        // A screen opened by a link has nothing behind it.
+        if (router.canGoBack()) router.back();
+        else router.replace('/');
+    };
 }

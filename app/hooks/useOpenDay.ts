@@ -1,14 +1,15 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { router } from 'expo-router';
-import { useShownDay } from '@/contexts/ShownDayContext';
+import { router, useNavigation } from 'expo-router';
+import { useShowDay } from '@/contexts/ShownDayContext';
 
 /** Returns a function that opens a day's sheet from any screen. */
 export function useOpenDay() {
-    const { show } = useShownDay();
+    const show = useShowDay();
+    const navigation = useNavigation();
 
     return (date: CalendarDate) => {
         show(date);
-        if (router.canDismiss()) router.dismissTo('/');
-        else router.navigate('/');
+        if (navigation.getState()?.type === 'tab') router.navigate('/');
+        else router.dismissTo('/');
     };
 }

@@ -1,7 +1,7 @@
 import { daysBetween, type CalendarDate } from '@phaseleaf/astro';
 import { useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
-import { useShownDay } from '@/contexts/ShownDayContext';
+import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { needsNewSlots, slotsAround } from '@/services/padDates';
 
 /**
@@ -10,7 +10,8 @@ import { needsNewSlots, slotsAround } from '@/services/padDates';
  */
 export function usePadSlots() {
     const { today } = useClock();
-    const { shownDate, show } = useShownDay();
+    const shownDate = useShownDate();
+    const show = useShowDay();
     const [pagerKey, setPagerKey] = useState(0);
     const [slots, setSlots] = useState(() => slotsAround(shownDate, today));
     const [lastDate, setLastDate] = useState(shownDate);

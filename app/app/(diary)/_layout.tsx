@@ -1,30 +1,56 @@
 import { Stack } from 'expo-router';
+import { useAccount } from '@/contexts/AccountContext';
 import { DiaryProvider } from '@/contexts/DiaryContext';
+import { MemberProvider, useProfile } from '@/contexts/MemberContext';
 import { ShownDayProvider } from '@/contexts/ShownDayContext';
+import { useObservable } from '@/hooks/useObservable';
 import { useReminders } from '@/hooks/useReminders';
 
+// A screen that a link opens has Today behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function DiaryLayout() {
+    const profile = useObservable(useAccount());
+
+    if (!profile) return null;
     return (
-        <DiaryProvider userId="local">
-            <ShownDayProvider>
-                <DiaryStack />
-            </ShownDayProvider>
-        </DiaryProvider>
+        <MemberProvider key={profile.userId} profile={profile}>
+            <DiaryProvider userId={profile.userId}>
+                <ShownDayProvider>
+                    <DiaryStack />
+                </ShownDayProvider>
+            </DiaryProvider>
+        </MemberProvider>
     );
 }
 
 function DiaryStack() {
+    const hasBirthData = useProfile().birthDate !== null;
+
     useReminders();
 
+    // The router opens the first screen that is not barred.
     return (
         <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen
-                name="entry"
-                options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
-            />
+            <Stack.Protected guard={hasBirthData}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen
+                    name="entry"
+                    options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+                />
+                <Stack.Screen name="moon/[id]" />
+                <Stack.Screen name="reflections" />
+                <Stack.Screen name="today" options={{ animation: 'none' }} />
+                <Stack.Screen name="settings" />
+                <Stack.Screen name="birth" />
+                <Stack.Screen name="test" />
+                <Stack.Screen name="result" />
+                <Stack.Screen name="paywall" />
+                <Stack.Screen name="readings" />
+                <Stack.Screen name="match/[id]" />
+            </Stack.Protected>
+            <Stack.Screen name="welcome" />
+            <Stack.Screen name="delete-account" />
         </Stack>
     );
 }

@@ -6,6 +6,7 @@ import { useMoonDay } from '@/hooks/useMoonDay';
 import { thoughtFor } from '@/services/dayTexts';
 import { space } from '@/theme';
 import { ADD_BUTTON_SIZE } from './AddButton';
+import { HouseLine } from './HouseLine';
 import { PieceCard, SignNoteCard } from './MoonNote';
 import { SheetHead } from './SheetHead';
 
@@ -23,6 +24,7 @@ export function DaySheet({ date }: Props) {
             ) : (
                 <SignNoteCard day={day} onPress={openMoon} />
             )}
+            <HouseLine moonSign={day.moonSign} />
             <PlanList date={date} />
         </View>
     );

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Masthead } from '@/components/frame/Masthead';
 import { Button, Ground } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { useShownDay } from '@/contexts/ShownDayContext';
+import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { canTurn } from '@/services/padDates';
 import { Pad } from './Pad';
 
@@ -14,7 +14,8 @@ const FULL_MASTHEAD_WIDTH = 370;
 export function TodayScreen() {
     const { t } = useTranslation();
     const { today } = useClock();
-    const { shownDate, show } = useShownDay();
+    const shownDate = useShownDate();
+    const show = useShowDay();
     const { width, fontScale } = useWindowDimensions();
     const isAway = shownDate !== today;
 

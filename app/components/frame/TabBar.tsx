@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { colors, corners, space } from '@/theme';
 
-const TABS = [{ route: 'index', label: 'tabs.today', icon: 'sunrise' }] as const;
+const TABS = [
+    { route: 'index', label: 'tabs.today', icon: 'sunrise' },
+    { route: 'month', label: 'tabs.month', icon: 'calendar' },
+    { route: 'sky', label: 'tabs.sky', icon: 'star' },
+    { route: 'ask', label: 'tabs.ask', icon: 'message-circle' },
+    { route: 'friends', label: 'tabs.friends', icon: 'users' },
+] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const { t } = useTranslation();

@@ -1,15 +1,27 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { StackBar } from '@/components/frame/StackBar';
-import { Card, Screen, Section } from '@/components/ui';
+import { Button, Card, Row, Screen, Section } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { AccountCard } from './AccountCard';
 import { CalendarSettings } from './CalendarSettings';
 import { ReminderSwitch } from './ReminderSwitch';
 import { WritingSettings } from './WritingSettings';
 
 export function SettingsScreen() {
     const { t } = useTranslation();
+    const { confirm } = useServices();
+    const account = useAccount();
+
+    async function signOut() {
+        if (await confirm(t('settings.confirmSignOut', { returnObjects: true }))) account.signOut();
+    }
 
     return (
         <Screen header={<StackBar title={t('settings.title')} />}>
+            <AccountCard />
             <CalendarSettings />
             <Section title={t('settings.notifications')}>
                 <Card variant="rows">
@@ -18,6 +30,36 @@ export function SettingsScreen() {
                 </Card>
             </Section>
             <WritingSettings />
+            <Section title={t('settings.more')}>
+                <Card variant="rows">
+                    <Row
+                        icon="grid"
+                        title={t('settings.widget')}
+                        detail={
+                            Platform.OS === 'android'
+                                ? t('settings.widgetAndroid')
+                                : t('settings.widgetIos')
+                        }
+                    />
+                    <Row
+                        icon="shield"
+                        title={t('settings.privacy')}
+                        onPress={() => router.navigate('/privacy')}
+                    />
+                    <Row
+                        icon="info"
+                        title={t('settings.credits')}
+                        onPress={() => router.navigate('/credits')}
+                    />
+                    <Row icon="log-out" title={t('settings.signOut')} onPress={signOut} />
+                </Card>
+            </Section>
+            <Button
+                variant="plain"
+                color="muted"
+                label={t('deletion.title')}
+                onPress={() => router.navigate('/delete-account')}
+            />
         </Screen>
     );
 }

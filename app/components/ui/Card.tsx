@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+    StyleSheet,
+    View,
+    type AccessibilityProps,
+    type StyleProp,
+    type ViewStyle,
+} from 'react-native';
 import { colors, corners, space } from '@/theme';
 import { Tappable } from './Tappable';
 
-type Props = {
+type Props = AccessibilityProps & {
     children: ReactNode;
     /** `rows` holds a group of `Row`s. */
     variant?: 'raised' | 'inset' | 'goldEdged' | 'rows';
     onPress?: () => void;
-    accessibilityHint?: string;
     style?: StyleProp<ViewStyle>;
 };
 

@@ -5,6 +5,8 @@ export { Dialog } from './Dialog';
 export { ErrorText } from './ErrorText';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
+export { Meter } from './Meter';
+export { Option } from './Option';
 export { Row, SwitchRow } from './Row';
 export { Ground, Screen, useContentStyle } from './Screen';
 export { Section } from './Section';

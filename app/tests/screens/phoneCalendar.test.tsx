@@ -180,7 +180,7 @@ describe('the phone’s other events', () => {
     };
 
     async function openWith(event, options) {
-        const phone = createPhone(options);
+        const phone = await createPhone(options);
         systemCalendar.setPermission('granted');
         systemCalendar.addEvent(event);
         await phone.launch();

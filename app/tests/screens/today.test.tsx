@@ -45,7 +45,7 @@ describe('today’s sheet', () => {
     });
 
     it('draws the moon without waiting for entries', async () => {
-        const phone = createPhone();
+        const phone = await createPhone();
         jest.spyOn(phone.storage, 'getAllKeys').mockReturnValue(new Promise(() => {}));
 
         await phone.launch();

@@ -1,5 +1,10 @@
+import { createDevServer } from '@phaseleaf/dev-server/devServer';
+import { createStandInBilling } from '@phaseleaf/dev-stand-ins/billing';
 import { createStandInNotifier } from '@phaseleaf/dev-stand-ins/notifier';
+import { createStandInPush } from '@phaseleaf/dev-stand-ins/push';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
+import { createStandInTokenVault } from '@phaseleaf/dev-stand-ins/tokenVault';
+import { createStandInTranscriber } from '@phaseleaf/dev-stand-ins/transcriber';
 import { TypedPicker } from '@phaseleaf/dev-stand-ins/TypedPicker';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
@@ -7,13 +12,14 @@ import { AppState } from 'react-native';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { phoneCalendar } from '@/phone/calendar';
 import { Pager } from '@/phone/Pager';
+import { createAccount } from '@/services/account/account';
 import { systemCalendar } from './fakeExpoCalendar';
+import { createNetwork } from './network';
 import { settle } from './user';
 
-export type Phone = ReturnType<typeof createPhone>;
-
-/** A phone with the app installed: real routes, pager and calendar adapter; stand-ins for the rest. */
-export function createPhone({
+/** The real routes, pager and calendar adapter, talking to the real server over memory. */
+export async function createPhone({
+    signedInAs = 'free@phaseleaf.test' as string | null,
     now = '2027-03-18T09:00:00Z',
     zone = 'Europe/London',
     locale = 'en-GB',
@@ -31,16 +37,30 @@ export function createPhone({
         return { remove: () => appStateListeners.delete(listener) };
     });
 
+    const backend = await createDevServer();
+    const network = createNetwork(backend);
     const services = {
+        server: { url: '', fetch: network.fetch },
+        tokenVault: createStandInTokenVault(createMemoryStorage()),
+        push: createStandInPush(),
+        billing: createStandInBilling(),
+        transcriber: createStandInTranscriber(),
+        widget: { refresh: jest.fn().mockResolvedValue(undefined) },
         storage: createMemoryStorage(),
         readRegion: () => ({ ...region }),
         calendar: phoneCalendar,
         notifier: createStandInNotifier(() => allowsNotifications),
-        files: { share: jest.fn().mockResolvedValue(undefined), pick: jest.fn() },
+        files: {
+            share: jest.fn().mockResolvedValue(undefined),
+            pick: jest.fn(),
+            discardShared: jest.fn(),
+        },
         confirm: jest.fn().mockResolvedValue(true),
         Pager,
         Picker: TypedPicker,
     };
+
+    if (signedInAs) await createAccount(services).signIn(await network.tokenFor(signedInAs));
 
     async function launch(initialUrl = '/') {
         renderRouter('app/app', {
@@ -59,6 +79,8 @@ export function createPhone({
 
     return {
         ...services,
+        backend,
+        network,
         launch,
         background: () => setAppState('background'),
         foreground: () => setAppState('active'),
@@ -77,7 +99,7 @@ export function createPhone({
 }
 
 export async function openApp(options: Parameters<typeof createPhone>[0] & { url?: string } = {}) {
-    const phone = createPhone(options);
+    const phone = await createPhone(options);
     await phone.launch(options.url);
     return phone;
 }

@@ -38,3 +38,15 @@ export function fileOf(content: string | Uint8Array) {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     return { size: bytes.length, bytes: async () => bytes };
 }
+
+export const BERLIN = { name: 'Berlin, Germany', lat: 52.5244, lon: 13.4105, tz: 'Europe/Berlin' };
+
+export function aBirth(fields = {}) {
+    return {
+        birthDate: '1990-07-15',
+        birthTime: null,
+        birthTimeSource: 'none',
+        birthPlace: BERLIN,
+        ...fields,
+    } as const;
+}

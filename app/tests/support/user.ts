@@ -1,13 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { isServerBusy } from './network';
+
 type Name = string | RegExp;
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-/** Lets storage, the calendar and the renders that follow them finish. */
+/** Lets storage, the calendar, the server and the renders that follow them finish. */
 export async function settle() {
-    await wait(0);
-    await wait(0);
+    do {
+        await wait(0);
+        await wait(0);
+    } while (isServerBusy());
 }
 
 export async function tap(name: Name, role = 'button') {

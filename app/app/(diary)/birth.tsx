@@ -1,0 +1,1 @@
+export { BirthDataScreen as default } from '@/components/birth/BirthDataScreen';

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StackBar } from '@/components/frame/StackBar';
+import { Card, Row, Screen } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useMembership } from '@/contexts/MemberContext';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useObservable } from '@/hooks/useObservable';
+import { BirthForm } from './BirthForm';
+import { ChartSigns } from './ChartSigns';
+
+export function BirthDataScreen() {
+    const { t } = useTranslation();
+    const account = useAccount();
+    const takenTest = useObservable(useMembership().birthTest);
+    const goBack = useGoBack();
+
+    return (
+        <Screen header={<StackBar title={t('birth.title')} />}>
+            <BirthForm
+                buttonLabel={t('common.save')}
+                save={(birth) => account.save(birth).then(goBack)}
+            />
+            <ChartSigns />
+            <Card variant="rows">
+                <Row
+                    icon="sunrise"
+                    title={t('test.title')}
+                    detail={takenTest ? t('test.seeResult') : t('test.inShort')}
+                    onPress={() => router.navigate(takenTest ? '/result' : '/test')}
+                />
+            </Card>
+        </Screen>
+    );
+}

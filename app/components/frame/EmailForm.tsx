@@ -1,0 +1,48 @@
+import { emailField } from '@phaseleaf/contract';
+import { useState } from 'react';
+import { Button, Card, Field } from '@/components/ui';
+import { useTask } from '@/hooks/useTask';
+import { ActionTrouble } from './ServerTrouble';
+
+type Props = {
+    label: string;
+    buttonLabel: string;
+    initial?: string;
+    /** Lets the phone suggest the user's own address. */
+    isOwn?: boolean;
+    send: (email: string) => Promise<unknown>;
+};
+
+export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Props) {
+    const [text, setText] = useState(initial);
+    const [problem, setProblem] = useState<string>();
+
+    const sending = useTask(async () => {
+        const email = emailField.safeParse(text);
+        setProblem(email.error?.issues[0].message);
+        if (!email.success) return;
+        await send(email.data);
+        setText('');
+    });
+
+    return (
+        <>
+            <Card>
+                <Field
+                    label={label}
+                    inputMode="email"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    autoComplete={isOwn ? 'email' : 'off'}
+                    returnKeyType="send"
+                    value={text}
+                    onChangeText={setText}
+                    onSubmitEditing={() => sending.run()}
+                    error={problem}
+                />
+                <ActionTrouble error={sending.error} onRetry={sending.run} />
+            </Card>
+            <Button label={buttonLabel} busy={sending.busy} onPress={sending.run} />
+        </>
+    );
+}

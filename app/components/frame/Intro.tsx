@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { space } from '@/theme';
+
+type Props = { title: string; text?: string; centered?: boolean };
+
+export function Intro({ title, text, centered }: Props) {
+    return (
+        <View style={styles.intro}>
+            <Text role="heading" variant="title" centered={centered} maxFontSizeMultiplier={1.5}>
+                {title}
+            </Text>
+            {text && (
+                <Text color="muted" centered={centered}>
+                    {text}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    intro: { gap: space.xs, paddingHorizontal: space.xs },
+});

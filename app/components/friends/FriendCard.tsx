@@ -1,0 +1,91 @@
+import type { Friend } from '@phaseleaf/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionTrouble } from '@/components/frame/ServerTrouble';
+import { Button, Card, Icon, Text } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useTask } from '@/hooks/useTask';
+import { space } from '@/theme';
+import { Initial } from './Initial';
+
+type Props = { friend: Friend; onChanged: () => void };
+
+export function FriendCard({ friend, onChanged }: Props) {
+    const { t } = useTranslation();
+    const { api } = useAccount();
+    const accepting = useTask(() => api.acceptFriend(friend.id).then(onChanged));
+    const removing = useTask(() => api.removeFriend(friend.id).then(onChanged));
+
+    if (friend.match) {
+        return (
+            <Card onPress={() => router.navigate(`/match/${friend.id}`)}>
+                <FriendLine friend={friend}>
+                    <Text variant="title" color="gold" aria-label={t('match.outOf', friend.match)}>
+                        {friend.match.score}
+                    </Text>
+                    <Icon name="chevron-right" />
+                </FriendLine>
+            </Card>
+        );
+    }
+
+    return (
+        <Card>
+            <FriendLine friend={friend}>
+                {friend.status === 'pending' && (
+                    <Button
+                        variant="round"
+                        icon="x"
+                        label={t('friends.withdraw', friend)}
+                        busy={removing.busy}
+                        onPress={removing.run}
+                    />
+                )}
+            </FriendLine>
+            {friend.status === 'request' && (
+                <View style={styles.answers}>
+                    <Button
+                        variant="soft"
+                        color="gold"
+                        label={t('friends.accept')}
+                        busy={accepting.busy}
+                        onPress={accepting.run}
+                    />
+                    <Button
+                        variant="plain"
+                        label={t('friends.decline')}
+                        busy={removing.busy}
+                        onPress={removing.run}
+                    />
+                </View>
+            )}
+            <ActionTrouble error={accepting.error} onRetry={accepting.run} />
+            <ActionTrouble error={removing.error} onRetry={removing.run} />
+        </Card>
+    );
+}
+
+function FriendLine({ friend, children }: { friend: Friend; children: ReactNode }) {
+    const { t } = useTranslation();
+
+    return (
+        <View style={styles.line}>
+            <Initial email={friend.email} />
+            <View style={styles.texts}>
+                <Text variant="strong">{friend.email}</Text>
+                <Text variant="small" color="muted">
+                    {t(`friends.status.${friend.status}`)}
+                </Text>
+            </View>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    texts: { flex: 1, paddingLeft: space.xs },
+    answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { EmailForm } from '@/components/frame/EmailForm';
+import { Intro } from '@/components/frame/Intro';
+import { Masthead } from '@/components/frame/Masthead';
+import { Loaded } from '@/components/frame/ServerTrouble';
+import { Message, Screen, Section } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useRemote } from '@/hooks/useRemote';
+import { FriendCard } from './FriendCard';
+
+export function FriendsScreen() {
+    const { t } = useTranslation();
+    const { push } = useServices();
+    const { api } = useAccount();
+    const remote = useRemote(api.friends);
+    const { reload } = remote;
+
+    useEffect(() => push.onReceive(reload), [push, reload]);
+
+    async function invite(email: string) {
+        await api.invite(email);
+        Keyboard.dismiss();
+        reload();
+    }
+
+    return (
+        <Screen header={<Masthead />}>
+            <Intro title={t('friends.title')} text={t('friends.text')} />
+            <EmailForm label={t('friends.email')} buttonLabel={t('friends.invite')} send={invite} />
+            <Loaded remote={remote}>
+                {(friends) =>
+                    friends.length === 0 ? (
+                        <Message icon="users" text={t('friends.empty')} />
+                    ) : (
+                        <Section title={t('friends.yours')}>
+                            {friends.map((friend) => (
+                                <FriendCard key={friend.id} friend={friend} onChanged={reload} />
+                            ))}
+                        </Section>
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
+}

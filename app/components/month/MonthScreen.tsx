@@ -1,0 +1,87 @@
+import { addMonths, firstOfMonth, type CalendarDate } from '@phaseleaf/astro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Masthead } from '@/components/frame/Masthead';
+import { LunationLine } from '@/components/moon/LunationLine';
+import { Button, Card, Screen, Text } from '@/components/ui';
+import { useClock } from '@/contexts/ClockContext';
+import { useMoon } from '@/contexts/MoonContext';
+import { useAnnounceChange } from '@/hooks/useAnnounceChange';
+import { usePlanSources } from '@/hooks/usePlanSources';
+import { isCovered } from '@/services/entries/span';
+import { monthDays } from '@/services/monthGrid';
+import { MonthGrid } from './MonthGrid';
+
+export function MonthScreen() {
+    const { t } = useTranslation();
+    const { today, zone, format } = useClock();
+    const [otherMonth, setOtherMonth] = useState<CalendarDate | null>(null);
+    const thisMonth = firstOfMonth(today);
+    const month = otherMonth ?? thisMonth;
+    const days = monthDays(month, zone, useMoon(), usePlanSources(month));
+
+    useAnnounceChange(format.month(month));
+
+    function stepButton(step: 1 | -1) {
+        const target = addMonths(month, step);
+        return (
+            <Button
+                variant="round"
+                icon={step === 1 ? 'chevron-right' : 'chevron-left'}
+                label={step === 1 ? t('month.next') : t('month.previous')}
+                disabled={!isCovered(target)}
+                onPress={() => setOtherMonth(target === thisMonth ? null : target)}
+            />
+        );
+    }
+
+    const header = (
+        <Masthead>
+            {month !== thisMonth && (
+                <Button
+                    variant="soft"
+                    color="gold"
+                    label={t('month.thisMonth')}
+                    onPress={() => setOtherMonth(null)}
+                />
+            )}
+        </Masthead>
+    );
+
+    return (
+        <Screen header={header}>
+            <View style={styles.titleRow}>
+                {stepButton(-1)}
+                <Text
+                    role="heading"
+                    variant="title"
+                    centered
+                    maxFontSizeMultiplier={1.4}
+                    style={styles.title}
+                >
+                    {format.month(month)}
+                </Text>
+                {stepButton(1)}
+            </View>
+            <MonthGrid days={days} />
+            {days.map(
+                ({ lunation }) =>
+                    lunation && (
+                        <Card
+                            key={lunation.id}
+                            onPress={() => router.navigate(`/moon/${lunation.id}`)}
+                        >
+                            <LunationLine lunation={lunation} />
+                        </Card>
+                    ),
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    titleRow: { flexDirection: 'row', alignItems: 'center' },
+    title: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BirthForm } from '@/components/birth/BirthForm';
+import { StepHead } from '@/components/frame/StepHead';
+import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useRemote } from '@/hooks/useRemote';
+import { STEPS } from './steps';
+
+export function BirthStep() {
+    const { t } = useTranslation();
+    const account = useAccount();
+    const { state } = useRemote(account.api.friends);
+    const [unticked, setUnticked] = useState<Record<string, boolean>>({});
+
+    // Only invites that were named here are joined. Any other waits in Friends as a request.
+    const invites =
+        state.status === 'ready' ? state.data.filter(({ status }) => status === 'request') : [];
+    const joinInvites = invites.map(({ id }) => id).filter((id) => !unticked[id]);
+
+    return (
+        <Screen>
+            <StepHead
+                {...STEPS.birth}
+                title={t('birth.welcomeTitle')}
+                text={t('birth.welcomeText')}
+            />
+            <BirthForm
+                buttonLabel={t('common.continue')}
+                save={(birth) => account.save({ ...birth, joinInvites })}
+            >
+                {invites.length > 0 && (
+                    <Section title={t('friends.invitedBy')}>
+                        <Card variant="rows">
+                            {invites.map(({ id, email }) => (
+                                <SwitchRow
+                                    key={id}
+                                    icon="user"
+                                    title={email}
+                                    value={!unticked[id]}
+                                    onChange={(joins) => setUnticked({ ...unticked, [id]: !joins })}
+                                />
+                            ))}
+                        </Card>
+                        <Text variant="small" color="muted">
+                            {t('friends.joinTerms')}
+                        </Text>
+                    </Section>
+                )}
+            </BirthForm>
+            <Button variant="plain" label={t('settings.signOut')} onPress={account.signOut} />
+        </Screen>
+    );
+}

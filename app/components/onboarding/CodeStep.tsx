@@ -1,0 +1,72 @@
+import { CODE_MINUTES, verifyRequestSchema, type Session } from '@phaseleaf/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionTrouble } from '@/components/frame/ServerTrouble';
+import { StepHead } from '@/components/frame/StepHead';
+import { Button, Card, Field } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useTell } from '@/contexts/NoticeContext';
+import { useTask } from '@/hooks/useTask';
+import { STEPS } from './steps';
+
+type Props = { email: string; onCorrect: () => void };
+
+export function CodeStep({ email, onCorrect }: Props) {
+    const { t } = useTranslation();
+    const account = useAccount();
+    const tell = useTell();
+    const [code, setCode] = useState('');
+    const [problem, setProblem] = useState<string>();
+    // A code works once, so its session is kept for a retry if the connection then drops.
+    const [verified, setVerified] = useState<Session>();
+
+    const signingIn = useTask(async () => {
+        const typed = verifyRequestSchema.safeParse({ email, code });
+        setProblem(typed.error?.issues[0].message);
+        if (!typed.success) return;
+        const session = verified ?? (await account.api.verifyCode(email, typed.data.code));
+        setVerified(session);
+        await account.signIn(session.token);
+    });
+
+    const resending = useTask(async () => {
+        await account.api.sendCode(email);
+        setCode('');
+        tell(t('signIn.resent'));
+    });
+
+    return (
+        <>
+            <StepHead
+                {...STEPS.code}
+                title={t('signIn.codeTitle')}
+                text={t('signIn.codeText', { email, minutes: CODE_MINUTES })}
+            />
+            <Card>
+                <Field
+                    autoFocus
+                    label={t('signIn.code')}
+                    inputMode="numeric"
+                    autoComplete="one-time-code"
+                    value={code}
+                    onChangeText={setCode}
+                    onSubmitEditing={() => signingIn.run()}
+                    error={problem}
+                />
+                <ActionTrouble error={signingIn.error} onRetry={signingIn.run} />
+            </Card>
+            <Button label={t('signIn.signIn')} busy={signingIn.busy} onPress={signingIn.run} />
+            <View>
+                <Button
+                    variant="plain"
+                    label={t('signIn.resend')}
+                    busy={resending.busy}
+                    onPress={resending.run}
+                />
+                <ActionTrouble error={resending.error} onRetry={resending.run} />
+                <Button variant="plain" label={t('signIn.correct')} onPress={onCorrect} />
+            </View>
+        </>
+    );
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EmailForm } from '@/components/frame/EmailForm';
+import { StepHead } from '@/components/frame/StepHead';
+import { Button } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { STEPS } from './steps';
+
+type Props = { initial: string; onSent: (email: string) => void };
+
+export function EmailStep({ initial, onSent }: Props) {
+    const { t } = useTranslation();
+    const { api } = useAccount();
+
+    return (
+        <>
+            <StepHead {...STEPS.email} title={t('signIn.title')} text={t('signIn.text')} />
+            <EmailForm
+                isOwn
+                initial={initial}
+                label={t('signIn.email')}
+                buttonLabel={t('signIn.sendCode')}
+                send={(email) => api.sendCode(email).then(() => onSent(email))}
+            />
+            <Button
+                variant="plain"
+                label={t('settings.privacy')}
+                onPress={() => router.navigate('/privacy')}
+            />
+        </>
+    );
+}

@@ -1,0 +1,54 @@
+import type { ProductId } from '@phaseleaf/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Intro } from '@/components/frame/Intro';
+import { Loaded } from '@/components/frame/ServerTrouble';
+import { Row, Text } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useRemote } from '@/hooks/useRemote';
+import { Checkout } from './Checkout';
+
+type Props = { suggested?: ProductId; onGranted?: () => void };
+
+/** A paid screen shows this in its own place, so that a purchase lands where one was going. */
+export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
+    const { t } = useTranslation();
+    const { billing } = useServices();
+    const account = useAccount();
+    // Nothing is offered unless our server is there to take the receipt.
+    const remote = useRemote(() => account.refresh().then(billing.getOffers));
+
+    return (
+        <Loaded remote={remote}>
+            {(offers) => (
+                <>
+                    <Intro title={t('paywall.title')} />
+                    <View>
+                        <Row
+                            icon="message-circle"
+                            {...t('paywall.benefits.ask', { returnObjects: true })}
+                        />
+                        <Row
+                            icon="book-open"
+                            {...t('paywall.benefits.readings', { returnObjects: true })}
+                        />
+                        <Row
+                            icon="home"
+                            {...t('paywall.benefits.house', { returnObjects: true })}
+                        />
+                    </View>
+                    <Checkout
+                        offers={offers}
+                        suggested={suggested}
+                        onGranted={onGranted}
+                        reloadOffers={remote.reload}
+                    />
+                    <Text variant="small" color="muted" centered>
+                        {t('paywall.alwaysFree')}
+                    </Text>
+                </>
+            )}
+        </Loaded>
+    );
+}

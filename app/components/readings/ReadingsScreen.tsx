@@ -1,0 +1,75 @@
+import { localDate } from '@phaseleaf/astro';
+import { READING_KINDS, type ReadingKind } from '@phaseleaf/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Loaded } from '@/components/frame/ServerTrouble';
+import { StackBar } from '@/components/frame/StackBar';
+import { Paywall } from '@/components/paywall/Paywall';
+import { Card, Chips, Screen, Text } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useClock } from '@/contexts/ClockContext';
+import { useRemote } from '@/hooks/useRemote';
+import { useUnlocked } from '@/hooks/useUnlocked';
+import { space } from '@/theme';
+
+export function ReadingsScreen() {
+    const { t } = useTranslation();
+    const [kind, setKind] = useState<ReadingKind>('week');
+    const header = <StackBar title={t('readings.title')} />;
+
+    if (!useUnlocked('readings')) {
+        return (
+            <Screen key="paywall" header={header}>
+                <Paywall />
+            </Screen>
+        );
+    }
+
+    return (
+        <Screen header={header}>
+            <Chips
+                options={READING_KINDS.map((value) => ({ value, label: t(`readings.${value}`) }))}
+                chosen={kind}
+                onChoose={setKind}
+            />
+            <Reading key={kind} kind={kind} />
+        </Screen>
+    );
+}
+
+function Reading({ kind }: { kind: ReadingKind }) {
+    const { t } = useTranslation();
+    const { api } = useAccount();
+    const { zone, format } = useClock();
+    const remote = useRemote(() => api.reading(kind, zone));
+
+    return (
+        <Loaded remote={remote}>
+            {({ periodStart, periodEnd, text, createdAt }) => (
+                <Card style={styles.reading}>
+                    <Text role="heading" variant="heading" color="gold">
+                        {t('readings.period', {
+                            from: format.shortDay(periodStart),
+                            to: format.shortDay(periodEnd),
+                        })}
+                    </Text>
+                    {text.split('\n\n').map((paragraph) => (
+                        <Text key={paragraph} variant="prose">
+                            {paragraph}
+                        </Text>
+                    ))}
+                    <Text variant="small" color="muted">
+                        {t('readings.generated', {
+                            date: format.fullDate(localDate(new Date(createdAt), zone)),
+                        })}
+                    </Text>
+                </Card>
+            )}
+        </Loaded>
+    );
+}
+
+const styles = StyleSheet.create({
+    reading: { gap: space.md },
+});

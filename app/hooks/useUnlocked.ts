@@ -1,0 +1,7 @@
+import { unlocks, type PaidFeature } from '@phaseleaf/contract';
+import { useNow } from '@/contexts/ClockContext';
+import { useProfile } from '@/contexts/MemberContext';
+
+export function useUnlocked(feature: PaidFeature): boolean {
+    return unlocks(useProfile().entitlement, feature, useNow());
+}

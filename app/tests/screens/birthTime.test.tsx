@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+import { TEST_QUESTIONS } from '@/content/testQuestions';
+import { takeTestAs } from '../support/flows';
+import { createPhone, openApp } from '../support/phone';
+import { aBirth } from '../support/records';
+import { pick, tap } from '../support/user';
+
+const A_TIME = /^[0-2]\d:\d\d$/;
+
+/** Born in Berlin on 15 July 1990, when Leo rose around 07:15. */
+async function openTestWithoutBirthTime() {
+    const phone = await createPhone({ signedInAs: 'free@phaseleaf.test' });
+    const server = await phone.network.elsewhereAs('free@phaseleaf.test');
+    await server.saveProfile(aBirth());
+    await phone.launch('/birth');
+    await tap(/Birth-time test/);
+    return { phone, server };
+}
+
+async function buyTheTime() {
+    await tap('Unlock');
+    await tap('Buy the birth time');
+}
+
+describe('the test', () => {
+    it('goes back to the question before, with its answer', async () => {
+        await openApp({ url: '/test' });
+        const { label } = TEST_QUESTIONS[0].options[2];
+        await tap(label, 'radio');
+        await tap('Next');
+
+        await tap('Back');
+
+        expect(screen.getByRole('radio', { name: label })).toBeChecked();
+    });
+
+    it('shows a free user the rising sign after 12 questions, with the time blurred and absent', async () => {
+        await openTestWithoutBirthTime();
+
+        await takeTestAs('Leo');
+
+        expect(screen.getByText('Leo rising')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Birth time, locked')).toBeOnTheScreen();
+        expect(screen.queryByText(/07:15|± 86/, { includeHiddenElements: true })).toBeNull();
+    });
+
+    it('works offline, and its sign reaches the profile later', async () => {
+        const { phone, server } = await openTestWithoutBirthTime();
+        phone.network.goOffline();
+        await takeTestAs('Leo');
+
+        phone.network.goOnline();
+        await phone.foreground();
+
+        expect((await server.profile()).risingSign).toBe('Leo');
+    });
+});
+
+describe('the time', () => {
+    it('shows as HH:MM with its window and the disclaimer after the one-time unlock', async () => {
+        await openTestWithoutBirthTime();
+        await takeTestAs('Leo');
+
+        await buyTheTime();
+
+        expect(screen.getByText('07:15')).toBeOnTheScreen();
+        expect(screen.getByText('± 86 minutes')).toBeOnTheScreen();
+        expect(screen.getByText(/not a birth record/)).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['locked', 'monthly', 0],
+        ['shown', 'yearly', 1],
+    ])('is %s for a %s subscriber', async (_state, plan, count) => {
+        await openApp({ signedInAs: `${plan}@phaseleaf.test`, url: '/test' });
+
+        await takeTestAs('Leo');
+
+        expect(screen.getByText('Leo rising')).toBeOnTheScreen();
+        expect(screen.queryAllByText(A_TIME)).toHaveLength(count);
+    });
+
+    it('does not replace a known time unless that is confirmed', async () => {
+        const phone = await openApp({ signedInAs: 'yearly@phaseleaf.test', url: '/test' });
+        await takeTestAs('Leo');
+        phone.confirm.mockResolvedValue(false);
+
+        await tap('Use this time');
+
+        const server = await phone.network.elsewhereAs('yearly@phaseleaf.test');
+        expect((await server.profile()).birthTimeSource).toBe('known');
+    });
+});
+
+describe('once the time is in use', () => {
+    let server;
+
+    beforeEach(async () => {
+        ({ server } = await openTestWithoutBirthTime());
+        await takeTestAs('Leo');
+        await buyTheTime();
+        await tap('Use this time');
+    });
+
+    it('is in the profile, whose chart has the same sign', async () => {
+        expect(await server.profile()).toMatchObject({
+            birthTime: '07:15',
+            birthTimeSource: 'test',
+            risingSign: 'Leo',
+        });
+    });
+
+    it('offers the new time, still unlocked, after a retake', async () => {
+        await tap('Take the test again');
+        await takeTestAs('Aries');
+
+        expect(screen.getByText('23:46')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Use this time' })).toBeOnTheScreen();
+    });
+
+    it('is worked out again for another birth date', async () => {
+        await tap('Done');
+
+        await pick('Birth date', '1990-01-15');
+        await tap('Save');
+
+        expect(await server.profile()).toMatchObject({
+            birthTime: expect.stringMatching(/^18:/),
+            risingSign: 'Leo',
+        });
+    });
+});

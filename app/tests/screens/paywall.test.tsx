@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+import { HOUSE_LINES } from '@/content/houseLines';
+import { billing as shippedBilling } from '@/phone/billing';
+import { createPhone, openApp } from '../support/phone';
+import { aBirth } from '../support/records';
+import { addNote, sheetFor, tap } from '../support/user';
+
+const askField = () => screen.queryByLabelText('What are you planning?');
+
+async function openPaywall() {
+    const phone = await openApp();
+    await tap('Ask', 'tab');
+    return phone;
+}
+
+describe('the paywall', () => {
+    it('opens when a free user taps Ask, with the store’s four prices', async () => {
+        await openPaywall();
+
+        expect(screen.getAllByText(/£/).map((price) => price.props.children)).toEqual([
+            '£4.99 a month',
+            '£3.49 a month',
+            '£34.99 a year',
+            '£6.99 once',
+        ]);
+        expect(askField()).toBeNull();
+    });
+
+    it('lands on Ask after subscribing there', async () => {
+        await openPaywall();
+
+        await tap('Subscribe');
+
+        expect(askField()).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['cancelled', /You cancelled/],
+        ['unavailable', /cannot be bought right now/],
+        ['error', /ran into a problem/],
+    ])('words the failure “%s” and retries', async (failure, wording) => {
+        const phone = await openPaywall();
+        jest.spyOn(phone.billing, 'purchase').mockResolvedValueOnce({ failure });
+
+        await tap('Subscribe');
+        expect(screen.getByRole('alert')).toHaveTextContent(wording);
+        await tap('Retry');
+
+        expect(askField()).toBeOnTheScreen();
+    });
+
+    it('says so when offline', async () => {
+        const phone = await openApp();
+        phone.network.goOffline();
+
+        await tap('Ask', 'tab');
+
+        expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    });
+
+    it('sends a purchase whose upload failed at the next start', async () => {
+        const phone = await openPaywall();
+        phone.network.goOffline();
+        await tap('Subscribe');
+
+        phone.network.goOnline();
+        await phone.restart('/ask');
+
+        expect(askField()).toBeOnTheScreen();
+    });
+
+    it('does not buy twice when the upload is retried', async () => {
+        const phone = await openPaywall();
+        phone.network.goOffline();
+        await tap('Subscribe');
+
+        phone.network.goOnline();
+        await tap('Retry');
+
+        expect(askField()).toBeOnTheScreen();
+        expect((await phone.billing.restore()).value).toHaveLength(1);
+    });
+
+    it('restores an earlier purchase', async () => {
+        const phone = await openPaywall();
+        await phone.billing.purchase('monthly');
+
+        await tap('Restore purchases');
+
+        expect(askField()).toBeOnTheScreen();
+    });
+
+    it('says when a restored purchase belongs to another account', async () => {
+        const phone = await openPaywall();
+        const other = await phone.network.elsewhereAs('ben@example.com');
+        await other.redeem((await phone.billing.purchase('monthly')).value);
+
+        await tap('Restore purchases');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/another .*account/);
+    });
+
+    it('as shipped, describes the plans without prices and leads back', async () => {
+        const phone = await createPhone();
+        Object.assign(phone.billing, shippedBilling);
+        await phone.launch();
+        await tap('Ask', 'tab');
+
+        expect(screen.getByText('Plans cannot be bought right now.')).toBeOnTheScreen();
+        expect(screen.getByText(/12 monthly payments/)).toBeOnTheScreen();
+        expect(screen.queryByText(/\d\.\d\d/)).toBeNull();
+        await tap('Go back');
+
+        expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
+    });
+});
+
+describe('the house line', () => {
+    const houseLine = () => screen.queryByText(/\bhouse\b/);
+
+    it('is absent for a free user', async () => {
+        await openApp();
+
+        expect(houseLine()).toBeNull();
+    });
+
+    it('puts a Leo moon in the first house of a subscriber with Leo rising', async () => {
+        await openPaywall();
+        await tap('Subscribe');
+
+        await tap('Today', 'tab');
+
+        expect(houseLine()).toHaveTextContent(HOUSE_LINES[0]);
+    });
+
+    it('links a subscriber without a birth time to birth data', async () => {
+        const phone = await createPhone({ signedInAs: 'monthly@phaseleaf.test' });
+        await (
+            await phone.network.elsewhereAs('monthly@phaseleaf.test')
+        ).saveProfile(aBirth({ risingSign: 'Leo' }));
+        await phone.launch();
+
+        await tap(/Add a birth time/, 'link');
+
+        expect(screen).toHavePathname('/birth');
+    });
+
+    it.each([
+        ['holds offline until the plan ends', '2027-04-10', true],
+        ['goes when the plan lapses, even offline', '2027-05-01', false],
+    ])('%s', async (_rule, date, isShown) => {
+        const phone = await openApp({ signedInAs: 'monthly@phaseleaf.test' });
+        phone.network.goOffline();
+
+        jest.setSystemTime(new Date(`${date}T09:00:00Z`));
+        await phone.restart();
+
+        expect(houseLine() !== null).toBe(isShown);
+    });
+});
+
+it('keeps the writing after a lapse', async () => {
+    const phone = await openApp({ signedInAs: 'monthly@phaseleaf.test' });
+    await addNote('Bins');
+
+    jest.setSystemTime(new Date('2027-04-30T09:00:00Z'));
+    await phone.restart('/month');
+    await tap('Previous month');
+
+    expect(screen.getByLabelText('Thursday 18 March, 1 entry')).toBeOnTheScreen();
+});

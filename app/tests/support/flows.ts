@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TEST_QUESTIONS } from '@/content/testQuestions';
+import { pick, settle, tap, type, wait } from './user';
+
+export async function askForCode(email: string) {
+    await type('Your e-mail', email);
+    await tap('Send me a code');
+}
+
+export async function signIn(phone, email: string) {
+    await askForCode(email);
+    await type('Code', phone.backend.lastCode(email));
+    await tap('Sign in');
+}
+
+export async function signOut() {
+    await tap('Settings');
+    await tap(/Sign out/);
+}
+
+export async function searchPlace(query: string) {
+    await type('Birthplace', query);
+    await wait(1000);
+}
+
+/** Without a time, it is marked as unknown. */
+export async function enterBirth(city: string, country: string, date: string, time?: string) {
+    await searchPlace(`${city}, ${country}`);
+    await tapFirst(city);
+    await pick('Birth date', date);
+    if (time) await pick('Birth time', time);
+    else await tap(/I don’t know the time/, 'switch');
+}
+
+async function tapFirst(text: string) {
+    fireEvent.press(screen.getAllByText(text)[0]);
+    await settle();
+}
+
+export async function takeTestAs(sign: string) {
+    for (const { options } of TEST_QUESTIONS) {
+        await tap(options.find(({ weights }) => sign in weights).label, 'radio');
+        await tap(/^(Next|See my result)$/);
+    }
+}

@@ -1,0 +1,39 @@
+import { createApi } from '@/services/account/api';
+import { request } from '@/services/account/request';
+
+let openRequests = 0;
+
+export const isServerBusy = () => openRequests > 0;
+
+/** The connection between a test phone and a dev server that is not listening. */
+export function createNetwork({ server, lastCode }) {
+    async function reach(url, { method, headers, body }) {
+        openRequests += 1;
+        const reply = await server.inject({ url, method, headers, body });
+        openRequests -= 1;
+        return { ok: reply.statusCode < 300, text: async () => reply.body };
+    }
+
+    const fetch = jest.fn(reach);
+    const apiWith = (token) => createApi((call) => request({ url: '', fetch: reach }, call, token));
+
+    async function tokenFor(email: string) {
+        await apiWith(null).sendCode(email);
+        return (await apiWith(null).verifyCode(email, lastCode(email))).token;
+    }
+
+    return {
+        fetch,
+        tokenFor,
+        apiWith,
+        /** Someone signed in on another phone. */
+        elsewhereAs: async (email: string) => apiWith(await tokenFor(email)),
+        goOffline: () => fetch.mockRejectedValue(new TypeError('Network request failed')),
+        goOnline: () => fetch.mockImplementation(reach),
+        stall: () =>
+            fetch.mockImplementation(
+                (_url, { signal }) =>
+                    new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+            ),
+    };
+}
