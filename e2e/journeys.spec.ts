@@ -96,7 +96,7 @@ test.describe('the account', () => {
         await user.enterBirth('Oslo', '1962-07-21', '17:45');
         await user.tap('Continue');
         await user.tap('Friends', 'tab');
-        await user.tap(/free@phaseleaf.test Joined/);
+        await user.tap(/Joined/);
 
         await expect(user.find('img', /^Match \d+ out of 100$/)).toBeVisible();
     });

@@ -13,7 +13,7 @@ export const PRIVACY: Article = {
         },
         {
             heading: 'What our server holds',
-            text: 'Your e-mail address, birth data, rising sign and purchases. Your sign-ins, with each phone’s notification token. Your friends and the addresses you invited. Your questions to Ask with their answers, and your readings. Deleting your account removes all of it.',
+            text: 'Your e-mail address, birth data, rising sign and purchases. Your sign-ins, with each phone’s notification token. Your friends and invites, past ones included. Your latest readings, and for 30 days your questions to Ask with their answers. Deleting your account removes all of it. To limit abuse we also count requests by a scrambled form of your network address, for a few hours.',
         },
         {
             heading: 'What friends see',
@@ -31,7 +31,7 @@ export const CREDITS: Article = {
     sections: [
         {
             heading: 'Places',
-            text: 'Adapted from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (creativecommons.org/licenses/by/4.0).',
+            text: 'Filtered and reformatted from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (creativecommons.org/licenses/by/4.0).',
         },
         {
             heading: 'The sky',

@@ -7,7 +7,7 @@ import { useClock } from '@/contexts/ClockContext';
 import { space } from '@/theme';
 
 /** With less width than this for each unit of text size, the moon goes under the date. */
-const MOON_COLUMN_WIDTH = 96;
+const MOON_COLUMN_WIDTH = 88;
 
 type Props = { day: MoonDay; onOpenMoon: () => void };
 
@@ -57,7 +57,7 @@ export function SheetHead({ day, onOpenMoon }: Props) {
 }
 
 const styles = StyleSheet.create({
-    head: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
+    head: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, columnGap: space.md },
     date: { flexShrink: 1 },
     number: { marginTop: -space.sm, marginBottom: -space.sm },
     moonColumn: { flexGrow: 1, alignItems: 'flex-end' },

@@ -1,5 +1,6 @@
 import { emailField } from '@phaseleaf/contract';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, Card, Field } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
 import { ActionTrouble } from './ServerTrouble';
@@ -14,6 +15,7 @@ type Props = {
 };
 
 export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Props) {
+    const { t } = useTranslation();
     const [text, setText] = useState(initial);
     const [problem, setProblem] = useState<string>();
 
@@ -30,6 +32,7 @@ export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Pro
             <Card>
                 <Field
                     label={label}
+                    placeholder={t('common.sampleEmail')}
                     inputMode="email"
                     autoCapitalize="none"
                     autoCorrect={false}

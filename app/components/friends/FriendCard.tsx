@@ -74,7 +74,10 @@ function FriendLine({ friend, children }: { friend: Friend; children: ReactNode 
         <View style={styles.line}>
             <Initial email={friend.email} />
             <View style={styles.texts}>
-                <Text variant="strong">{friend.email}</Text>
+                {/* The zero-width space lets a long address wrap at its @. */}
+                <Text variant="strong" aria-label={friend.email}>
+                    {friend.email.replace('@', '\u200B@')}
+                </Text>
                 <Text variant="small" color="muted">
                     {t(`friends.status.${friend.status}`)}
                 </Text>

@@ -27,10 +27,7 @@ export function Checkout({ offers, suggested, onGranted, reloadOffers }: Props) 
     const tell = useTell();
     const goBack = useGoBack();
     const [chosen, setChosen] = useState(suggested);
-    const checkout = useCheckout(() => {
-        tell(t('paywall.granted'));
-        onGranted?.();
-    });
+    const checkout = useCheckout(onGranted ?? (() => tell(t('paywall.granted'))));
 
     const priceOf = (product: ProductId) =>
         'value' in offers

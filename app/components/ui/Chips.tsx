@@ -33,10 +33,12 @@ export function Chips<Value extends string | number>({ options, chosen, onChoose
 const styles = StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     chip: {
+        flexGrow: 1,
+        justifyContent: 'center',
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
-        paddingHorizontal: space.lg,
+        paddingHorizontal: space.md,
         borderRadius: corners.pill,
         backgroundColor: colors.chip,
     },

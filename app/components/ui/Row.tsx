@@ -70,7 +70,12 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_SIZE + space.sm,
         paddingVertical: space.xs,
     },
-    wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+    wrapping: {
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        rowGap: space.xs,
+        paddingBottom: space.sm,
+    },
     caption: {
         flexDirection: 'row',
         alignItems: 'center',

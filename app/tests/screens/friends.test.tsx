@@ -100,7 +100,7 @@ it('works when push registration fails', async () => {
 it('opens a match with its three sub-scores and text', async () => {
     const [{ match }] = await (await benSignsUpElsewhere()).friends();
 
-    await tap(/ben@example/);
+    await tap(/Joined/);
 
     const values = screen.getAllByRole('progressbar').map((bar) => bar.props['aria-valuenow']);
     expect(values).toEqual(Object.values(match.subScores));
@@ -109,7 +109,7 @@ it('opens a match with its three sub-scores and text', async () => {
 
 it('removes a match for both', async () => {
     const ben = await benSignsUpElsewhere();
-    await tap(/ben@example/);
+    await tap(/Joined/);
 
     await tap('Remove friend');
 
