@@ -24,7 +24,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Taurus: [
         {
             title: 'The bull lies down',
-            text: 'The bull of Taurus spends most of its day lying in a field, going over what it has already eaten. There are worse ways to spend a full moon, when the disc itself has nothing left to add. Something you once wanted badly is now so familiar that you walk past it: a door key, a decent pillow, a voice on the phone. Before you get up to fetch anything more, enjoy it a second time.',
+            text: 'The bull of Taurus spends much of its day lying in a field, going over what it has already eaten. There are worse ways to spend a full moon, when the disc itself has nothing left to add. Something you once wanted badly is now so familiar that you walk past it: a door key, a decent pillow, a voice on the phone. Before you get up to fetch anything more, enjoy it a second time.',
             questions: [
                 'What do you have now that you once longed for?',
                 'How can you tell when you have had enough of a good thing?',
@@ -60,7 +60,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Cancer: [
         {
             title: 'The high-water mark',
-            text: 'Around full moon the tide runs further up the beach, and leaves things that have been at sea for years. Memory can do likewise. A smell on a staircase, and you are nine again. Walk the line and see what has washed in. Some of it is worth taking home, and some only needs turning over once before the water has it back. Anything too tender to face can be approached as Cancer the crab would, sideways.',
+            text: 'On most coasts the tide runs higher around full moon, and can leave things that have been at sea for years. Memory can do likewise. A smell on a staircase, and you are nine again. Walk the line and see what has washed in. Some of it is worth taking home, and some only needs turning over once before the water has it back. Anything too tender to face can be approached as Cancer the crab would, sideways.',
             questions: [
                 'Which memory has come back lately without being sent for?',
                 'What from the place you grew up do you want to keep alive?',
@@ -121,21 +121,21 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
             ],
         },
         {
-            title: 'While the coin is in the air',
-            text: 'A full moon rises as the sun goes down, and for a few minutes the two hang level, like pans on a balance. Libra, which can see the merit in both sides of anything, would love to stay there. The sky tips anyway. If you have been weighing a choice until both columns match, toss a coin, with no obligation to obey it. Listen for the small voice that calls heads.',
+            title: 'Two good answers',
+            text: 'A full moon rises at about the time the sun sets, and for a few minutes the two hang level, like pans on a balance. Libra, which can see the merit in both sides of anything, would love to stay there. The sky tips anyway. If you have been weighing a choice until the columns match, you may simply have two good answers and a dislike of disappointing either. Pay the runner-up a handsome compliment, and see it to the door.',
             questions: [
-                'Which way do you secretly hope the decision goes?',
+                'What would you be sorriest to give up by choosing?',
                 'Whose approval have you been adding to the scales?',
             ],
         },
     ],
     Scorpio: [
         {
-            title: 'The side that faces away',
-            text: 'Even at its fullest, the moon shows you only half of itself. The far side is having its midnight. Scorpio, keeper of the zodiac’s secrets, finds this entirely proper, and you are as entitled to a far side as the moon is. Still, some things rest easily out of view while others have to be held there with both hands. Go round the back by yourself and find out which are which.',
+            title: 'A shade of green',
+            text: 'Moonlight drains the colour from most things, but you may still make out a little green. Somebody’s good news arrived, you said the right words, and something underneath went tight. Scorpio is the sign that turns such stones over, and it is never shocked by what lives there. While the moon is full, get a proper look. You would hardly swap for their whole life, relatives and all. Envy is usually after one detail, and nobody else need know which.',
             questions: [
-                'What takes the most effort to keep from showing?',
-                'Which private part of your life is better for being private?',
+                'Whose good news was hardest to hear?',
+                'Which part of it, exactly, did you wish were yours?',
             ],
         },
         {
@@ -158,7 +158,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Corrections to the map',
-            text: 'For more than a century, European maps showed California as an island. Someone walked there, and the maps went on being printed. A good theory is hard to give up. Full moon is the far point of the month’s round trip, a place to sit and compare what you expected with what you found. If a coastline needs redrawing, do it as cheerfully as Sagittarius, who loves being right but loves travelling more. The correction is proof that you went.',
+            text: 'For more than a century, European maps showed California as an island. Someone walked there, and the maps went on being printed. A good theory is hard to give up. Full moon is the halfway mark of the month’s round trip, a place to sit and compare what you expected with what you found. If a coastline needs redrawing, do it as cheerfully as Sagittarius, who loves being right but loves travelling more. The correction is proof that you went.',
             questions: [
                 'What were you sure of a year ago that you doubt today?',
                 'Which belief have you only ever had second-hand?',
@@ -168,7 +168,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Capricorn: [
         {
             title: 'The view from the ledge',
-            text: 'On a climb, all you can see is the next bit of rock. Capricorn, the mountain goat, can go on like that for years, renaming each summit a foothill as soon as it gets there. With the whole slope lit by a full moon, turn round for once. Far below is something that used to frighten you and that you now do without thinking. Stay long enough to eat a sandwich. The mountain will keep.',
+            text: 'On a climb, all you can see is the next bit of rock. Capricorn, the goat, can go on like that for years, renaming each summit a foothill as soon as it gets there. With the whole slope lit by a full moon, turn round for once. Far below is something that used to frighten you and that you now do without thinking. Stay long enough to eat a sandwich. The mountain will keep.',
             questions: [
                 'What is easy now that once seemed beyond you?',
                 'Which milestone did you pass without stopping?',
@@ -179,14 +179,14 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
             text: 'Capricorn runs the kind of shop that opens on the dot, and people forget that it shuts on the dot too. Limits are how it has stayed reliable for so long. If you are known for coping, you may have been serving latecomers for years, and none of them is going to suggest that you stop. Even the moon, having reached full, does a little less each night. Decide on your hours, and turn the card on the door.',
             questions: [
                 'Which favour has turned into a permanent duty?',
-                'Who are you when you are off duty?',
+                'How would you spend an evening when nobody could call on you?',
             ],
         },
     ],
     Aquarius: [
         {
             title: 'Light to get home by',
-            text: 'In the 1770s, a circle of friends around Birmingham took to meeting at full moon, so as to have light for the ride home. A potter, a doctor and an engine builder sat arguing over dinner about nearly everything. It was very Aquarius, the sign of friendship built on ideas. Think about who sits at your own table, however scattered or small it is, and which of your best thoughts began as one of theirs.',
+            text: 'In the 1770s, a circle of friends in the middle of England took to meeting at full moon, so as to have light for the ride home. A potter, a doctor and an engine builder sat arguing over dinner about nearly everything. It was very Aquarius, the sign of friendship built on ideas. Think about who sits at your own table, however scattered or small it is, and which of your best thoughts began as one of theirs.',
             questions: [
                 'Who leaves you thinking for days after you have talked?',
                 'What do you bring to a group that it would otherwise lack?',
@@ -194,7 +194,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'The other way up',
-            text: 'The moon is full for everyone at once, but people in the other hemisphere see it upside down. They would say the same of you. Aquarius, the zodiac’s friendly outsider, is at ease with this arrangement. Tilting your head to see a thing the way your circle does is good manners for a minute and tiring for a year. Straighten up and report what it looks like from where you stand.',
+            text: 'The moon is full for everyone at once, but the far north and the far south see it opposite ways up. Each could say the other has it wrong. Aquarius, the zodiac’s friendly outsider, is at ease with this arrangement. Tilting your head to see a thing the way your circle does is good manners for a minute and tiring for a year. Straighten up and report what it looks like from where you stand.',
             questions: [
                 'Where do you disagree with the people you like best?',
                 'Which oddity of yours have you finished apologising for?',

@@ -42,7 +42,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Gemini: [
         {
             title: 'The question you nodded past',
-            text: 'There is probably a word you have been nodding along to for years. Most of us keep a few, along with a hazy idea of how the fridge works. While the moon is a blank, own up to one of yours. Find somebody who knows the subject and watch their face, because it may be ages since anyone asked. Then ask why, and why again, like a four-year-old. That is really all there is to Gemini.',
+            text: 'There is probably a word you have been nodding along to for years. Most of us keep a few, along with a hazy idea of how the fridge works. While the moon is a blank, own up to one of yours. Find somebody who knows the subject and watch their face, because it may be ages since anyone asked. Then ask why, and why again, like a four-year-old. Gemini, the curious sign, never grew out of it.',
             questions: [
                 'What have you been pretending to understand?',
                 'Who knows about something you would love to have explained?',
@@ -157,11 +157,11 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
             ],
         },
         {
-            title: 'Aim a little high',
-            text: 'To hit something far away, an archer has to point at the sky above it. From the side this looks like a mistake. Sagittarius carries the bow, and has always been willing to look foolish for the sake of distance. So when you name a hope at this new moon, write down the full-sized version, the one you had before you made it reasonable. Gravity can be left to make its own corrections.',
+            title: 'Too big to settle',
+            text: 'Perhaps you once stayed up until three over whether luck exists, or what a life is for. Nobody settled these matters. People just had to get home. Sagittarius is the zodiac’s philosopher as well as its traveller, happiest with a subject it cannot see the end of. The dark nights around a new moon are good for looking a long way off. Reopen one enormous question, and find out how it is answered in another part of the world.',
             questions: [
-                'What was your plan before you talked it down?',
-                'Why would it be worth trying even if you fell short?',
+                'Which big question did you put down unanswered?',
+                'What have you seen since that changes your best guess?',
             ],
         },
     ],
@@ -212,7 +212,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Where the river turns salt',
-            text: 'No line on the water marks where a river becomes the sea. For a mile or two it is both, and all sorts of fish grow up there. A new moon in Pisces is that kind of place, a beginning set in the last sign of the zodiac. You too may be partly finished with one thing and barely started on the next. When people ask how it is going, ‘in between’ is a complete answer.',
+            text: 'No line on the water marks where a river becomes the sea. For a long stretch it is both, and all sorts of fish grow up there. A new moon in Pisces is that kind of place, a beginning set in the last sign of the zodiac. You too may be partly finished with one thing and barely started on the next. When people ask how it is going, you can tell them that it depends on the tide.',
             questions: [
                 'What is ending so gradually that you have not said goodbye?',
                 'How could you make the meantime a good place to live?',

@@ -6,12 +6,12 @@ export const SIGN_NOTES: Record<
 > = {
     Aries: {
         waxing: [
-            'Do it while the kettle boils, before you have time to form a committee.',
+            'Take the first thing on the menu that you want, and shut the menu.',
             'Somebody has to go first. Put your hand up and work out the rest on the way.',
             'Impatience is good fuel for about an hour. Point it at something useful.',
         ],
         waning: [
-            'Not every argument needs you in it. Let one go by like the wrong bus.',
+            'If you are spoiling for a fight, there is cardboard that needs flattening.',
             'Write the sharp reply, by all means. Then go round the block and reread it.',
             'See how many loose ends you can tie before one loud song is over.',
         ],
@@ -24,19 +24,19 @@ export const SIGN_NOTES: Record<
         ],
         waning: [
             'The old jumper, the usual soup, the song you know. Familiar will do nicely.',
-            'Before you replace it, see what a wash and a bit of glue can do.',
+            'Rub a little oil into old wood, slowly, and watch the grain come back.',
             'Find the most comfortable seat in the place, and be hard to shift.',
         ],
     },
     Gemini: {
         waxing: [
-            'Ask a second question. The first one only gets the rehearsed answer.',
+            'Keep two books on the go and let them interrupt each other.',
             'Look up where a word comes from, then find someone to tell.',
             'Half an idea is enough to start talking. The other half may be across the table.',
         ],
         waning: [
             'Close the tabs you were never going to read. The good ones come round again.',
-            'One unanswered message is making more noise than the rest. Start there.',
+            'One piece of gossip could end its travels with you, however well you would tell it.',
             'Try saying it in half the words, and enjoy the quiet left over.',
         ],
     },
@@ -44,12 +44,12 @@ export const SIGN_NOTES: Record<
         waxing: [
             'Cook a little more than you need and think who might like the rest.',
             'Invite someone in without tidying first. They are coming to see you.',
-            'A young plan likes shelter. Tell it to your kindest listener first.',
+            'A keepsake does little in a box. Put it where someone will ask whose it was.',
         ],
         waning: [
             'Draw the curtains early. The world can leave a message.',
             'An old photograph is good company today. Look at what is in the background.',
-            'A mood can stay for tea without having to explain why it came.',
+            'Put on the film that always makes you cry, and have the blanket ready.',
         ],
     },
     Leo: {
@@ -71,7 +71,7 @@ export const SIGN_NOTES: Record<
             'Offer help with a noun in it: a lift, a ladder, a second pair of eyes.',
         ],
         waning: [
-            'Shorten the list the quick way: cross out what you no longer mean to do.',
+            'While you remember what went wrong, pencil a correction on the instructions.',
             'Of course you spotted the mistake. If it harms nobody, let it live.',
             'Clean the brush, coil the cable. Putting away is the last step of making.',
         ],
@@ -83,7 +83,7 @@ export const SIGN_NOTES: Record<
             'Suggest a time and a place. Two polite people can say ‘whenever’ for years.',
         ],
         waning: [
-            'A gracious no takes one sentence. The second is where you get talked round.',
+            'Concede the part they were right about. It is easier to be gracious in instalments.',
             'Return something today: a book, a dish, a favour, a call.',
             'Two people can leave a question unsettled and still share the biscuits.',
         ],
@@ -102,20 +102,20 @@ export const SIGN_NOTES: Record<
     },
     Sagittarius: {
         waxing: [
-            'Take the turning you always wonder about. Allow a little time for being lost.',
+            'Open an atlas at random and work out how you would get there from your door.',
             'Read something a little too hard for you, and enjoy the altitude.',
             'Find someone who grew up far from here and ask what breakfast was like.',
         ],
         waning: [
             'Pack for the day as if you had to carry it uphill. Something can stay behind.',
             'Your advice may well be excellent. See if anyone asks for it.',
-            'A plan gone wrong is an anecdote in its early stages. Collect the details.',
+            'The fish in your favourite story has been growing. Try it at its original size.',
         ],
     },
     Capricorn: {
         waxing: [
-            'Put the hardest thing first, and the rest of the day runs downhill.',
-            '‘Some day’ appears nowhere in this calendar. Pick a page and write it in.',
+            'Count back from the day it must be ready, and see which step falls to this one.',
+            'Fill in the official form, every box, and enjoy being entirely in order.',
             'Ask someone who has done it for thirty years. They know where the steps are.',
         ],
         waning: [
@@ -140,7 +140,7 @@ export const SIGN_NOTES: Record<
         waxing: [
             'Catch the daydream on paper before it has to make sense.',
             'Play one piece of music and do nothing else until it ends.',
-            'If someone crosses your mind for no reason, that is reason enough to say hello.',
+            'Imagine a whole life for the stranger opposite, and give it a kind ending.',
         ],
         waning: [
             'Find some water to look at. A canal will do, or a puddle with sky in it.',
