@@ -3,18 +3,30 @@ import type { Match } from '@phaseleaf/contract';
 
 export type MatchArea = keyof Match['subScores'];
 
+/** The slower planets stand much the same for everyone born in one year. */
+export const PERSONAL_PLANETS = ['Sun', 'Moon', 'Mercury', 'Venus', 'Mars'] as const;
+
+export type PersonalPlanet = (typeof PERSONAL_PLANETS)[number];
+
 // Both people read the same words, so none names a sign, an angle or whose planet is whose.
 
 /** Each follows "Your strongest link runs". */
-export const LINK_NAMES = {
-    moons: 'between your two Moons, which stand for moods and needs',
-    mercuries: 'through Mercury, the planet of words and ideas',
-    venusAndMars: 'between affectionate Venus in one chart and bold Mars in the other',
-    venuses: 'through Venus, the planet of affection and taste',
+export const SAME_PLANET_LINKS: Record<PersonalPlanet, string> = {
+    Sun: 'between your two Suns, which stand for who you are at heart',
+    Moon: 'between your two Moons, which stand for moods and needs',
+    Mercury: 'through Mercury, the planet of words and ideas',
+    Venus: 'through Venus, the planet of affection and taste',
+    Mars: 'through Mars, the planet of drive and daring',
 };
 
-export const NO_LINK_LINE =
-    'No single link stands out between your charts, so what you have is mostly of your own making.';
+/** For a link between two different planets. */
+export const PLANET_NAMES: Record<PersonalPlanet, string> = {
+    Sun: 'the confident Sun',
+    Moon: 'the tender Moon',
+    Mercury: 'talkative Mercury',
+    Venus: 'affectionate Venus',
+    Mars: 'bold Mars',
+};
 
 export const AREA_LINES: Record<MatchArea, Record<AspectName, string>> = {
     emotion: {

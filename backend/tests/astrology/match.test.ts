@@ -2,7 +2,7 @@ import { PLANETS, SIGNS, type Chart, type Planet } from '@phaseleaf/astro';
 import fc from 'fast-check';
 
 import { matchCharts } from '../../src/services/astrology/match';
-import { QUICK, timedChart } from './support';
+import { QUICK, sentencesOf, timedChart } from './support';
 
 const pairs = fc.sample(fc.tuple(timedChart, timedChart), { ...QUICK, numRuns: 200 });
 const matches = pairs.map(([a, b]) => matchCharts(a, b));
@@ -60,8 +60,24 @@ test('does not pass off a square as an easy link', () => {
     expect(matchWith({ Moon: 90 }).text).toMatch(/^[^.]*testing[^.]*Moons/);
 });
 
-test('claims no link where there is none', () => {
-    expect(matchWith({}).text).toMatch(/^No single link stands out/);
+test('names the closest link between other planets when no scored area has one', () => {
+    const match = matchCharts(chartAt(0, { Moon: 10 }), chartAt(30, { Sun: 128 }));
+
+    expect(match.text).toMatch(/^Your strongest link runs[^.]*Sun[^.]*Moon/);
+});
+
+test('names a link for every pair', () => {
+    const link = /^Your strongest link[^.]*(Sun|Moon|Mercury|Venus|Mars)/;
+
+    expect(matches.filter(({ text }) => !link.test(text))).toEqual([]);
+});
+
+test('keeps to four sentences', () => {
+    expect(matches.filter(({ text }) => sentencesOf(text).length > 4)).toEqual([]);
+});
+
+test('does not tell apart two Moons in the same degree', () => {
+    expect(matchWith({ Moon: 121.6 })).toEqual(matchWith({ Moon: 122.4 }));
 });
 
 test('names no sign, house or figure that would hint at birth data', () => {

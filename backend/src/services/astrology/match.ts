@@ -1,39 +1,42 @@
-import { aspectBetween, type AspectName, type Chart, type Planet } from '@phaseleaf/astro';
+import { aspectBetween, type AspectName, type Chart } from '@phaseleaf/astro';
 import type { Match } from '@phaseleaf/contract';
 
 import {
     AREA_LINES,
-    LINK_NAMES,
     MATCH_TIPS,
-    NO_LINK_LINE,
+    PERSONAL_PLANETS,
+    PLANET_NAMES,
+    SAME_PLANET_LINKS,
     UNLINKED_LINES,
     type MatchArea,
+    type PersonalPlanet,
 } from '../../content/matchLines';
-import { degreesFrom } from './skyBlocks';
 import { lineAt } from './wording';
 
-type Pairing = { planets: [Planet, Planet]; name: string };
-type Link = {
-    area: MatchArea;
-    name: string;
-    aspect: AspectName | 'none';
-    orb: number;
-    score: number;
-};
+/** One planet from each chart, either way round. */
+type Pairing = [PersonalPlanet, PersonalPlanet];
 
-const PAIRINGS: Record<MatchArea, Pairing[]> = {
-    emotion: [{ planets: ['Moon', 'Moon'], name: LINK_NAMES.moons }],
-    communication: [{ planets: ['Mercury', 'Mercury'], name: LINK_NAMES.mercuries }],
+/** The aspect that two planets come nearest to, however wide its orb. */
+type Link = { pairing: Pairing; aspect: AspectName; orb: number; score: number };
+
+type AreaLink = Link & { area: MatchArea };
+
+const AREA_PAIRINGS: Record<MatchArea, Pairing[]> = {
+    emotion: [['Moon', 'Moon']],
+    communication: [['Mercury', 'Mercury']],
     attraction: [
-        { planets: ['Venus', 'Mars'], name: LINK_NAMES.venusAndMars },
-        { planets: ['Mars', 'Venus'], name: LINK_NAMES.venusAndMars },
-        { planets: ['Venus', 'Venus'], name: LINK_NAMES.venuses },
+        ['Venus', 'Mars'],
+        ['Venus', 'Venus'],
     ],
 };
 
+const ALL_PAIRINGS = PERSONAL_PLANETS.flatMap((first, index) =>
+    PERSONAL_PLANETS.slice(index).map((second): Pairing => [first, second]),
+);
+
 const MAX_ORB = 10;
 
-/** Planets with no aspect score from 40 to 60, so only a square ranks below them. */
+/** Planets that are out of orb score from 40 to 60, so only a square ranks below them. */
 const ASPECT_SCORES: Record<AspectName, { widest: number; exact: number }> = {
     conjunction: { widest: 82, exact: 100 },
     trine: { widest: 78, exact: 97 },
@@ -45,9 +48,15 @@ const ASPECT_SCORES: Record<AspectName, { widest: number; exact: number }> = {
 const TIP_BELOW = 50;
 
 export function matchCharts(a: Chart, b: Chart): Match {
-    const emotion = closestLink('emotion', a, b);
-    const communication = closestLink('communication', a, b);
-    const attraction = closestLink('attraction', a, b);
+    const linkIn = (area: MatchArea) => ({ area, ...closestLink(AREA_PAIRINGS[area], a, b) });
+    const emotion = linkIn('emotion');
+    const communication = linkIn('communication');
+    const attraction = linkIn('attraction');
+
+    const ranked = [emotion, communication, attraction].sort(highestFirst);
+    const linkedArea = ranked.find(({ orb }) => orb < MAX_ORB);
+    const strongest = linkedArea ?? closestLink(ALL_PAIRINGS, a, b);
+
     return {
         score: Math.round((emotion.score + communication.score + attraction.score) / 3),
         subScores: {
@@ -55,59 +64,59 @@ export function matchCharts(a: Chart, b: Chart): Match {
             communication: communication.score,
             attraction: attraction.score,
         },
-        text: matchText([emotion, communication, attraction]),
+        text: `${opening(strongest)} ${areaPassage(linkedArea ?? ranked[0], ranked[2])}`,
     };
 }
 
-function closestLink(area: MatchArea, a: Chart, b: Chart): Link {
-    const [closest] = PAIRINGS[area]
-        .map(({ planets: [ofA, ofB], name }) => ({
-            area,
-            name,
-            ...measure(a.longitudes[ofA], b.longitudes[ofB]),
-        }))
-        .sort((one, other) => one.orb - other.orb || other.score - one.score);
+function closestLink(pairings: Pairing[], a: Chart, b: Chart): Link {
+    const [closest] = pairings
+        .flatMap((pairing) => [linkOf(pairing, a, b), linkOf(pairing, b, a)])
+        .sort((one, other) => one.orb - other.orb || highestFirst(one, other));
     return closest;
 }
 
-function measure(a: number, b: number): Pick<Link, 'aspect' | 'orb' | 'score'> {
-    // In a fixed order, so that not even rounding depends on whose chart came first.
-    const [low, high] = [Math.min(a, b), Math.max(a, b)];
-    const aspect = aspectBetween(low, high, MAX_ORB);
-    if (!aspect) return { aspect: 'none', orb: MAX_ORB, score: unlinkedScore(low, high) };
+function linkOf(pairing: Pairing, a: Chart, b: Chart): Link {
+    // Whole degrees, or a friend could edit their own birth time until a score tips over, and read
+    // off the other's to the minute.
+    const first = Math.round(a.longitudes[pairing[0]]);
+    const second = Math.round(b.longitudes[pairing[1]]);
+    const { name: aspect, orb } = aspectBetween(first, second, Infinity)!;
+    const score = orb < MAX_ORB ? aspectScore(aspect, orb) : unlinkedScore(first, second);
+    return { pairing, aspect, orb, score };
+}
 
-    const { widest, exact } = ASPECT_SCORES[aspect.name];
-    const score = Math.round(exact + ((widest - exact) * aspect.orb) / MAX_ORB);
-    return { aspect: aspect.name, orb: aspect.orb, score };
+function aspectScore(aspect: AspectName, orb: number): number {
+    const { widest, exact } = ASPECT_SCORES[aspect];
+    return Math.round(exact + ((widest - exact) * orb) / MAX_ORB);
 }
 
 /** The agreeable angles are the multiples of 60°, and a near miss beats a wide one. */
-function unlinkedScore(a: number, b: number): number {
-    const past = Math.abs(degreesFrom(a, b)) % 60;
-    return Math.round(70 - Math.min(past, 60 - past));
+function unlinkedScore(first: number, second: number): number {
+    const past = Math.abs(first - second) % 60;
+    return 70 - Math.min(past, 60 - past);
 }
 
-function matchText(links: Link[]): string {
-    const ranked = [...links].sort((a, b) => b.score - a.score);
-    const strongest = ranked.find(({ aspect }) => aspect !== 'none') ?? ranked[0];
-    const weakest = ranked[ranked.length - 1];
-
-    const passages = [strongest, ...ranked.filter((link) => link !== strongest)].map((link) => {
-        const line = areaLine(link);
-        return link === weakest && link.score < TIP_BELOW
-            ? `${line} ${MATCH_TIPS[link.area]}`
-            : line;
-    });
-    return [opening(strongest), ...passages].join(' ');
+function highestFirst(one: Link, other: Link): number {
+    return other.score - one.score;
 }
 
-function areaLine({ area, aspect, score }: Link): string {
-    return aspect === 'none' ? lineAt(UNLINKED_LINES[area], score) : AREA_LINES[area][aspect];
-}
-
-function opening({ aspect, name }: Link): string {
-    if (aspect === 'none') return NO_LINK_LINE;
+function opening({ pairing: [first, second], aspect }: Link): string {
+    const path =
+        first === second
+            ? SAME_PLANET_LINKS[first]
+            : `between ${PLANET_NAMES[first]} in one chart and ${PLANET_NAMES[second]} in the other`;
     return aspect === 'square'
-        ? `Your strongest link is also your most testing, and runs ${name}.`
-        : `Your strongest link runs ${name}.`;
+        ? `Your strongest link is a testing one, and runs ${path}.`
+        : `Your strongest link runs ${path}.`;
+}
+
+function areaPassage(leading: AreaLink, weakest: AreaLink): string {
+    const lines = [areaLine(leading)];
+    if (weakest !== leading) lines.push(areaLine(weakest));
+    if (weakest.score < TIP_BELOW) lines.push(MATCH_TIPS[weakest.area]);
+    return lines.join(' ');
+}
+
+function areaLine({ area, aspect, orb, score }: AreaLink): string {
+    return orb < MAX_ORB ? AREA_LINES[area][aspect] : lineAt(UNLINKED_LINES[area], score);
 }
