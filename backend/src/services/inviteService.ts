@@ -29,7 +29,8 @@ export function createInviteService(
         } catch (error) {
             // Otherwise the next try would be refused as a duplicate.
             await friendships.discard(id);
-            throw error;
+            const joinedMeanwhile = (await friendships.find(id)) !== null;
+            if (!joinedMeanwhile) throw error;
         }
     }
 

@@ -38,7 +38,8 @@ export function createProfileService(
         const risingSign = chart.risingSign ?? testedSign ?? null;
         const saved = { ...account, birth, chart, risingSign };
         await accounts.update(saved);
-        if (account.birth === null) await friends.acceptWaiting(saved, joinInvites);
+        // A first save that is sent again finds the birth data stored, but still lists its invites.
+        if (account.birth === null || joinInvites) await friends.acceptWaiting(saved, joinInvites);
         return get(saved);
     }
 

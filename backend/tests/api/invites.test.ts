@@ -18,6 +18,11 @@ async function removeOnlyFriend(user: TestUser): Promise<void> {
     await user.delete(`/friends/${id}`);
 }
 
+async function acceptOnlyRequest(user: TestUser): Promise<void> {
+    const [{ id }] = await user.friends();
+    await user.post(`/friends/${id}/accept`);
+}
+
 describe('inviting', () => {
     it('lists the address as pending', async () => {
         await ana.invite(BEN);
@@ -106,6 +111,16 @@ describe('an invited newcomer', () => {
         ]);
     });
 
+    it('joins when a first save that failed halfway is sent again', async () => {
+        const [{ id }] = await ana.friends();
+        const firstSave = { ...PARIS_BIRTH, joinInvites: [id] };
+        const { friendships } = database.repositories;
+        jest.spyOn(friendships, 'changeStatus').mockRejectedValueOnce(new Error('down'));
+        const ben = await api.signUp(BEN, firstSave);
+        await ben.put('/profile', firstSave);
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+
     it('joins nothing on a later save', async () => {
         const ben = await api.signUp(BEN, { ...PARIS_BIRTH, joinInvites: [] });
         await ben.put('/profile', PARIS_BIRTH);
@@ -134,8 +149,7 @@ describe('an invited account', () => {
     });
 
     it('joins by accepting', async () => {
-        const [{ id }] = await ben.friends();
-        await ben.post(`/friends/${id}/accept`);
+        await acceptOnlyRequest(ben);
         expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
     });
 
@@ -160,6 +174,35 @@ describe('an invited account', () => {
         await ben.invite(ANA);
         expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
     });
+
+    it('is asked again when a declined invite is withdrawn and made anew', async () => {
+        await removeOnlyFriend(ben);
+        await removeOnlyFriend(ana);
+        await ana.invite(BEN);
+        expect(await ben.friends()).toMatchObject([{ status: 'request' }]);
+    });
+});
+
+describe('after a removal', () => {
+    let ben: TestUser;
+
+    beforeEach(async () => {
+        await ana.invite(BEN);
+        ben = await api.signUp(BEN);
+        await removeOnlyFriend(ben);
+    });
+
+    it('the first inviter can start again', async () => {
+        await ana.invite(BEN);
+        await acceptOnlyRequest(ben);
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+
+    it('the first invitee can start again', async () => {
+        await ben.invite(ANA);
+        await acceptOnlyRequest(ana);
+        expect(await ben.friends()).toMatchObject([{ status: 'joined' }]);
+    });
 });
 
 describe('races', () => {
@@ -172,13 +215,29 @@ describe('races', () => {
         });
     });
 
-    it('leaves an invite that races a sign-up joined, or there to accept', async () => {
+    it('lets an invite that races a sign-up be joined, whichever wins', async () => {
         await inParallel(15, async (index) => {
             const email = `friend${index}@example.com`;
             const friend = await api.signIn(email);
             await Promise.all([ana.invite(email), friend.put('/profile', PARIS_BIRTH)]);
-            const [{ status }] = await friend.friends();
-            expect(['joined', 'request']).toContain(status);
+            await acceptOnlyRequest(friend);
+            expect(await friend.friends()).toMatchObject([{ status: 'joined' }]);
         });
+    });
+
+    it('makes a request of an invite that came while the birth form was open', async () => {
+        const ben = await api.signIn(BEN);
+        await ana.invite(BEN);
+        await ben.put('/profile', { ...PARIS_BIRTH, joinInvites: [] });
+        expect(await ben.friends()).toMatchObject([{ email: ANA, status: 'request' }]);
+    });
+
+    it('reports no failure when the friend joined while the mail was failing', async () => {
+        const ben = await api.signIn(BEN);
+        jest.spyOn(api.mailer, 'send').mockImplementationOnce(async () => {
+            await ben.put('/profile', PARIS_BIRTH);
+            throw new Error('down');
+        });
+        expect((await ana.invite(BEN)).status).toBe(204);
     });
 });
