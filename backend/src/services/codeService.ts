@@ -45,8 +45,9 @@ export function createCodeService(
             await quotas.spendOn(CODES_SENT, email, async () => {
                 const code = String(randomInt(1_000_000)).padStart(6, '0');
                 const expiresAt = new Date(clock().getTime() + CODE_MINUTES * MINUTE_MS);
-                await codes.save({ email, codeHash: hashOf(email, code), attempts: 0, expiresAt });
+                // Mailed first, so that a resend that fails leaves the earlier code working.
                 await mail.sendCode(email, code);
+                await codes.save({ email, codeHash: hashOf(email, code), attempts: 0, expiresAt });
             });
         },
 

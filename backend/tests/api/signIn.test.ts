@@ -44,6 +44,13 @@ describe('asking for a code', () => {
         expect(await api.requestCode(ANA)).toMatchObject(refusal(424, 'mail_failed'));
     });
 
+    it('keeps the earlier code when a new one could not be sent', async () => {
+        await api.requestCode(ANA);
+        jest.spyOn(api.mailer, 'send').mockRejectedValueOnce(new Error('down'));
+        await api.requestCode(ANA);
+        expect((await guessRight()).status).toBe(200);
+    });
+
     it('sends one address ten codes an hour', async () => {
         await inParallel(30, () => api.requestCode(ANA));
         expect(api.mails).toHaveLength(10);
