@@ -112,6 +112,16 @@ describe('deleting the account', () => {
         expect(accounts + sessions + counters).not.toMatch(new RegExp(`${ANA}|${ana.userId}`));
     });
 
+    it('answers a request that it overtakes with a 401', async () => {
+        const { purchases } = database.repositories;
+        const { claim } = purchases;
+        jest.spyOn(purchases, 'claim').mockImplementationOnce(async (accountId, purchase) => {
+            await ana.delete('/account');
+            return claim(accountId, purchase);
+        });
+        expect(await ana.buy('monthly')).toMatchObject(refusal(401, 'unauthorized'));
+    });
+
     it('signs out every phone', async () => {
         const otherPhone = await api.signIn(ANA);
         await ana.delete('/account');
