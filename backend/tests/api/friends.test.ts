@@ -74,6 +74,12 @@ describe('the "friend joined" push', () => {
         ]);
     });
 
+    it('goes once to a phone that uploaded several tokens at once', async () => {
+        await inParallel(10, (index) => ana.put('/push-token', { token: `phone-a${index}` }));
+        await accept();
+        expect(api.pushes).toHaveLength(2);
+    });
+
     it('skips a phone that has signed out', async () => {
         await ana.post('/auth/sign-out');
         await accept();

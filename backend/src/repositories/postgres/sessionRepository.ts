@@ -28,6 +28,12 @@ export function sessionRepository(db: Database): SessionRepository {
 
         async setPushToken(sessionHash, token) {
             await inTransaction(db, async (tx) => {
+                // Without this lock, two uploads at once would each leave their token.
+                await tx
+                    .select()
+                    .from(sessions)
+                    .where(eq(sessions.tokenHash, sessionHash))
+                    .for('update');
                 await tx.delete(pushTokens).where(eq(pushTokens.sessionHash, sessionHash));
                 await tx
                     .insert(pushTokens)
