@@ -17,7 +17,10 @@ export const MEDICAL_WORDS = `
     medical treatment, dental treatment, ivf, i v f, iud, fertility, egg freezing, freeze my eggs,
     embryo, pregnancy test, get pregnant, give birth, induce labour, induce labor, caesarean,
     cesarean, c section, abortion, contraception, birth control, circumcision, spay, spayed,
-    neuter, neutered, hair loss treatment, remove a mole, fillings`;
+    neuter, neutered, hair loss treatment, remove a mole, fillings, cavity, cyst, my appendix,
+    knee replaced, hip replaced, radiation, blood draw, annual physical, health appointment,
+    conceive, try for a baby, trying for a baby, sertraline, fluoxetine, citalopram,
+    prozac, zoloft, lexapro, xanax, adderall, ritalin, metformin, warfarin, wegovy`;
 
 /** The endings of procedures, which are too many to list. */
 export const MEDICAL_ENDING = /(ectom|oscop|plast)(y|ies)$/;
@@ -25,10 +28,14 @@ export const MEDICAL_ENDING = /(ectom|oscop|plast)(y|ies)$/;
 /** Each group is medical unless one of its `unless` words is in the same clause. */
 export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
     {
-        words: 'treatment, therapy, therapist, clinic',
+        words: 'treatment, therapy, therapist, counselling, counseling, clinic',
         unless: `
             hair, keratin, spa, beauty, salon, scalp, facial, nail, lash, brow, massage, wood, timber,
             fence, lawn, damp, pest, film, script, bike, interview, job as, job at, job in`,
+    },
+    {
+        words: 'stop taking, quit taking',
+        unless: 'lesson, class, course, bus, train, car, taxi, call, client, shift, work, photo',
     },
     {
         words: 'operation, procedure, injection, scan, screening, facelift',
@@ -42,7 +49,7 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
             orthodontist, optician, optometrist, physio, physiotherapist, chiropractor, osteopath,
             podiatrist, psychiatrist, psychologist, dermatologist, cardiologist, oncologist,
             neurologist, urologist, gynaecologist, gynecologist, paediatrician, pediatrician, vet,
-            hospital, medical, medicine, drug`,
+            hospital, medical, medicine, drug, see a specialist`,
         unless: `
             interview, job as, job at, job in, new job, work as, career, become, degree,
             study, studying, medical school, dental school, volunteer, date with, marry,
@@ -54,4 +61,4 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
 export const HARMLESS_PHRASES = `
     operations, co operation, tree surgeon, tree surgery, doctor who, retail therapy, check up on,
     sweet tooth, drug store, dr martens, medicine ball, im a nurse, am a nurse, as a nurse,
-    im a doctor, am a doctor, as a doctor`;
+    im a doctor, am a doctor, as a doctor, cavity wall`;

@@ -14,7 +14,8 @@ export const TOPIC_WORDS: Partial<Record<TopicId, string>> = {
     work: `
         job, interview, career, promotion, a raise, pay rise, pay raise, salary, boss, cv, my resume,
         business, startup, launch, pitch, presentation, client, freelance, conference, networking,
-        internship, open a shop, open my shop, propose a project, propose an idea`,
+        internship, open a shop, open my shop, propose a project, propose an idea, for raise,
+        a company`,
     money: `
         money, budget, bank, savings, invest, investing, investment, shares, stocks, crypto,
         bitcoin, loan, mortgage, debt, tax, pension, insurance, invoice, bills, finances, refund,

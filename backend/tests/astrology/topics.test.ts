@@ -23,6 +23,13 @@ describe('isMedical', () => {
         'see the doctor after work',
         'time off my job to see the dentist',
         'hair loss treatment',
+        'get my knee replaced',
+        'remove my appendix',
+        'get a cavity filled',
+        'best day to conceive',
+        'see a specialist',
+        'come off sertraline',
+        'stop taking lisinopril',
     ])('refuses “%s”', (text) => {
         expect(isMedical(text)).toBe(true);
     });
@@ -43,6 +50,9 @@ describe('isMedical', () => {
         'scan my passport',
         'a party when the moon is in Cancer',
         'check up on a friend',
+        'stop taking piano lessons',
+        'have a baby shower',
+        'cavity wall insulation',
         '',
     ])('allows “%s”', (text) => {
         expect(isMedical(text)).toBe(false);
@@ -54,6 +64,8 @@ describe('topicOf', () => {
         ['best day for a haircut', 'Hair and looks'],
         ['when should I propose', 'Love'],
         ['ask for a raise', 'Work'],
+        ['ask for raise', 'Work'],
+        ['start a company', 'Work'],
         ['buy a car', 'Money'],
         ['fly to Lisbon', 'Travel'],
         ['move house', 'Home and garden'],
