@@ -8,6 +8,8 @@ export const standInVerifier: PurchaseVerifier = {
             const { purchaseId, productId, expiresAt } = standInReceiptSchema.parse(
                 JSON.parse(receipt),
             );
+            // PostgreSQL has no year 0.
+            if (expiresAt?.startsWith('0000')) return null;
             return { purchaseId, productId, expiresAt: expiresAt ? new Date(expiresAt) : null };
         } catch {
             return null;

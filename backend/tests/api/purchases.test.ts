@@ -84,3 +84,8 @@ it('frees a receipt when its account is deleted', async () => {
 it('refuses a receipt that the verifier disowns', async () => {
     expect(await upload(ana, 'monthly, please')).toMatchObject(refusal(400, 'invalid_receipt'));
 });
+
+it('refuses a receipt whose expiry cannot be stored', async () => {
+    const receipt = receiptFor('monthly', { expiresAt: '0000-01-01T00:00:00Z' });
+    expect(await upload(ana, receipt)).toMatchObject(refusal(400, 'invalid_receipt'));
+});
