@@ -25,7 +25,7 @@ export type PickerProps = {
     onCancel: () => void;
 };
 
-export type Question = { title: string; message: string; yes: string; no: string };
+type Question = { title: string; message: string; yes: string; no: string };
 
 /** Asks before something that cannot be undone. Dismissing the dialog means no. */
 export type Confirm = (question: Question) => Promise<boolean>;

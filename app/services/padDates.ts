@@ -8,7 +8,7 @@ const SLOTS_EACH_WAY = 30;
 
 const EDGE_SLOTS = 7;
 
-export function isOnPad(date: CalendarDate, today: CalendarDate): boolean {
+function isOnPad(date: CalendarDate, today: CalendarDate): boolean {
     return Math.abs(daysBetween(today, date)) <= PAD_REACH_DAYS;
 }
 

@@ -8,7 +8,7 @@ const FORMAT_VERSION = 1;
 /** Records are read in batches, so that frames are drawn while a large diary loads. */
 const BATCH_SIZE = 200;
 
-export type LoadStatus = 'loading' | 'ready' | 'failed';
+type LoadStatus = 'loading' | 'ready' | 'failed';
 
 /** A new object after every change. */
 export type Records<T> = {

@@ -5,5 +5,7 @@ import appConfig from '../../app/app.config';
 
 export default function developmentConfig(context: ConfigContext): ExpoConfig {
     process.env.APP_VARIANT = 'development';
-    return appConfig(context);
+    const config = appConfig(context);
+    // The routes are in app/, and so are their types.
+    return { ...config, experiments: { ...config.experiments, typedRoutes: false } };
 }

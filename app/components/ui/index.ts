@@ -4,7 +4,7 @@ export { Chips } from './Chips';
 export { Dialog } from './Dialog';
 export { ErrorText } from './ErrorText';
 export { Field } from './Field';
-export { Icon, type IconName } from './Icon';
+export { Icon } from './Icon';
 export { Meter } from './Meter';
 export { Option } from './Option';
 export { Row, SwitchRow } from './Row';

@@ -39,7 +39,7 @@ export function fileOf(content: string | Uint8Array) {
     return { size: bytes.length, bytes: async () => bytes };
 }
 
-export const BERLIN = { name: 'Berlin, Germany', lat: 52.5244, lon: 13.4105, tz: 'Europe/Berlin' };
+const BERLIN = { name: 'Berlin, Germany', lat: 52.5244, lon: 13.4105, tz: 'Europe/Berlin' };
 
 export function aBirth(fields = {}) {
     return {

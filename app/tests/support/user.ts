@@ -31,9 +31,9 @@ export async function pick(title: string, value: string) {
     await tap('Done');
 }
 
-export const pager = () => screen.getByTestId('pager');
+const pager = () => screen.getByTestId('pager');
 
-export const shownPage = () =>
+const shownPage = () =>
     pager().props.children.findIndex((slot) => !slot.props.children.props['aria-hidden']);
 
 /** Sends the events that the native pager sends for a swipe. */
