@@ -13,8 +13,8 @@ export function useEntryActions() {
     const { entries, calendarSync, calendarView } = useDiary();
     const tell = useTell();
 
-    function report(outcome: SyncOutcome) {
-        if (outcome !== 'done') tell(t(`calendar.notice.${outcome}`));
+    function report(outcome: SyncOutcome, after?: 'delete') {
+        if (outcome !== 'done') tell(t(`calendar.notice.${after ?? outcome}`));
         calendarView.refresh();
     }
 
@@ -26,7 +26,7 @@ export function useEntryActions() {
         confirmDelete: () => confirm(t('editor.confirmDelete', { returnObjects: true })),
         async remove(id: string) {
             await entries.remove(id);
-            calendarSync.entryChanged(id).then(report);
+            calendarSync.entryChanged(id).then((outcome) => report(outcome, 'delete'));
         },
         putBack: (id: string) => calendarSync.putBack(id).then(report),
     };

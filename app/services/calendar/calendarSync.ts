@@ -24,10 +24,11 @@ type Options = {
 export function createCalendarSync({ calendar, entries, links, zone }: Options) {
     const enqueue = createQueue();
 
-    async function saveLink(link: Link) {
+    async function saveLink(link: Link & { lastSeen: Content }) {
         const known = links.get().byId(link.id);
         const isKnown =
-            known?.eventId === link.eventId &&
+            known?.lastSeen &&
+            known.eventId === link.eventId &&
             known.state === link.state &&
             isSameContent(known.lastSeen, link.lastSeen);
         if (!isKnown) await links.save(link);
@@ -36,7 +37,7 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     async function create(entry: Entry): Promise<SyncOutcome> {
         const target = await calendar.defaultCalendar();
         if (!target) return 'noCalendar';
-        const link = pendingLink(entry);
+        const link = { ...unwrittenLink(entry.id), lastSeen: contentOf(entry) };
         // Stored first: if the write lands but its answer is lost, we know where to look.
         await saveLink(link);
         const fields = markedFields(entry.id, link.lastSeen);
@@ -44,12 +45,15 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
         return 'done';
     }
 
-    async function readBack(id: string, event: PhoneEvent, lastSeen: Content | null) {
+    async function readBack(id: string, event: PhoneEvent, link: Link | undefined) {
         const onPhone = unmarkedContent(id, event);
-        if (!lastSeen || !isSameContent(onPhone, lastSeen)) {
-            await entries.update(id, (entry) => entry && mergeInto(entry, onPhone, lastSeen));
+        // An entry without a link comes from an export, so the event's time is the later word.
+        const baseFor = (entry: Entry) => (link ? link.lastSeen : { span: spanOf(entry) });
+        if (!link?.lastSeen || !isSameContent(onPhone, link.lastSeen)) {
+            await entries.update(id, (entry) => entry && mergeInto(entry, onPhone, baseFor(entry)));
         }
-        await saveLink({ id, eventId: event.id, lastSeen: onPhone, state: 'linked' });
+        const state = event.recurring ? 'recurring' : 'linked';
+        await saveLink({ id, eventId: event.id, lastSeen: onPhone, state });
     }
 
     async function writeOut(id: string, event: PhoneEvent) {
@@ -65,25 +69,18 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
         await saveLink({ id, eventId: event.id, lastSeen: content, state: 'linked' });
     }
 
-    async function reconcile(id: string, event: PhoneEvent, lastSeen: Content | null) {
-        if (event.recurring) {
-            const seen = lastSeen ?? unmarkedContent(id, event);
-            return saveLink({ id, eventId: event.id, lastSeen: seen, state: 'recurring' });
-        }
-        await readBack(id, event, lastSeen);
-        await writeOut(id, event);
+    async function reconcile(id: string, event: PhoneEvent, link: Link | undefined) {
+        await readBack(id, event, link);
+        if (!event.recurring) await writeOut(id, event);
     }
 
-    async function syncOne(id: string, finder: EventFinder): Promise<SyncOutcome> {
+    async function syncOne(id: string, findEvent: EventFinder): Promise<SyncOutcome> {
         const link = links.get().byId(id);
         const entry = entries.get().byId(id);
         const appointment = entry?.type === 'appointment' ? entry : undefined;
-        // Without a link the event may still exist: the entry can come from another phone's export.
-        const event = link
-            ? await finder.byLink(link)
-            : appointment && (await finder.byMarker(id, appointment.span));
+        const event = await findEvent(id, link, appointment?.span);
 
-        if (event) await reconcile(id, event, link?.lastSeen ?? null);
+        if (event) await reconcile(id, event, link);
         else if (!appointment) await links.remove(id);
         else if (link?.eventId) await saveLink({ ...link, state: 'removed' });
         else return create(appointment);
@@ -96,8 +93,9 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
         if (entry.type === 'note') return link !== undefined;
         const age = Date.now() - momentsOf(spanOf(entry), zone()).to.getTime();
         if (!link) return age < 0;
-        const isUnwritten = !link.eventId || !isSameContent(link.lastSeen, contentOf(entry));
-        return isUnwritten || age < SEARCH_REACH_MS;
+        const isWritten =
+            link.eventId && link.lastSeen && isSameContent(link.lastSeen, contentOf(entry));
+        return !isWritten || age < SEARCH_REACH_MS;
     }
 
     function idsToSync(): string[] {
@@ -111,10 +109,10 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     async function run(chooseIds: () => string[]): Promise<SyncOutcome> {
         if ((await calendar.permission()) !== 'granted') return 'denied';
         await Promise.all([entries.load(), links.load()]);
-        const finder = createEventFinder(calendar, zone());
+        const findEvent = createEventFinder(calendar, zone());
         let outcome: SyncOutcome = 'done';
         for (const id of chooseIds()) {
-            const result = await syncOne(id, finder).catch(failed);
+            const result = await syncOne(id, findEvent).catch(failed);
             if (result !== 'done') outcome = result;
         }
         return outcome;
@@ -127,7 +125,7 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
             if (entry?.type !== 'appointment') return 'done';
             if ((await askOnce()) !== 'granted') return 'denied';
             // With a link, even a past appointment is tried again if this sync fails.
-            await links.save(pendingLink(entry));
+            await links.save(unwrittenLink(id));
         }
         return run(() => [id]);
     }
@@ -150,8 +148,8 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     };
 }
 
-function pendingLink(entry: Entry): Link {
-    return { id: entry.id, eventId: null, lastSeen: contentOf(entry), state: 'linked' };
+function unwrittenLink(id: string): Link {
+    return { id, eventId: null, lastSeen: null, state: 'linked' };
 }
 
 const failed = (): SyncOutcome => 'failed';

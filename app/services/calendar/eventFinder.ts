@@ -26,22 +26,35 @@ export function createEventFinder(calendar: PhoneCalendar, zone: string) {
         return calendar.eventsBetween(dayBefore, new Date(to.getTime() + DAY_MS), zone);
     }
 
-    async function byMarker(entryId: string, span: Span): Promise<PhoneEvent | undefined> {
-        const isMarked = (event: PhoneEvent) => markedEntryId(event) === entryId;
-        return (await eventsAround(span)).find(isMarked) ?? (await eventsInReach()).find(isMarked);
+    async function byMarker(entryId: string, span: Span) {
+        const startOf = (event: PhoneEvent) => momentsOf(event.span, zone).from.getTime();
+        const earliestIn = (events: PhoneEvent[]) =>
+            events
+                .filter((event) => markedEntryId(event) === entryId)
+                .sort((a, b) => startOf(a) - startOf(b))
+                .at(0);
+        return earliestIn(await eventsAround(span)) ?? earliestIn(await eventsInReach());
     }
 
-    async function byLink(link: Link): Promise<PhoneEvent | undefined> {
-        const event = link.eventId === null ? null : await calendar.findEvent(link.eventId, zone);
-        return event && isOurs(event, link) ? event : byMarker(link.id, link.lastSeen.span);
-    }
+    /** Of a series it gives the first occurrence. */
+    return async function findEvent(
+        entryId: string,
+        link: Link | undefined,
+        entrySpan: Span | undefined,
+    ) {
+        const byId = link?.eventId ? await calendar.findEvent(link.eventId, zone) : null;
+        // Looked up by id, a series has no end on Android.
+        if (link && byId && isOurs(byId, link))
+            return byId.recurring ? byMarker(entryId, byId.span) : byId;
 
-    return { byMarker, byLink };
+        const span = link?.lastSeen?.span ?? entrySpan;
+        return span && byMarker(entryId, span);
+    };
 }
 
 /** The id alone proves nothing. With its marker typed over, the title and time must match too. */
 export function isOurs(event: PhoneEvent, { id, eventId, lastSeen }: Link): boolean {
-    if (event.id !== eventId) return false;
+    if (event.id !== eventId || !lastSeen) return false;
     const markedId = markedEntryId(event);
     if (markedId) return markedId === id;
     return isSameText(event.title, lastSeen.title) && isSameSpan(event.span, lastSeen.span);

@@ -8,11 +8,11 @@ const linkSchema = z.object({
     id: z.uuid(),
     /** Null until we know that the event has been created. */
     eventId: z.string().nullable(),
-    /** What the event held when we last read or wrote it. */
-    lastSeen: contentSchema,
+    /** What the event held when we last read it or tried to write it. Null before either. */
+    lastSeen: contentSchema.nullable(),
     /**
      * `removed`: the user deleted the event in the phone's calendar.
-     * `recurring`: they made it a series there, which we leave alone.
+     * `recurring`: they made it a series there, which we read but never write.
      */
     state: z.enum(['linked', 'removed', 'recurring']),
 });

@@ -2,16 +2,16 @@ import { contentOf, isSameContent, isSameText, type Content, type Entry } from '
 import { isSameSpan } from './span';
 
 /**
- * Brings into `entry` what was edited elsewhere. `base` is what both sides last had, or null if
- * that is not known. Where both changed, our title and time win and their text joins the body.
+ * Brings into `entry` what was edited elsewhere. `base` is what both sides last had, as far as
+ * that is known. Where both changed, our title and time win and their text joins the body.
  * Returns `entry` itself when there is nothing to bring in.
  */
-export function mergeInto(entry: Entry, theirs: Content, base: Content | null): Entry {
+export function mergeInto(entry: Entry, theirs: Content, base: Partial<Content> | null): Entry {
     const ours = contentOf(entry);
     // An entry needs a title, so a title cleared elsewhere is not taken over.
     const title = mergeText(ours.title, theirs.title.trim() || ours.title, base?.title);
     const body = mergeText(ours.body, theirs.body, base?.body);
-    const onlyTheyMoved = base !== null && isSameSpan(ours.span, base.span);
+    const onlyTheyMoved = base?.span !== undefined && isSameSpan(ours.span, base.span);
     const text = { title: title.kept, body: append(append(body.kept, title.rival), body.rival) };
 
     const merged: Entry =
