@@ -1,5 +1,6 @@
 import {
     addDays,
+    dayOfMonth,
     hemisphereOf,
     localDate,
     startOfDay,
@@ -65,7 +66,7 @@ function sheetOf(day: MoonDay, zone: string, format: Formats): WidgetSheet {
 
     return {
         weekday: format.weekday(date),
-        dayNumber: String(Number(date.slice(-2))),
+        dayNumber: String(dayOfMonth(date)),
         month: format.month(date),
         moon: { illumination, waxing, phaseName, hemisphere: hemisphereOf(zone) },
         phase,

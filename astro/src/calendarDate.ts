@@ -30,6 +30,10 @@ export function weekdayOf(date: CalendarDate): number {
     return new Date(date).getUTCDay();
 }
 
+export function dayOfMonth(date: CalendarDate): number {
+    return new Date(date).getUTCDate();
+}
+
 export function firstOfMonth(date: CalendarDate): CalendarDate {
     return `${date.slice(0, 7)}-01`;
 }

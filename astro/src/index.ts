@@ -1,9 +1,11 @@
+export { turnBetween } from './angles';
 export { aspectBetween, type Aspect, type AspectName } from './aspects';
 export { birthMoments, type Birth, type BirthPlace } from './birth';
 export {
     addDays,
     addMonths,
     DAY_MS,
+    dayOfMonth,
     daysBetween,
     firstOfMonth,
     HOUR_MS,

@@ -1,3 +1,4 @@
+import { dayOfMonth } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
@@ -58,7 +59,7 @@ function DayCell({ date, lunation, planCount, onPress }: MonthDay & { onPress: (
             style={[styles.cell, isToday && styles.today]}
         >
             <Text variant="strong" color={isToday ? 'onGold' : 'text'}>
-                {Number(date.slice(-2))}
+                {dayOfMonth(date)}
             </Text>
             <View style={styles.marks}>
                 {lunation && <MoonGlyph light={QUARTER_LIGHT[lunation.kind]} size={MARKER_SIZE} />}

@@ -7,20 +7,18 @@ import { Masthead } from '@/components/frame/Masthead';
 import { LunationLine } from '@/components/moon/LunationLine';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { useMoon } from '@/contexts/MoonContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
-import { usePlanSources } from '@/hooks/usePlanSources';
+import { useMonthDays } from '@/hooks/useMonthDays';
 import { isCovered } from '@/services/entries/span';
-import { monthDays } from '@/services/monthGrid';
 import { MonthGrid } from './MonthGrid';
 
 export function MonthScreen() {
     const { t } = useTranslation();
-    const { today, zone, format } = useClock();
+    const { today, format } = useClock();
     const [otherMonth, setOtherMonth] = useState<CalendarDate | null>(null);
     const thisMonth = firstOfMonth(today);
     const month = otherMonth ?? thisMonth;
-    const days = monthDays(month, zone, useMoon(), usePlanSources(month));
+    const days = useMonthDays(month);
 
     useAnnounceChange(format.month(month));
 

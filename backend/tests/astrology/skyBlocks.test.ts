@@ -1,7 +1,7 @@
-import { isRetrograde, longitudeOf, PLANETS } from '@phaseleaf/astro';
+import { isRetrograde, longitudeOf, PLANETS, turnBetween } from '@phaseleaf/astro';
 import fc from 'fast-check';
 
-import { degreesFrom, isRetrogradeAt, longitudeAt } from '../../src/services/astrology/skyBlocks';
+import { isRetrogradeAt, longitudeAt } from '../../src/services/astrology/skyBlocks';
 import { QUICK } from './support';
 
 const anyPlanet = fc.constantFrom(...PLANETS);
@@ -14,7 +14,7 @@ const anyMoment = fc.noBias(
 test('longitudes are within a tenth of a degree of the ephemeris', () => {
     fc.assert(
         fc.property(anyPlanet, anyMoment, (planet, moment) => {
-            const error = degreesFrom(
+            const error = turnBetween(
                 longitudeOf(planet, moment),
                 longitudeAt(planet, moment.getTime()),
             );

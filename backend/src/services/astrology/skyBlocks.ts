@@ -4,6 +4,7 @@ import {
     longitudeOf,
     MINUTE_MS,
     moonEventsBetween,
+    turnBetween,
     type MoonEvent,
     type Planet,
 } from '@phaseleaf/astro';
@@ -35,7 +36,7 @@ export function longitudeAt(planet: Planet, timestamp: number): number {
     const { longitudes } = trackOf(planet, block);
     const days = (timestamp - block.start) / DAY_MS;
     const day = Math.floor(days);
-    const travelled = degreesFrom(longitudes[day], longitudes[day + 1]) * (days - day);
+    const travelled = turnBetween(longitudes[day], longitudes[day + 1]) * (days - day);
     return (longitudes[day] + travelled + 360) % 360;
 }
 
@@ -52,11 +53,6 @@ export function moonEventsCovering(from: number, to: number): MoonEvent[] {
         events.push(...block.moonEvents);
     }
     return events;
-}
-
-/** The short way round from one longitude to another, negative if that is backwards. */
-export function degreesFrom(from: number, to: number): number {
-    return ((to - from + 540) % 360) - 180;
 }
 
 function blockAt(timestamp: number): Block {

@@ -1,5 +1,6 @@
 import {
     aspectBetween,
+    turnBetween,
     type AspectName,
     type CalendarDate,
     type Chart,
@@ -8,7 +9,7 @@ import {
 
 import type { Tone } from '../../content/transitLines';
 import type { LocalDay } from './localDays';
-import { degreesFrom, longitudeAt } from './skyBlocks';
+import { longitudeAt } from './skyBlocks';
 
 /** A planet in the sky (`passing`) at an angle to a planet of the birth chart (`natal`). */
 export type Transit = { passing: Planet; natal: Planet; aspect: AspectName };
@@ -38,7 +39,7 @@ export function exactTransits(
     const transits: DatedTransit[] = [];
     for (const { date, start, end } of days) {
         const from = longitudeAt(passing, start);
-        const halfStep = degreesFrom(from, longitudeAt(passing, end)) / 2;
+        const halfStep = turnBetween(from, longitudeAt(passing, end)) / 2;
         const halfway = (from + halfStep + 360) % 360;
         for (const natal of targets) {
             // An angle within half a step of the halfway point is crossed during the day.

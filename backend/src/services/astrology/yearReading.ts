@@ -1,10 +1,10 @@
-import { localDate, lunationsIn, type Chart, type Lunation } from '@phaseleaf/astro';
+import { localDate, lunationsIn, turnBetween, type Chart, type Lunation } from '@phaseleaf/astro';
 
 import { OWN_NEW_MOON_LINE, SLOW_TRANSITS } from '../../content/yearLines';
 import type { LocalDay } from './localDays';
 import { placementPassage } from './placements';
 import { mercuryRetrogradesOfYear } from './retrogrades';
-import { degreesFrom, longitudeAt, moonEventsCovering } from './skyBlocks';
+import { longitudeAt, moonEventsCovering } from './skyBlocks';
 import { byDate, pairOf, transitPassages, transitsWithLines } from './transitPassages';
 import type { DatedTransit } from './transits';
 import { uniqueBy } from './uniqueBy';
@@ -46,7 +46,7 @@ function ownNewMoonPassage(days: LocalDay[], chart: Chart, zone: string): string
     const { start } = days[0];
     const { end } = days[days.length - 1];
     const distance = ({ moment }: Lunation) =>
-        Math.abs(degreesFrom(chart.longitudes.Sun, longitudeAt('Sun', moment.getTime())));
+        Math.abs(turnBetween(chart.longitudes.Sun, longitudeAt('Sun', moment.getTime())));
 
     const events = moonEventsCovering(start, end).filter(({ at }) => start <= at && at < end);
     const [nearest] = lunationsIn(events)
