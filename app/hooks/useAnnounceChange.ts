@@ -1,12 +1,7 @@
-import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useOnChange } from './useOnChange';
 
 /** Has a screen reader say `text` each time it changes. */
 export function useAnnounceChange(text: string) {
-    const lastText = useRef(text);
-
-    useEffect(() => {
-        if (text !== lastText.current) AccessibilityInfo.announceForAccessibility(text);
-        lastText.current = text;
-    }, [text]);
+    useOnChange(text, (changed) => AccessibilityInfo.announceForAccessibility(changed));
 }

@@ -2,6 +2,7 @@ import type { ProductId } from '@phaseleaf/contract';
 import { useState } from 'react';
 import { useMembership } from '@/contexts/MemberContext';
 import type { PurchaseOutcome } from '@/services/account/purchases';
+import { useObservable } from './useObservable';
 import { useTask } from './useTask';
 
 type Attempt = () => Promise<PurchaseOutcome>;
@@ -10,15 +11,19 @@ type Setback = { outcome: Exclude<PurchaseOutcome, 'granted'>; again: Attempt };
 
 export function useCheckout(onGranted: () => void) {
     const { purchases } = useMembership();
-    const [setback, setSetback] = useState<Setback | null>(null);
+    const hasUnsent = useObservable(purchases.hasUnsent);
+    const [fromStore, setFromStore] = useState<Setback | null>(null);
 
     const { run, busy, error } = useTask(async (attempt: Attempt) => {
-        setSetback(null);
+        setFromStore(null);
         const outcome = await attempt();
-        if (outcome === 'granted') return onGranted();
-        // Once the store has been paid, a retry must not buy again.
-        setSetback({ outcome, again: outcome === 'unsent' ? purchases.resend : attempt });
+        if (outcome === 'granted') onGranted();
+        else if (outcome !== 'unsent') setFromStore({ outcome, again: attempt });
     });
+
+    // Once the store has been paid, even on an earlier visit, a retry must not buy again.
+    const setback: Setback | null =
+        hasUnsent && !busy ? { outcome: 'unsent', again: purchases.resend } : fromStore;
 
     return {
         buy: (product: ProductId) => run(() => purchases.buy(product)),

@@ -2,7 +2,7 @@ import type { Billing } from '@/services/billing';
 
 const unavailable = async () => ({ failure: 'unavailable' }) as const;
 
-/** The app takes no billing library, so nothing can be bought. docs/purchases.md has the rest. */
+/** The app takes no billing library, so nothing can be bought. See docs/purchases.md. */
 export const billing: Billing = {
     getOffers: unavailable,
     purchase: unavailable,

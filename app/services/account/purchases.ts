@@ -2,49 +2,56 @@ import type { ProductId } from '@phaseleaf/contract';
 import { z } from 'zod';
 import type { BillingFailure } from '../billing';
 import type { Services } from '../services';
-import { userKey } from '../storage';
 import { createStoredValue } from '../storedValue';
 import type { Account } from './account';
-import { isRefusal } from './request';
+import { isRefusal, type Refusal } from './request';
 
 /** `unsent`: the store has been paid, and our server does not know yet. */
 export type PurchaseOutcome = 'granted' | 'unsent' | 'nothingToRestore' | BillingFailure;
 
-/** Carries receipts from the store to the server. One that the server turns down is thrown. */
+/** Carries receipts from the store to the server. */
 export function createPurchases({ billing, storage }: Services, account: Account, userId: string) {
+    // One list for the phone, since all who sign in on it share its store account.
     const unsent = createStoredValue({
         storage,
-        key: userKey(userId, 'unsent-receipts'),
-        schema: z.array(z.string()),
+        key: 'unsent-receipts',
+        schema: z.array(z.object({ receipt: z.string(), buyer: z.string() })),
         initial: [],
     });
 
-    // If storage is full the receipt is still sent, and Restore can fetch it again.
-    const note = (change: (receipts: string[]) => string[]) =>
-        unsent.update(change).catch(() => {});
+    const ownUnsent = () =>
+        (unsent.get() ?? []).filter(({ buyer }) => buyer === userId).map(({ receipt }) => receipt);
 
-    async function redeem(receipt: string): Promise<PurchaseOutcome | Error> {
-        if (account.get()?.userId !== userId) return 'unsent';
-        const outcome = await account.redeem(receipt).then(
-            () => 'granted' as const,
-            (error) => (isRefusal(error, 'invalid_receipt', 'receipt_taken') ? error : 'unsent'),
-        );
-        if (outcome !== 'unsent') await note((all) => all.filter((other) => other !== receipt));
-        return outcome;
+    // If storage is full the receipt is still sent, and Restore can fetch it again.
+    function mark(receipt: string, state: 'unsent' | 'settled') {
+        const added = state === 'unsent' ? [{ receipt, buyer: userId }] : [];
+        return unsent
+            .update((all) => [...all.filter((other) => other.receipt !== receipt), ...added])
+            .catch(() => {});
     }
 
+    /** Throws the server's refusal if it turns every receipt down. */
     async function send(receipts: string[]): Promise<PurchaseOutcome> {
         if (receipts.length === 0) return 'nothingToRestore';
-        await note((all) => [...new Set([...all, ...receipts])]);
+        for (const receipt of receipts) await mark(receipt, 'unsent');
 
-        const outcomes = [];
-        for (const receipt of receipts) outcomes.push(await redeem(receipt));
-        if (outcomes.includes('unsent')) return 'unsent';
-        if (outcomes.includes('granted')) return 'granted';
-        throw outcomes[0];
+        const refusals: Refusal[] = [];
+        for (const receipt of receipts) {
+            if (account.get()?.userId !== userId) return 'unsent';
+            try {
+                await account.redeem(receipt);
+            } catch (error) {
+                if (!isRefusal(error, 'invalid_receipt', 'receipt_taken')) return 'unsent';
+                refusals.push(error);
+            }
+            await mark(receipt, 'settled');
+        }
+        if (refusals.length === receipts.length) throw refusals[0];
+        return 'granted';
     }
 
     return {
+        hasUnsent: { subscribe: unsent.subscribe, get: () => ownUnsent().length > 0 },
         async buy(productId: ProductId): Promise<PurchaseOutcome> {
             const bought = await billing.purchase(productId);
             return 'failure' in bought ? bought.failure : send([bought.value]);
@@ -53,10 +60,12 @@ export function createPurchases({ billing, storage }: Services, account: Account
             const restored = await billing.restore();
             return 'failure' in restored ? restored.failure : send(restored.value);
         },
-        resend: async () => send(await unsent.load()),
+        resend: () => unsent.load().then(() => send(ownUnsent())),
         async sendRenewals() {
             const owned = await billing.getEntitlement();
-            if ('value' in owned && account.get()?.entitlement.expiresAt) await send(owned.value);
+            if ('failure' in owned || !account.get()?.entitlement.expiresAt) return;
+            const spokenFor = (await unsent.load()).map(({ receipt }) => receipt);
+            await send(owned.value.filter((receipt) => !spokenFor.includes(receipt)));
         },
     };
 }
