@@ -1,4 +1,5 @@
 import { daysBetween, type CalendarDate } from '@phaseleaf/astro';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
@@ -15,6 +16,7 @@ export function usePadSlots() {
     const [pagerKey, setPagerKey] = useState(0);
     const [slots, setSlots] = useState(() => slotsAround(shownDate, today));
     const [lastDate, setLastDate] = useState(shownDate);
+    const isFocused = useIsFocused();
 
     function recentre() {
         setSlots(slotsAround(shownDate, today));
@@ -23,7 +25,8 @@ export function usePadSlots() {
 
     if (shownDate !== lastDate) {
         setLastDate(shownDate);
-        const isOneTurn = Math.abs(daysBetween(lastDate, shownDate)) === 1;
+        // A covered pager can turn one page too far on iOS, so there even one day is a jump.
+        const isOneTurn = isFocused && Math.abs(daysBetween(lastDate, shownDate)) === 1;
         if (!isOneTurn || !slots.includes(shownDate)) recentre();
     }
 

@@ -11,7 +11,6 @@ export const gradients = {
     sheet: [colors.sheetTop, colors.sheetBottom],
     gold: [colors.goldLight, colors.goldDark],
     goldWash: [colors.goldWash, colors.clear],
-    sheen: [colors.clear, colors.hairline],
 } as const;
 
 export const shadows = {
@@ -39,8 +38,8 @@ export const fonts = {
 };
 
 export const textStyles = {
-    dayNumber: { fontFamily: fonts.serifBold, fontSize: 96, lineHeight: 108, letterSpacing: -2 },
-    figure: { fontFamily: fonts.serifBold, fontSize: 44, lineHeight: 56 },
+    dayNumber: { fontFamily: fonts.serifBold, fontSize: 96, lineHeight: 132, letterSpacing: -2 },
+    figure: { fontFamily: fonts.serifBold, fontSize: 44, lineHeight: 60 },
     wordmark: { fontFamily: fonts.serifBoldItalic, fontSize: 22, lineHeight: 30 },
     title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 32 },
     heading: { fontFamily: fonts.serif, fontSize: 19, lineHeight: 26 },

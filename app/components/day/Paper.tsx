@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { colors, corners, gradients, space } from '@/theme';
 
@@ -21,10 +21,11 @@ const HOLE = 3;
 
 export function Paper({ children }: { children: ReactNode }) {
     return (
-        <LinearGradient colors={gradients.sheet} style={styles.paper}>
+        <View style={styles.paper}>
+            <LinearGradient colors={gradients.sheet} style={styles.light} />
             {children}
             <Perforation edge="top" />
-        </LinearGradient>
+        </View>
     );
 }
 
@@ -49,6 +50,8 @@ export function Perforation({ edge }: { edge: 'top' | 'bottom' }) {
 }
 
 const styles = StyleSheet.create({
-    paper: { ...SHEET_FRAME, overflow: 'hidden' },
+    paper: { ...SHEET_FRAME, overflow: 'hidden', backgroundColor: colors.sheetBottom },
+    // iOS paints a gradient on the main thread as its sheet mounts, so it is kept small.
+    light: { position: 'absolute', width: '100%', height: 200 },
     perforation: { position: 'absolute' },
 });

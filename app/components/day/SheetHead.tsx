@@ -1,4 +1,4 @@
-import type { MoonDay } from '@phaseleaf/astro';
+import { dayOfMonth, type MoonDay } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
@@ -23,12 +23,17 @@ export function SheetHead({ day, onOpenMoon }: Props) {
 
     return (
         <View style={styles.head}>
-            <View accessible role="heading" aria-label={format.day(day.date)} style={styles.date}>
+            <View
+                accessible
+                role="heading"
+                aria-label={format.day(day.date)}
+                style={[styles.date, { maxWidth: `${51 * fontScale}%` }]}
+            >
                 <Text variant="label" color="gold">
                     {format.weekday(day.date)}
                 </Text>
                 <Text variant="dayNumber" allowFontScaling={false} style={styles.number}>
-                    {Number(day.date.slice(-2))}
+                    {dayOfMonth(day.date)}
                 </Text>
                 <Text variant="heading" color="lavender">
                     {format.month(day.date)}
@@ -59,7 +64,8 @@ export function SheetHead({ day, onOpenMoon }: Props) {
 const styles = StyleSheet.create({
     head: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, columnGap: space.md },
     date: { flexShrink: 1 },
-    number: { marginTop: -space.sm, marginBottom: -space.sm },
+    // Drawn in with margins, since iOS does not centre text in a line shorter than its font's.
+    number: { marginVertical: -20 },
     moonColumn: { flexGrow: 1, alignItems: 'flex-end' },
     moon: { alignItems: 'center', maxWidth: '100%' },
     phase: { marginTop: space.md },

@@ -69,7 +69,12 @@ export function SheetPager({ slots, shownDate, onSwipe, onRest }: Props) {
                 onIdle={rest}
             >
                 {slots.map((date, page) => (
-                    <View key={date} aria-hidden={page !== shownPage} style={styles.pager}>
+                    <View
+                        key={date}
+                        collapsable={false}
+                        aria-hidden={page !== shownPage}
+                        style={styles.pager}
+                    >
                         {isInReach(page) && (
                             <RestingSheet date={date} page={page} tears={tears} {...motion} />
                         )}

@@ -1,8 +1,7 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { colors, gradients, shadows } from '@/theme';
+import { colors, shadows } from '@/theme';
 import { DaySheet } from './DaySheet';
 import { Paper, SHEET_FRAME, SHEET_MARGIN } from './Paper';
 import { isMoving, tornPose } from './tear';
@@ -62,14 +61,7 @@ export function TearingSheet({ date, page, position, scrolls }: Props) {
                 <Animated.View style={scrolled}>
                     <DaySheet date={date} />
                 </Animated.View>
-                <Animated.View style={[StyleSheet.absoluteFill, lifted]}>
-                    <LinearGradient
-                        colors={gradients.sheen}
-                        start={[0.4, 0]}
-                        end={[1, 0]}
-                        style={StyleSheet.absoluteFill}
-                    />
-                </Animated.View>
+                <Animated.View style={[styles.sheen, lifted]} />
                 <Animated.View style={[styles.shade, shaded]} />
             </Paper>
         </Animated.View>
@@ -79,5 +71,6 @@ export function TearingSheet({ date, page, position, scrolls }: Props) {
 const styles = StyleSheet.create({
     hinged: { ...StyleSheet.absoluteFill, transformOrigin: [SHEET_MARGIN, 0, 0] },
     shadow: { ...SHEET_FRAME, boxShadow: shadows.lifted },
+    sheen: { ...StyleSheet.absoluteFill, backgroundColor: colors.sheen },
     shade: { ...StyleSheet.absoluteFill, backgroundColor: colors.shade },
 });
