@@ -17,7 +17,7 @@ export const PRIVACY: Article = {
         },
         {
             heading: 'What friends see',
-            text: 'Your e-mail address and the match that you share. They never see your birth date, time or place.',
+            text: 'Your e-mail address and the match that you share. We never show them your birth date, time or place, but someone determined could estimate when you were born from the match, so join only people you know.',
         },
         {
             heading: 'When you speak',

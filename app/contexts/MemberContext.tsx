@@ -29,7 +29,6 @@ export function MemberProvider({ profile, children }: Props) {
     const [membership] = useState(() => createMembership(services, account, profile.userId));
 
     useEffect(() => {
-        membership.birthTest.load();
         membership.catchUp();
         return onForeground(membership.catchUp);
     }, [membership]);

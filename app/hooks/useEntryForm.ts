@@ -1,14 +1,11 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { checkDraft } from '@/services/entries/checkDraft';
 import { hasChanges, type Draft } from '@/services/entries/draft';
 import { entriesOn } from '@/services/entries/entryStore';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useEntryActions } from './useEntryActions';
 import { useGoBack } from './useGoBack';
 import { useTask } from './useTask';
@@ -17,14 +14,11 @@ import { useTask } from './useTask';
 const ignoreFailure = () => {};
 
 export function useEntryForm(initial: Draft) {
-    const { t } = useTranslation();
-    const { confirm } = useServices();
     const { zone } = useClock();
     const { entries, drafts } = useDiary();
     const shownDate = useShownDate();
     const show = useShowDay();
     const actions = useEntryActions();
-    const navigation = useNavigation();
     const goBack = useEffectEvent(useGoBack());
 
     const [draft, setDraft] = useState(initial);
@@ -62,11 +56,7 @@ export function useEntryForm(initial: Draft) {
         await finish();
     });
 
-    usePreventRemove(hasChanges(draft) && !isFinished, async ({ data }) => {
-        if (!(await confirm(t('editor.discard', { returnObjects: true })))) return;
-        await dropDraft();
-        navigation.dispatch(data.action);
-    });
+    useDiscardGuard(hasChanges(draft) && !isFinished, { onDiscard: dropDraft });
 
     // Leaves only after a render has lifted the guard above.
     useEffect(() => {

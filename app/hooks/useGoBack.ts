@@ -6,8 +6,8 @@ export function useGoBack() {
 
     return () => {
         if (!navigation.isFocused()) return;
-        // A screen opened by a link has nothing behind it.
-        if (router.canGoBack()) router.back();
+        // A screen opened by a link may have nothing behind it.
+        if (navigation.canGoBack()) navigation.goBack();
         else router.replace('/');
     };
 }

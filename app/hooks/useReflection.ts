@@ -1,12 +1,9 @@
 import type { Lunation } from '@phaseleaf/astro';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { onBackground } from '@/contexts/appState';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { saveReflection } from '@/services/reflections';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useObservable } from './useObservable';
 
 const SAVE_EVERY_MS = 800;
@@ -15,10 +12,7 @@ export type SaveStatus = 'blank' | 'saving' | 'saved' | 'failed';
 
 /** A moon's reflection, saved while typing, on leaving, and when the app goes to the background. */
 export function useReflection(lunation: Lunation) {
-    const { t } = useTranslation();
-    const { confirm } = useServices();
     const { reflections } = useDiary();
-    const navigation = useNavigation();
     const saved = useObservable(reflections).byId(lunation.id);
     const [unsaved, setUnsaved] = useState<string | null>(null);
     const [hasFailed, setFailed] = useState(false);
@@ -49,11 +43,7 @@ export function useReflection(lunation: Lunation) {
         };
     }, [isUnsaved]);
 
-    usePreventRemove(isUnsaved, async ({ data }) => {
-        const mayLeave =
-            (await save()) || (await confirm(t('editor.discard', { returnObjects: true })));
-        if (mayLeave) navigation.dispatch(data.action);
-    });
+    useDiscardGuard(isUnsaved, { save });
 
     function status(): SaveStatus {
         if (isUnsaved) return hasFailed ? 'failed' : 'saving';

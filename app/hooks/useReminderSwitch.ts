@@ -30,6 +30,6 @@ export function useReminderSwitch(kind: ReminderKind) {
         // A backup restored to a new phone brings the preference along, but not the permission.
         isOn: isOn && permission !== 'unasked',
         turn: (on: boolean) => (on ? turnOn() : setOn(false)),
-        isRefused: permission === 'denied' && (isOn || wasTried),
+        isRefused: wasTried ? permission !== 'granted' : isOn && permission === 'denied',
     };
 }

@@ -23,10 +23,13 @@ export function useReminders() {
     const openDay = useOpenDay();
     const preferences = useObservable(diary.preferences);
     const entries = useObservable(diary.entries);
+    const links = useObservable(diary.links);
+    const cancelledIds = links.all().flatMap(({ id, state }) => (state === 'removed' ? [id] : []));
 
     const schedule = useEffectEvent(() => {
         if (!preferences || entries.status !== 'ready') return;
-        const situation = { now: new Date(), zone, preferences, moon, entries: entries.all() };
+        const standing = entries.all().filter(({ id }) => !cancelledIds.includes(id));
+        const situation = { now: new Date(), zone, preferences, moon, entries: standing };
         notifier.replaceAll(planReminders(situation)).catch(() => tell(t('reminders.failed')));
     });
 
@@ -38,7 +41,7 @@ export function useReminders() {
     useEffect(() => {
         schedule();
         return onForeground(() => schedule());
-    }, [zone, preferences, entries]);
+    }, [zone, preferences, entries, cancelledIds.length]);
 
     useEffect(() => notifier.onOpen((target) => open(target)), [notifier]);
 }

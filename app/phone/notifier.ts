@@ -50,7 +50,11 @@ async function replaceAll(reminders: Reminder[]) {
 }
 
 export const notifier: Notifier = {
-    permission: async () => permissionFrom(await Notifications.getPermissionsAsync()),
+    async permission() {
+        const response = await Notifications.getPermissionsAsync();
+        // Android 13 reports notifications as denied before it has ever asked.
+        return !response.granted && response.canAskAgain ? 'unasked' : permissionFrom(response);
+    },
 
     async requestPermission() {
         await createChannel();

@@ -1,6 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import type { Transcriber } from '@/services/transcriber';
-import { permissionFrom } from './permission';
 
 const LASTING_ERRORS = ['not-allowed', 'service-not-allowed', 'language-not-supported'];
 
@@ -10,13 +9,16 @@ let isBarred = false;
 export const transcriber: Transcriber = {
     async isAvailable() {
         if (isBarred || !recognizer.isRecognitionAvailable()) return false;
-        return permissionFrom(await recognizer.getPermissionsAsync()) !== 'denied';
+        // Android reports a one-time grant that has run out as denied, though it can ask again.
+        const { granted, canAskAgain } = await recognizer.getPermissionsAsync();
+        return granted || canAskAgain;
     },
 
     async start() {
         const { granted } = await recognizer.requestPermissionsAsync();
         if (granted) recognizer.start({ lang: 'en-US', interimResults: true });
         isListening = granted;
+        isBarred = !granted;
         return granted;
     },
 

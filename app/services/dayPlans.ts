@@ -19,7 +19,7 @@ export type PlanSources = {
     phoneEvents: NamedEvent[];
 };
 
-/** All-day items, then timed ones by their start, then notes. */
+/** All-day items, then timed ones by their start, then notes in the order they were added. */
 export function plansOn(date: CalendarDate, zone: string, sources: PlanSources): DayPlan[] {
     const touchesDate = spansTouching(date, zone);
     const own = entriesOn(sources.entries, date, zone).map((entry): DayPlan => ({
@@ -45,7 +45,7 @@ function mirrorsAnEntry(event: NamedEvent, { entries, links }: PlanSources): boo
 
 function sortKey(plan: DayPlan): string {
     const item = plan.source === 'app' ? plan.entry : plan.event;
-    const tieBreak = `${item.title.toLowerCase()} ${item.id}`;
+    const tieBreak = `${'createdAt' in item ? item.createdAt : item.title} ${item.id}`;
     if (!('span' in item)) return `3 ${tieBreak}`;
     return item.span.allDay ? `1 ${tieBreak}` : `2 ${item.span.start} ${tieBreak}`;
 }

@@ -13,7 +13,7 @@ type Options<T> = {
     storage: KeyValueStorage;
     key: string;
     schema: z.ZodType<T>;
-    /** Stands in for a value that is missing or cannot be read. */
+    /** Stands in for a value that is missing or damaged. */
     initial: T;
 };
 
@@ -29,7 +29,7 @@ export function createStoredValue<T>({
     async function read(): Promise<T> {
         const known = state.get();
         if (known !== undefined) return known;
-        const text = await storage.getItem(key).catch(() => null);
+        const text = await storage.getItem(key);
         const value = schema.safeParse(parseJson(text)).data ?? initial;
         state.set(value);
         return value;

@@ -25,7 +25,7 @@ const birthSchema = z.object({
 export const profileUpdateSchema = birthSchema.extend({
     /** The birth-time test's result. A birth time gives its own sign instead. */
     risingSign: z.enum(SIGNS).nullish(),
-    /** On the first save, the ids of the invites to join. All of them, if left out. */
+    /** The ids of the invites to join. If it is left out, the first save joins them all. */
     joinInvites: z.array(z.uuid()).max(200).optional(),
 });
 

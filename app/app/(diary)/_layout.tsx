@@ -34,9 +34,10 @@ function DiaryStack() {
         <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={hasBirthData}>
                 <Stack.Screen name="(tabs)" />
+                {/* On iOS a swipe would slide the editor away before asking about its changes. */}
                 <Stack.Screen
                     name="entry"
-                    options={{ animation: 'slide_from_bottom', gestureDirection: 'vertical' }}
+                    options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
                 />
                 <Stack.Screen name="moon/[id]" />
                 <Stack.Screen name="reflections" />

@@ -12,12 +12,14 @@ import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useTask } from '@/hooks/useTask';
 import { space } from '@/theme';
 
+const UNANSWERED = -1;
+
 export function TestScreen() {
     const { t } = useTranslation();
     const { birthTest, catchUp } = useMembership();
     const navigation = useNavigation();
     const [index, setIndex] = useState(0);
-    const [answers, setAnswers] = useState<Record<number, number>>({});
+    const [answers, setAnswers] = useState(TEST_QUESTIONS.map(() => UNANSWERED));
     const { prompt, options } = TEST_QUESTIONS[index];
     const progress = { step: index + 1, of: TEST_QUESTIONS.length };
     const isLast = progress.step === progress.of;
@@ -31,7 +33,7 @@ export function TestScreen() {
     });
 
     const submitting = useTask(async () => {
-        await birthTest.submit(Object.values(answers));
+        await birthTest.submit(answers);
         catchUp();
         router.replace('/result');
     });
@@ -44,7 +46,9 @@ export function TestScreen() {
                     <Option
                         key={label}
                         isChosen={answers[index] === option}
-                        onChoose={() => setAnswers({ ...answers, [index]: option })}
+                        onChoose={() =>
+                            setAnswers(answers.map((other, at) => (at === index ? option : other)))
+                        }
                     >
                         <Text>{label}</Text>
                     </Option>
@@ -53,7 +57,7 @@ export function TestScreen() {
             {submitting.error !== null && <ErrorText>{t('common.changeNotSaved')}</ErrorText>}
             <Button
                 label={isLast ? t('test.submit') : t('test.next')}
-                disabled={answers[index] === undefined}
+                disabled={answers[index] === UNANSWERED}
                 onPress={isLast ? submitting.run : () => setIndex(index + 1)}
             />
         </Screen>

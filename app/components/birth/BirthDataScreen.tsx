@@ -3,21 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StackBar } from '@/components/frame/StackBar';
 import { Card, Row, Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useMembership } from '@/contexts/MemberContext';
+import { useMembership, useProfile } from '@/contexts/MemberContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
+import { fieldsOf } from '@/services/birthTime/birthForm';
 import { BirthForm } from './BirthForm';
 import { ChartSigns } from './ChartSigns';
 
 export function BirthDataScreen() {
     const { t } = useTranslation();
     const account = useAccount();
+    const savedBirth = JSON.stringify(fieldsOf(useProfile()));
     const takenTest = useObservable(useMembership().birthTest);
     const goBack = useGoBack();
 
     return (
         <Screen header={<StackBar title={t('birth.title')} />}>
+            {/* It starts afresh when the test saves a time, so that older edits cannot undo that. */}
             <BirthForm
+                key={savedBirth}
                 buttonLabel={t('common.save')}
                 save={(birth) => account.save(birth).then(goBack)}
             />

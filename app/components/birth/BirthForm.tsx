@@ -7,6 +7,7 @@ import { ActionTrouble } from '@/components/frame/ServerTrouble';
 import { Button, Card, ErrorText, Row } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useMembership, useProfile } from '@/contexts/MemberContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTask } from '@/hooks/useTask';
 import {
     fieldsOf,
@@ -31,13 +32,13 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
     const { format, today } = useClock();
     const { birthTest } = useMembership();
     const profile = useProfile();
-    const [changes, setChanges] = useState<Partial<BirthFields>>({});
+    const saved = fieldsOf(profile);
+    const [fields, setFields] = useState(saved);
     const [errors, setErrors] = useState<BirthErrors>({});
-    const fields = { ...fieldsOf(profile), ...changes };
 
     function change(changed: Partial<BirthFields>) {
         // Which of a repeated time it was is asked again after any other change.
-        setChanges({ ...changes, birthTimeOccurrence: undefined, ...changed });
+        setFields({ ...fields, birthTimeOccurrence: undefined, ...changed });
         setErrors({});
     }
 
@@ -47,6 +48,8 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
         if ('errors' in form) setErrors(form.errors);
         else await save(form.update);
     });
+
+    useDiscardGuard(!saving.busy && JSON.stringify(fields) !== JSON.stringify(saved));
 
     return (
         <>
@@ -72,7 +75,12 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
                         />
                     </Row>
                     <ErrorText>{errors.birthDate}</ErrorText>
-                    <BirthTimeFields fields={fields} error={errors.birthTime} onChange={change} />
+                    <BirthTimeFields
+                        fields={fields}
+                        saved={saved}
+                        error={errors.birthTime}
+                        onChange={change}
+                    />
                 </View>
             </Card>
             {children}

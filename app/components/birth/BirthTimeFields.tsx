@@ -8,14 +8,17 @@ import { space } from '@/theme';
 
 type Props = {
     fields: BirthFields;
+    saved: BirthFields;
     error?: string;
     onChange: (changed: Partial<BirthFields>) => void;
 };
 
-export function BirthTimeFields({ fields, error, onChange }: Props) {
+export function BirthTimeFields({ fields, saved, error, onChange }: Props) {
     const { t } = useTranslation();
     const { format } = useClock();
     const { birthTime, birthTimeOccurrence, birthTimeSource } = fields;
+    const timeSource =
+        saved.birthTimeSource === 'test' && birthTime === saved.birthTime ? 'test' : 'known';
 
     return (
         <>
@@ -54,7 +57,7 @@ export function BirthTimeFields({ fields, error, onChange }: Props) {
                 title={t('birth.unknown')}
                 value={birthTimeSource === 'none'}
                 onChange={(isUnknown) =>
-                    onChange({ birthTimeSource: isUnknown ? 'none' : 'known' })
+                    onChange({ birthTimeSource: isUnknown ? 'none' : timeSource })
                 }
             />
         </>

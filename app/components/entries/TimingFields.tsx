@@ -3,7 +3,7 @@ import { PickerButton } from '@/components/frame/PickerButton';
 import { Card, ErrorText, Row, SwitchRow } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import type { DraftProblems } from '@/services/entries/checkDraft';
-import { moveEndTime, moveStart, type Draft } from '@/services/entries/draft';
+import { moveEndTime, moveStart, setAllDay, type Draft } from '@/services/entries/draft';
 
 type Props = { draft: Draft; problem: DraftProblems['timing']; onChange: (draft: Draft) => void };
 
@@ -48,7 +48,7 @@ export function TimingFields({ draft, problem, onChange }: Props) {
                     icon="sun"
                     title={t('editor.allDay')}
                     value={allDay}
-                    onChange={(value) => onChange({ ...draft, allDay: value })}
+                    onChange={(value) => onChange(setAllDay(draft, value))}
                 />
                 <Row icon="clock" title={t('editor.starts')}>
                     {picker('date', t('editor.startDate'), startDate, startOn)}

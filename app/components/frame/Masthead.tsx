@@ -32,11 +32,12 @@ export function Masthead({ children, hidesName }: Props) {
 const styles = StyleSheet.create({
     bar: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'flex-end',
         gap: space.xs,
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
     },
-    name: { flex: 1, paddingLeft: space.xs },
+    name: { flexGrow: 1, paddingLeft: space.xs },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { colors, corners, space } from '@/theme';
 
@@ -11,6 +11,9 @@ const TABS = [
     { route: 'ask', label: 'tabs.ask', icon: 'message-circle' },
     { route: 'friends', label: 'tabs.friends', icon: 'users' },
 ] as const;
+
+// VoiceOver has no word for a tab, and would name no role at all.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 return (
                     <Tappable
                         key={route}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-label={t(label)}
                         aria-selected={isOpen}
                         onPress={() => navigation.navigate(route)}

@@ -19,16 +19,17 @@ import { MoonGlyph } from './MoonGlyph';
 const SHOWN = 4;
 const LONGEST_CYCLE_DAYS = 31;
 
-/** `seenFrom` is the sheet that led here. Without one, the phases are those after the moon itself. */
+/** `seenFrom` is the sheet that led here. Without one, the phases follow both today and the moon. */
 type Props = { lunation: Lunation; seenFrom?: CalendarDate };
 
 export function ComingPhases({ lunation, seenFrom }: Props) {
     const { t } = useTranslation();
-    const { zone, format } = useClock();
+    const { zone, today, format } = useClock();
     const moon = useMoon();
     const openDay = useOpenDay();
 
-    const firstDate = addDays(seenFrom ?? localDate(lunation.moment, zone), 1);
+    const moonDate = localDate(lunation.moment, zone);
+    const firstDate = addDays(seenFrom ?? (moonDate > today ? moonDate : today), 1);
     const events = moon.events(firstDate, addDays(firstDate, LONGEST_CYCLE_DAYS));
     const phases = quartersAfter(startOfDay(firstDate, zone), events)
         .slice(0, SHOWN)

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BirthForm } from '@/components/birth/BirthForm';
@@ -49,6 +50,12 @@ export function BirthStep() {
                 )}
             </BirthForm>
             <Button variant="plain" label={t('settings.signOut')} onPress={account.signOut} />
+            <Button
+                variant="plain"
+                color="muted"
+                label={t('deletion.title')}
+                onPress={() => router.navigate('/delete-account')}
+            />
         </Screen>
     );
 }

@@ -3,7 +3,7 @@ import { ActionTrouble } from '@/components/frame/ServerTrouble';
 import { StackBar } from '@/components/frame/StackBar';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useProfile } from '@/contexts/MemberContext';
+import { useDiary } from '@/contexts/DiaryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackup } from '@/hooks/useBackup';
 import { useTask } from '@/hooks/useTask';
@@ -11,10 +11,11 @@ import { useTask } from '@/hooks/useTask';
 export function DeleteAccountScreen() {
     const { t } = useTranslation();
     const { confirm } = useServices();
-    const { userId } = useProfile();
+    const { calendarSync } = useDiary();
     const { exporting } = useBackup();
     const account = useAccount();
-    const deleting = useTask(() => account.remove(userId));
+    // A sync that was still running could write entries back after they are cleared.
+    const deleting = useTask(() => calendarSync.syncAll().then(account.remove));
 
     async function askFirst() {
         if (await confirm(t('deletion.confirm', { returnObjects: true }))) deleting.run();

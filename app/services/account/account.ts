@@ -13,14 +13,19 @@ export type Account = ReturnType<typeof createAccount>;
 export function createAccount({ server, tokenVault, storage, notifier, files }: Services) {
     const profile = createObservable<Profile | null | undefined>(undefined);
     let token: string | null = null;
+    let isDeletionUnanswered = false;
 
     const api = createApi(async (call) => {
         const sentWith = token;
         try {
-            return await request(server, call, sentWith);
+            const reply = await request(server, call, sentWith);
+            isDeletionUnanswered = false;
+            return reply;
         } catch (error) {
-            if (sentWith === token && isRefusal(error, 'unauthorized')) await endSession();
-            if (isRefusal(error, 'plan_required')) await refresh();
+            if (sentWith === token && isRefusal(error, 'unauthorized')) {
+                await (isDeletionUnanswered ? endAccount() : endSession());
+            }
+            if (isRefusal(error, 'plan_required')) await refresh().catch(() => {});
             throw error;
         }
     });
@@ -63,6 +68,7 @@ export function createAccount({ server, tokenVault, storage, notifier, files }: 
     /** The account's writing stays on the phone, for when it signs in again. */
     async function endSession() {
         token = null;
+        isDeletionUnanswered = false;
         profile.set(null);
         await Promise.allSettled([
             tokenVault.clear(),
@@ -71,17 +77,25 @@ export function createAccount({ server, tokenVault, storage, notifier, files }: 
         ]);
     }
 
+    async function endAccount() {
+        const userId = profile.get()?.userId;
+        await endSession();
+        if (userId) await storage.multiRemove(await keysUnder(storage, userKey(userId, '')));
+        await files.discardShared();
+    }
+
     async function signOut() {
         // Offline, the server's session is left to expire.
         api.signOut().catch(() => {});
         await endSession();
     }
 
-    async function remove(userId: string) {
+    /** The session is proved good first, so that if the reply is lost, a 401 confirms the deletion. */
+    async function remove() {
+        await api.profile();
+        isDeletionUnanswered = true;
         await api.deleteAccount();
-        await endSession();
-        await storage.multiRemove(await keysUnder(storage, userKey(userId, '')));
-        await files.discardShared();
+        await endAccount();
     }
 
     return {

@@ -18,11 +18,9 @@ export function createMembership(services: Services, account: Account, userId: s
     /** Whatever fails here is tried again at the next start or return to the foreground. */
     async function catchUp() {
         const steps = [purchases.resend, purchases.sendRenewals, birthTest.sendSign, sendPushToken];
-        const isOnline = await account.refresh().then(
-            () => true,
-            () => false,
-        );
-        if (isOnline) for (const step of steps) await step().catch(() => {});
+        const [profile] = await Promise.allSettled([account.refresh(), birthTest.load()]);
+        if (profile.status === 'rejected') return;
+        for (const step of steps) await step().catch(() => {});
     }
 
     return { purchases, birthTest, catchUp };

@@ -70,6 +70,11 @@ function withTestResult(
     known: Known,
 ): ProfileUpdate {
     const { profile, answers } = known;
+    const isSameBirth =
+        profile.birthDate === birthDate && profile.birthPlace.name === birthPlace.name;
+    // After a retake, the new time is taken up only by "Use this time".
+    if (isSameBirth && birthTimeSource === 'test') return birthOf(profile);
+
     // A test taken on another phone left its sign in the profile, but no answers here.
     const earlierSign = profile.birthTimeSource === 'known' ? null : profile.risingSign;
     const sign = answers ? scoreAnswers(answers, birthDate, birthPlace).risingSign : earlierSign;

@@ -82,8 +82,8 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
 
         if (event) await reconcile(id, event, link);
         else if (!appointment) await links.remove(id);
-        else if (link?.eventId) await saveLink({ ...link, state: 'removed' });
-        else return create(appointment);
+        else if (!link?.eventId) return create(appointment);
+        else if (link.state !== 'removed') await links.save({ ...link, state: 'removed' });
         return 'done';
     }
 

@@ -2,7 +2,8 @@ import type { AskAnswer } from '@phaseleaf/contract';
 import { TITLE_LIMIT } from './checkDraft';
 import { blankDraft, type Draft } from './draft';
 
-const LEAD_IN = /^.*?\b(best|good) (day|date|time) (for|to) (an? )?(?=\p{L})/iu;
+const LEAD_IN =
+    /^((what|when)(['’]s| is) )?((the|a) )?(best|good) (day|date|time) (for|to) (an? )?(?=\p{L})/iu;
 
 /** The all-day appointment for an answer. "Best day for a haircut?" is titled "Haircut". */
 export function bestDayDraft(id: string, question: string, answer: AskAnswer, zone: string): Draft {

@@ -106,6 +106,13 @@ export function moveStart(draft: Draft, startDate: CalendarDate, startTime: stri
     };
 }
 
+/** An end at midnight does not add a day. */
+export function setAllDay(draft: Draft, allDay: boolean): Draft {
+    const endsAtMidnight = draft.endTime === '00:00';
+    const shift = allDay ? -1 : 1;
+    return { ...draft, allDay, endDate: addDays(draft.endDate, endsAtMidnight ? shift : 0) };
+}
+
 /** Whoever picks 20:00 to 02:00 means the next morning. */
 export function moveEndTime(draft: Draft, endTime: string): Draft {
     const endDateFor = (time: string) => addDays(draft.startDate, time < draft.startTime ? 1 : 0);

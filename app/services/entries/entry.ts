@@ -11,6 +11,7 @@ const common = {
     id: z.uuid(),
     title: storedTextSchema,
     body: storedTextSchema,
+    createdAt: momentSchema,
     updatedAt: momentSchema,
 };
 

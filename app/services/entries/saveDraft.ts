@@ -7,19 +7,22 @@ import { timedSpan, type Span } from './span';
 /** Stores a draft that `checkDraft` has passed. */
 export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
     return entries.update(draft.id, (current) => {
-        const entry = entryOf(draft, current?.type === 'note' && current.done);
+        const entry = entryOf(draft, current);
         if (!current) return entry;
         // An edit from the phone's calendar may have arrived while the editor was open.
         return mergeInto(entry, contentOf(current), draft.original && contentOf(draft.original));
     });
 }
 
-function entryOf(draft: Draft, done: boolean): Entry {
+function entryOf(draft: Draft, current: Entry | undefined): Entry {
+    const now = new Date().toISOString();
+    const done = current?.type === 'note' && current.done;
     const common = {
         id: draft.id,
         title: draft.title.trim(),
         body: draft.body,
-        updatedAt: new Date().toISOString(),
+        createdAt: current?.createdAt ?? now,
+        updatedAt: now,
     };
     return draft.type === 'note'
         ? { ...common, type: 'note', date: draft.startDate, done }

@@ -15,10 +15,10 @@ jest.mock('expo-speech-recognition', () => ({
 }));
 
 it.each([
-    ['undetermined', true],
-    ['denied', false],
-])('with the permission %s, is available: %s', async (status, isAvailable) => {
-    jest.mocked(recognizer.getPermissionsAsync).mockResolvedValue({ status });
+    ['run out', { granted: false, canAskAgain: true }, true],
+    ['refused for good', { granted: false, canAskAgain: false }, false],
+])('with the permission %s (%j), is available: %s', async (_state, permission, isAvailable) => {
+    jest.mocked(recognizer.getPermissionsAsync).mockResolvedValue(permission);
 
     expect(await transcriber.isAvailable()).toBe(isAvailable);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { signIn, signOut } from '../support/flows';
 import { openApp } from '../support/phone';
-import { addNote, tap } from '../support/user';
+import { addNote, pick, tap } from '../support/user';
 
 let phone;
 
@@ -12,6 +12,7 @@ const storedText = async () =>
 async function turnOnMoonReminders() {
     await tap('Settings');
     await tap(/New and full moons/, 'switch');
+    expect(phone.notifier.pending()).not.toEqual([]);
     await tap('Back');
 }
 
@@ -112,6 +113,21 @@ describe('deleting the account', () => {
         expect(phone.notifier.pending()).toEqual([]);
     });
 
+    it('clears the local data when a retry shows that a lost reply was a yes', async () => {
+        const reach = phone.network.fetch.getMockImplementation();
+        phone.network.fetch.mockImplementation(async (url, request) => {
+            const reply = await reach(url, request);
+            if (request.method === 'DELETE') throw new TypeError('Connection lost');
+            return reply;
+        });
+        await openDeletion();
+        await tap('Delete my account');
+
+        await tap('Retry');
+
+        expect(await phone.storage.getAllKeys()).toEqual([]);
+    });
+
     it('does nothing unless it is confirmed', async () => {
         phone.confirm.mockResolvedValue(false);
         await openDeletion();
@@ -129,5 +145,28 @@ describe('deleting the account', () => {
 
         expect(screen.getByText('You’re offline')).toBeOnTheScreen();
         expect(await storedText()).toContain('Private thought');
+    });
+});
+
+describe('edited birth data', () => {
+    beforeEach(async () => {
+        await tap('Settings');
+        await tap(/^Birth data/);
+        await pick('Birth date', '1991-02-03');
+        phone.confirm.mockResolvedValue(false);
+    });
+
+    it('shows in Settings once it is saved', async () => {
+        await tap('Save');
+
+        expect(screen.getByRole('button', { name: /^Birth data/ })).toHaveTextContent(
+            /3 February 1991/,
+        );
+    });
+
+    it('is not dropped without a question', async () => {
+        await tap('Back');
+
+        expect(screen).toHavePathname('/birth');
     });
 });

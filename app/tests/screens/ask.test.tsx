@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import { createPhone, openApp } from '../support/phone';
-import { settle, sheetFor, tap, type, wait } from '../support/user';
+import { openTab, settle, sheetFor, tap, type, wait } from '../support/user';
 
 const subscriber = { signedInAs: 'monthly@phaseleaf.test' };
 const microphone = () => screen.queryByRole('button', { name: 'Speak your question' });
@@ -97,10 +97,14 @@ describe('Readings', () => {
     it.each(['Week', 'Career', 'Love', 'Year'])(
         'shows the %s reading with the date it was generated',
         async (kind) => {
-            await openAsk();
+            const phone = await openAsk();
+            const server = await phone.network.elsewhereAs(subscriber.signedInAs);
+            const { text } = await server.reading(kind.toLowerCase(), 'Europe/London');
             await tap('Readings');
 
             await tap(kind, 'radio');
+
+            expect(screen.getByText(text.split('\n\n')[0])).toBeOnTheScreen();
 
             expect(screen.getByText('Generated on 18 March 2027')).toBeOnTheScreen();
         },
@@ -119,7 +123,7 @@ describe('Readings', () => {
         await tap('Readings');
         expect(screen.getByText('You’re offline')).toBeOnTheScreen();
         await tap('Back');
-        await tap('Today', 'tab');
+        await openTab('Today');
 
         expect(screen.getByText('4 days to full moon')).toBeOnTheScreen();
     });

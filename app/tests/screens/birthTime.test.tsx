@@ -118,6 +118,26 @@ describe('once the time is in use', () => {
         expect(screen.getByRole('button', { name: 'Use this time' })).toBeOnTheScreen();
     });
 
+    it('stays after a retake when birth data is saved unchanged', async () => {
+        await tap('Take the test again');
+        await takeTestAs('Aries');
+        await tap('Done');
+
+        await tap('Save');
+
+        expect((await server.profile()).birthTime).toBe('07:15');
+    });
+
+    it('does not become a known time by switching “unknown” on and off', async () => {
+        await tap('Done');
+
+        await tap(/I don’t know the time/, 'switch');
+        await tap(/I don’t know the time/, 'switch');
+        await tap('Save');
+
+        expect((await server.profile()).birthTimeSource).toBe('test');
+    });
+
     it('is worked out again for another birth date', async () => {
         await tap('Done');
 

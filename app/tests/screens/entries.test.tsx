@@ -10,7 +10,9 @@ import {
     startNote,
     swipe,
     tap,
+    textsMatching,
     type,
+    wait,
 } from '../support/user';
 
 describe('planning a day', () => {
@@ -53,8 +55,19 @@ describe('planning a day', () => {
         await tap('All day', 'switch');
         await tap('Save');
 
-        const titles = screen.getAllByText(/^Plan /).map((title) => title.props.children);
-        expect(titles).toEqual(['Plan D', 'Plan C', 'Plan B', 'Plan A']);
+        expect(textsMatching(/^Plan /)).toEqual(['Plan D', 'Plan C', 'Plan B', 'Plan A']);
+    });
+
+    it('keeps notes in the order they were added, also after a tick', async () => {
+        await openApp();
+        await addNote('Plan Z');
+        await wait(1000);
+        await addNote('Plan A');
+        await wait(1000);
+
+        await tap(/Plan Z/, 'checkbox');
+
+        expect(textsMatching(/^Plan /)).toEqual(['Plan Z', 'Plan A']);
     });
 
     it('ticks a note off', async () => {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { enterBirth, signIn, signOut } from '../support/flows';
 import { openApp } from '../support/phone';
 import { aBirth } from '../support/records';
-import { settle, tap, type } from '../support/user';
+import { openTab, settle, tap, type } from '../support/user';
 
 const ME = 'free@phaseleaf.test';
 const BEN = 'ben@example.com';
@@ -19,6 +19,7 @@ async function invite(email: string) {
 async function benSignsUpElsewhere() {
     await invite(BEN);
     const ben = await phone.network.elsewhereAs(BEN);
+    await ben.savePushToken('bens-phone');
     await ben.saveProfile(aBirth({ birthDate: '1988-02-29' }));
     act(() => phone.push.deliver());
     await settle();
@@ -45,13 +46,13 @@ it('shows an invite as pending', async () => {
 it('shows both users the joined status and the same score once the invited friend signs up', async () => {
     await benStartsSignUpHere();
     await tap('Continue');
-    await tap('Friends', 'tab');
+    await openTab('Friends');
     expect(screen.getByText('Joined')).toBeOnTheScreen();
     const bensScore = shownScore();
 
     await signOut();
     await signIn(phone, ME);
-    await tap('Friends', 'tab');
+    await openTab('Friends');
 
     expect(screen.getByText('Joined')).toBeOnTheScreen();
     expect(shownScore()).toBe(bensScore);
@@ -62,7 +63,7 @@ it('lets a new user untick who invited them', async () => {
 
     await tap(ME, 'switch');
     await tap('Continue');
-    await tap('Friends', 'tab');
+    await openTab('Friends');
 
     expect(screen.getByText('Invited you')).toBeOnTheScreen();
 });
@@ -75,18 +76,19 @@ it('shows the refusal of one’s own address', async () => {
 
 it('joins a request that is accepted', async () => {
     await (await phone.network.elsewhereAs('yearly@phaseleaf.test')).invite(ME);
-    await tap('Today', 'tab');
-    await tap('Friends', 'tab');
+    await openTab('Today');
+    await openTab('Friends');
 
     await tap('Accept');
 
     expect(screen.getByText('Joined')).toBeOnTheScreen();
 });
 
-it('is sent the push for a friend who joins', async () => {
+it('pushes the news of a join to both phones', async () => {
     await benSignsUpElsewhere();
 
-    expect(phone.backend.pushes).toMatchObject([{ token: await phone.push.register() }]);
+    const tokens = phone.backend.pushes.map(({ token }) => token);
+    expect(tokens.sort()).toEqual(['bens-phone', await phone.push.register()]);
 });
 
 it('works when push registration fails', async () => {

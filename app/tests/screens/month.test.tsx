@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { openApp } from '../support/phone';
-import { addNote, sheetFor, tap } from '../support/user';
+import { addNote, openTab, sheetFor, tap } from '../support/user';
 
 const august = { now: '2027-08-10T09:00:00Z', url: '/month' };
 
@@ -44,7 +44,7 @@ it('tells a screen reader a day’s moon and entries', async () => {
     await addNote('One');
     await addNote('Two');
 
-    await tap('Month', 'tab');
+    await openTab('Month');
 
     expect(dayLabels(/22 March/)).toEqual(['Monday 22 March, full moon, 2 entries']);
 });

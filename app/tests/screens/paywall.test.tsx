@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { HOUSE_LINES } from '@/content/houseLines';
 import { billing as shippedBilling } from '@/phone/billing';
+import { signIn, signOut } from '../support/flows';
 import { createPhone, openApp } from '../support/phone';
 import { aBirth } from '../support/records';
-import { addNote, sheetFor, tap } from '../support/user';
+import { addNote, openTab, sheetFor, tap, textsMatching } from '../support/user';
 
 const askField = () => screen.queryByLabelText('What are you planning?');
 
 async function openPaywall() {
     const phone = await openApp();
-    await tap('Ask', 'tab');
+    await openTab('Ask');
     return phone;
 }
 
@@ -17,7 +18,7 @@ describe('the paywall', () => {
     it('opens when a free user taps Ask, with the store’s four prices', async () => {
         await openPaywall();
 
-        expect(screen.getAllByText(/£/).map((price) => price.props.children)).toEqual([
+        expect(textsMatching(/£/)).toEqual([
             '£4.99 a month',
             '£3.49 a month',
             '£34.99 a year',
@@ -53,7 +54,7 @@ describe('the paywall', () => {
         const phone = await openApp();
         phone.network.goOffline();
 
-        await tap('Ask', 'tab');
+        await openTab('Ask');
 
         expect(screen.getByText('You’re offline')).toBeOnTheScreen();
     });
@@ -81,6 +82,31 @@ describe('the paywall', () => {
         expect((await phone.billing.restore()).value).toHaveLength(1);
     });
 
+    it('will not sell again while an earlier visit’s purchase is unsent', async () => {
+        const phone = await openPaywall();
+        phone.network.goOffline();
+        await tap('Subscribe');
+        await phone.foreground();
+
+        phone.network.goOnline();
+        await tap('Retry');
+
+        expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+    });
+
+    it('keeps an unsent purchase from the next account on the phone', async () => {
+        const phone = await openPaywall();
+        phone.network.goOffline();
+        await tap('Subscribe');
+        await signOut();
+
+        phone.network.goOnline();
+        await signIn(phone, 'monthly@phaseleaf.test');
+
+        const server = await phone.network.elsewhereAs('monthly@phaseleaf.test');
+        expect((await server.profile()).entitlement.plan).toBe('monthly');
+    });
+
     it('restores an earlier purchase', async () => {
         const phone = await openPaywall();
         await phone.billing.purchase('monthly');
@@ -99,16 +125,23 @@ describe('the paywall', () => {
 
         expect(screen.getByRole('alert')).toHaveTextContent(/another .*account/);
     });
+});
 
-    it('as shipped, describes the plans without prices and leads back', async () => {
+describe('the paywall as shipped', () => {
+    beforeEach(async () => {
         const phone = await createPhone();
         Object.assign(phone.billing, shippedBilling);
         await phone.launch();
-        await tap('Ask', 'tab');
+        await openTab('Ask');
+    });
 
+    it('describes the plans without prices', () => {
         expect(screen.getByText('Plans cannot be bought right now.')).toBeOnTheScreen();
         expect(screen.getByText(/12 monthly payments/)).toBeOnTheScreen();
         expect(screen.queryByText(/\d\.\d\d/)).toBeNull();
+    });
+
+    it('leads back', async () => {
         await tap('Go back');
 
         expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
@@ -128,7 +161,7 @@ describe('the house line', () => {
         await openPaywall();
         await tap('Subscribe');
 
-        await tap('Today', 'tab');
+        await openTab('Today');
 
         expect(houseLine()).toHaveTextContent(HOUSE_LINES[0]);
     });

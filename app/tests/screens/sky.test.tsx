@@ -2,19 +2,19 @@ import { skyAt } from '@phaseleaf/astro';
 import { screen } from '@testing-library/react-native';
 import { aspectTitle } from '@/services/skyLines';
 import { openApp } from '../support/phone';
-import { tap, wait } from '../support/user';
+import { openTab, textsMatching, wait } from '../support/user';
 
 async function openSkyOffline(now: string) {
     const phone = await openApp({ now });
     phone.network.goOffline();
-    await tap('Sky', 'tab');
+    await openTab('Sky');
     await wait(100);
 }
 
 it('opens before the planets are worked out', async () => {
     await openApp();
 
-    await tap('Sky', 'tab');
+    await openTab('Sky');
 
     expect(screen.getByText('The sky right now')).toBeOnTheScreen();
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
@@ -29,7 +29,7 @@ it('shows the moon’s sign at this moment, not at noon', async () => {
 it('has a card for each retrograde planet', async () => {
     await openSkyOffline('2027-03-18T09:00:00Z');
 
-    const titles = screen.getAllByText(/^\w+ is retrograde$/).map((title) => title.props.children);
+    const titles = textsMatching(/^\w+ is retrograde$/);
     expect(titles).toEqual(['Mars is retrograde', 'Jupiter is retrograde']);
 });
 

@@ -1,7 +1,12 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openApp } from '../support/phone';
-import { settle, sheetFor, swipe, tap, wait } from '../support/user';
+import { openTab, settle, sheetFor, startNote, swipe, tap, wait } from '../support/user';
+
+async function tapWidget() {
+    act(() => router.navigate('/today'));
+    await settle();
+}
 
 it('opens today’s sheet when the widget starts the app', async () => {
     await openApp({ url: '/today' });
@@ -12,14 +17,31 @@ it('opens today’s sheet when the widget starts the app', async () => {
 it('opens today’s sheet wherever the app was left', async () => {
     await openApp();
     await swipe('left');
-    await tap('Month', 'tab');
+    await openTab('Month');
     await tap('Settings');
 
-    act(() => router.navigate('/today'));
-    await settle();
+    await tapWidget();
 
     expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
     expect(router.canDismiss()).toBe(false);
+});
+
+it('opens today’s sheet from another tab', async () => {
+    await openApp({ url: '/month' });
+
+    await tapWidget();
+
+    expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
+});
+
+it('returns to an unsaved entry that the user keeps', async () => {
+    const phone = await openApp();
+    await startNote('Half a thought');
+    phone.confirm.mockResolvedValue(false);
+
+    await tapWidget();
+
+    expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
 it('gives the widget the new zone after a journey', async () => {

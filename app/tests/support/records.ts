@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { timedSpan } from '@/services/entries/span';
 
-const common = () => ({ id: randomUUID(), body: '', updatedAt: '2027-03-01T12:00:00.000Z' });
+const common = () => ({
+    id: randomUUID(),
+    body: '',
+    createdAt: '2027-03-01T12:00:00.000Z',
+    updatedAt: '2027-03-01T12:00:00.000Z',
+});
 
 export const between = (start: string, end: string) => timedSpan(new Date(start), new Date(end));
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { Platform } from 'react-native';
 import { isServerBusy } from './network';
 
 type Name = string | RegExp;
@@ -18,6 +19,8 @@ export async function tap(name: Name, role = 'button') {
     fireEvent.press(screen.getByRole(role, { name }));
     await settle();
 }
+
+export const openTab = (name: string) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 
 export async function type(label: Name, text: string) {
     fireEvent.changeText(screen.getByLabelText(label), text);
@@ -69,3 +72,6 @@ export const sheetFor = (day: Name) => screen.getByRole('heading', { name: day }
 
 export const tearingSheets = () =>
     screen.queryAllByTestId(/^tearing-/, { includeHiddenElements: true });
+
+export const textsMatching = (pattern: RegExp) =>
+    screen.getAllByText(pattern).map((text) => text.props.children);

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { checkDraft } from '@/services/entries/checkDraft';
-import { blankDraft, draftOf, moveEndTime, moveStart } from '@/services/entries/draft';
+import { blankDraft, draftOf, moveEndTime, moveStart, setAllDay } from '@/services/entries/draft';
 import { createEntryStore } from '@/services/entries/entryStore';
 import { saveDraft } from '@/services/entries/saveDraft';
 import { anAppointment, aNote, between } from '../support/records';
@@ -50,6 +50,10 @@ describe('moving the start keeps the length', () => {
 
 it('brings an end back to the same day when it is again later than the start', () => {
     expect(moveEndTime(moveEndTime(evening, '02:00'), '22:00').endDate).toBe('2027-05-07');
+});
+
+it('makes one all-day date of an evening that ends at midnight', () => {
+    expect(setAllDay(moveEndTime(evening, '00:00'), true).endDate).toBe('2027-05-07');
 });
 
 it('refuses an end before the start', () => {
