@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,11 +15,16 @@ export function useDiscardGuard(isUnsaved: boolean, { save, onDiscard }: Options
     const { confirm } = useServices();
     const navigation = useNavigation();
 
+    async function mayLeave() {
+        if (await save?.()) return true;
+        const discards = await confirm(t('common.discard', { returnObjects: true }));
+        if (discards) await onDiscard?.();
+        return discards;
+    }
+
     usePreventRemove(isUnsaved, async ({ data }) => {
-        if (!(await save?.())) {
-            if (!(await confirm(t('common.discard', { returnObjects: true })))) return;
-            await onDiscard?.();
-        }
-        navigation.dispatch(data.action);
+        if (await mayLeave()) navigation.dispatch(data.action);
+        // Whatever tried to close this screen from above, such as the widget's link, gives way.
+        else if (!navigation.isFocused()) router.back();
     });
 }
