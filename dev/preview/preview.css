@@ -9,6 +9,11 @@ body {
     user-select: none;
 }
 
+/* Leaves sideways touches to the pager. */
+#root * {
+    touch-action: pan-y;
+}
+
 input,
 textarea {
     outline: none;

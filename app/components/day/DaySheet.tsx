@@ -33,7 +33,8 @@ export function DaySheet({ date }: Props) {
 const styles = StyleSheet.create({
     sheet: {
         gap: space.md,
-        padding: space.lg + space.xs,
+        paddingHorizontal: space.lg,
+        paddingTop: space.lg + space.xs,
         paddingBottom: ADD_BUTTON_SIZE + space.lg,
     },
 });
