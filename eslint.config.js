@@ -24,6 +24,18 @@ const zones = [
     { target: 'app/components/ui', from: 'app', except: ['./components/ui', './theme'] },
 ];
 
+/** The zones see only paths, so imports by package name get a rule of their own. */
+const mayImport = (workspace, allowed) => ({
+    files: [`${workspace}/**/*.{ts,tsx}`],
+    ignores: ['**/tests/**'],
+    rules: {
+        'no-restricted-imports': [
+            'error',
+            { patterns: ['@phaseleaf/*', ...allowed.map((name) => `!@phaseleaf/${name}`)] },
+        ],
+    },
+});
+
 module.exports = defineConfig([
     { ignores: ['**/.expo', '**/dist', '**/ios', '**/android', '**/expo-env.d.ts'] },
     expo,
@@ -40,6 +52,10 @@ module.exports = defineConfig([
             '@typescript-eslint/no-explicit-any': 'error',
         },
     },
+    mayImport('app', ['contract', 'astro']),
+    mayImport('backend', ['contract', 'astro']),
+    mayImport('contract', ['astro']),
+    mayImport('astro', []),
     {
         files: ['{app,astro,contract}/**/*.{ts,tsx}'],
         ignores: ['**/tests/**'],
