@@ -24,11 +24,11 @@ export function useReminders() {
     const preferences = useObservable(diary.preferences);
     const entries = useObservable(diary.entries);
     const links = useObservable(diary.links);
-    const cancelledIds = links.all().flatMap(({ id, state }) => (state === 'removed' ? [id] : []));
+    const removedCount = links.all().filter(({ state }) => state === 'removed').length;
 
     const schedule = useEffectEvent(() => {
         if (!preferences || entries.status !== 'ready') return;
-        const standing = entries.all().filter(({ id }) => !cancelledIds.includes(id));
+        const standing = entries.all().filter(({ id }) => links.byId(id)?.state !== 'removed');
         const situation = { now: new Date(), zone, preferences, moon, entries: standing };
         notifier.replaceAll(planReminders(situation)).catch(() => tell(t('reminders.failed')));
     });
@@ -41,7 +41,7 @@ export function useReminders() {
     useEffect(() => {
         schedule();
         return onForeground(() => schedule());
-    }, [zone, preferences, entries, cancelledIds.length]);
+    }, [zone, preferences, entries, removedCount]);
 
     useEffect(() => notifier.onOpen((target) => open(target)), [notifier]);
 }

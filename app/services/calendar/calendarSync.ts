@@ -88,10 +88,10 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     }
 
     /** Past appointments are not copied, and events over a year old are no longer read back. */
-    function needsSync(entry: Entry): boolean {
+    function needsSync(entry: Entry, presentZone: string): boolean {
         const link = links.get().byId(entry.id);
         if (entry.type === 'note') return link !== undefined;
-        const age = Date.now() - momentsOf(spanOf(entry), zone()).to.getTime();
+        const age = Date.now() - momentsOf(entry.span, presentZone).to.getTime();
         if (!link) return age < 0;
         const isWritten =
             link.eventId && link.lastSeen && isSameContent(link.lastSeen, contentOf(entry));
@@ -101,9 +101,10 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     function idsToSync(): string[] {
         const { all, byId, unreadableIds } = entries.get();
         const isDeleted = ({ id }: Link) => !byId(id) && !unreadableIds.includes(id);
-        return [...all().filter(needsSync), ...links.get().all().filter(isDeleted)].map(
-            ({ id }) => id,
-        );
+        // Asked once, since it is a native call and there can be thousands of entries.
+        const presentZone = zone();
+        const due = all().filter((entry) => needsSync(entry, presentZone));
+        return [...due, ...links.get().all().filter(isDeleted)].map(({ id }) => id);
     }
 
     async function run(chooseIds: () => string[]): Promise<SyncOutcome> {
