@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { textField, zoneField } from './fields';
+import { characterCount } from './text';
 
 export const ASKS_A_DAY = 20;
 
@@ -9,7 +10,10 @@ const BAD_WINDOW = 'Choose between 3 and 366 days to search.';
 export const askRequestSchema = z.object({
     text: textField
         .min(1, 'Say what you are planning.')
-        .refine((text) => [...text].length <= TEXT_LIMIT, `Keep it to ${TEXT_LIMIT} characters.`),
+        .refine(
+            (text) => characterCount(text) <= TEXT_LIMIT,
+            `Keep it to ${TEXT_LIMIT} characters.`,
+        ),
     windowDays: z.int(BAD_WINDOW).min(3, BAD_WINDOW).max(366, BAD_WINDOW).default(90),
     zone: zoneField,
 });

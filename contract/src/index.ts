@@ -7,3 +7,4 @@ export * from './friends';
 export * from './plans';
 export * from './profile';
 export * from './readings';
+export * from './text';

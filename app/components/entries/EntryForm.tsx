@@ -1,3 +1,4 @@
+import { characterCount } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StackBar } from '@/components/frame/StackBar';
@@ -5,7 +6,6 @@ import { Button, Chips, ErrorText, Field, Screen } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { BODY_LIMIT, TITLE_LIMIT } from '@/services/entries/checkDraft';
 import type { Draft } from '@/services/entries/draft';
-import { characterCount } from '@/services/text';
 import { space } from '@/theme';
 import { CalendarHint } from './CalendarHint';
 import { TimingFields } from './TimingFields';

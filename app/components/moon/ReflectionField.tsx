@@ -1,11 +1,11 @@
 import type { Lunation } from '@phaseleaf/astro';
+import { characterCount } from '@phaseleaf/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText, Field, Icon, Text } from '@/components/ui';
 import { useReflection } from '@/hooks/useReflection';
 import { REFLECTION_LIMIT } from '@/services/reflections';
-import { characterCount } from '@/services/text';
 import { space } from '@/theme';
 
 type Props = { lunation: Lunation };

@@ -1,5 +1,5 @@
 import { momentsAt, type CalendarDate } from '@phaseleaf/astro';
-import { characterCount } from '../text';
+import { characterCount } from '@phaseleaf/contract';
 import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
 import { isCovered } from './span';
 
