@@ -36,13 +36,24 @@ const mayImport = (workspace, allowed) => ({
     },
 });
 
+/** Packages, then `@/`, then relative paths, each in the order of the alphabet. */
+const IMPORT_ORDER = {
+    groups: [['builtin', 'external', 'internal'], 'parent', ['sibling', 'index']],
+    pathGroups: [{ pattern: '@/**', group: 'parent', position: 'before' }],
+    pathGroupsExcludedImportTypes: [],
+    alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 module.exports = defineConfig([
     { ignores: ['**/.expo', '**/dist', '**/ios', '**/android', '**/expo-env.d.ts'] },
     expo,
     {
         settings: { 'import/resolver': { typescript: { project: 'app/tsconfig.json' } } },
-        // It flags the documented use of libraries such as fast-check.
-        rules: { 'import/no-named-as-default-member': 'off' },
+        rules: {
+            // It flags the documented use of libraries such as fast-check.
+            'import/no-named-as-default-member': 'off',
+            'import/order': ['error', IMPORT_ORDER],
+        },
     },
     {
         files: ['**/*.{ts,tsx}'],

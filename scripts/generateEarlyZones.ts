@@ -1,10 +1,10 @@
 // Packs the clock changes before 1970 of each zone that moment-timezone gives another city's past.
 // They come from the IANA database (public domain) as Debian builds it, with `backzone` included.
 // Usage, on Debian: npx tsx scripts/generateEarlyZones.ts
+import { tz } from 'moment-timezone';
 import { execFileSync } from 'node:child_process';
 import { existsSync, writeFileSync } from 'node:fs';
 
-import { tz } from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils';
 
 const OUTPUT = 'astro/src/earlyZones.generated.json';

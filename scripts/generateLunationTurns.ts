@@ -1,7 +1,6 @@
 // Writes the table behind turnInSign. Usage: npx tsx scripts/generateLunationTurns.ts
-import { writeFileSync } from 'node:fs';
-
 import { lunationsIn, moonEventsBetween, type Lunation } from '@phaseleaf/astro';
+import { writeFileSync } from 'node:fs';
 
 const OUTPUT = 'astro/src/lunationTurns.generated.json';
 

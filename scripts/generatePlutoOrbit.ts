@@ -1,8 +1,7 @@
 // Tabulates astronomy-engine's position of Pluto around the sun (J2000 equator, in AU).
 // Usage: npx tsx scripts/generatePlutoOrbit.ts
-import { writeFileSync } from 'node:fs';
-
 import { Body, HelioVector } from 'astronomy-engine';
+import { writeFileSync } from 'node:fs';
 
 const OUTPUT = 'astro/src/plutoOrbit.generated.json';
 

@@ -1,7 +1,7 @@
 import { localDate, MINUTE_MS, type CalendarDate } from '@phaseleaf/astro';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { createFormats, type Formats } from '@/services/formats';
-import type { Region } from '@/services/region';
+import { createFormats, type Formats } from '@/services/clock/formats';
+import type { Region } from '@/services/ports/region';
 import { onForeground } from './appState';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';

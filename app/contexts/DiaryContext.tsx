@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { createDiary, type Diary } from '@/services/diary';
+import { createDiary, type Diary } from '@/services/diary/diary';
 import { onForeground } from './appState';
 import { useClock } from './ClockContext';
 import { useRequired } from './required';

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { createMoonCache, type MoonCache } from '@/services/moonCache';
+import { createMoonCache, type MoonCache } from '@/services/moon/moonCache';
 import { useClock } from './ClockContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';

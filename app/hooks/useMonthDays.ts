@@ -2,7 +2,7 @@ import { addMonths, type CalendarDate } from '@phaseleaf/astro';
 import { useEffect } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useMoon } from '@/contexts/MoonContext';
-import { monthDays } from '@/services/monthGrid';
+import { monthDays } from '@/services/month/monthGrid';
 import { usePlanSources } from './usePlanSources';
 
 const DRAW_FIRST_MS = 100;

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { Observable } from '@/services/observable';
+import type { Observable } from '@/services/state/observable';
 
 export function useObservable<T>({ subscribe, get }: Observable<T>): T {
     return useSyncExternalStore(subscribe, get);

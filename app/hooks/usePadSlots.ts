@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
-import { needsNewSlots, slotsAround } from '@/services/padDates';
+import { needsNewSlots, slotsAround } from '@/services/pad/padDates';
 
 /**
  * The dates that the pager holds. On iOS its children cannot change safely, so after a jump, or at

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { useEffect } from 'react';
 import { useDiary } from '@/contexts/DiaryContext';
-import type { PlanSources } from '@/services/dayPlans';
+import type { PlanSources } from '@/services/agenda/agenda';
 import { useObservable } from './useObservable';
 import { usePreference } from './usePreference';
 

@@ -1,5 +1,5 @@
 import { useDiary } from '@/contexts/DiaryContext';
-import type { Preferences } from '@/services/preferences';
+import type { Preferences } from '@/services/diary/preferences';
 import { useObservable } from './useObservable';
 import { useReportUnsaved } from './useReportUnsaved';
 

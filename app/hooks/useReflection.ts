@@ -2,7 +2,7 @@ import type { Lunation } from '@phaseleaf/astro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { onBackground } from '@/contexts/appState';
 import { useDiary } from '@/contexts/DiaryContext';
-import { saveReflection } from '@/services/reflections';
+import { saveReflection } from '@/services/moon/reflections';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useObservable } from './useObservable';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { onForeground } from '@/contexts/appState';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Permission } from '@/services/permission';
+import type { Permission } from '@/services/ports/permission';
 import { usePreference } from './usePreference';
 
 export type ReminderKind = 'moonReminders' | 'appointmentReminders';

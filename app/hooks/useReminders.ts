@@ -7,7 +7,7 @@ import { useDiary } from '@/contexts/DiaryContext';
 import { useMoon } from '@/contexts/MoonContext';
 import { useTell } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { ReminderTarget } from '@/services/reminders/notifier';
+import type { ReminderTarget } from '@/services/ports/notifier';
 import { planReminders } from '@/services/reminders/planReminders';
 import { useObservable } from './useObservable';
 import { useOpenDay } from './useOpenDay';

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import PagerView, { type PagerViewOnPageScrollEvent } from 'react-native-pager-view';
 import Animated, { useEvent } from 'react-native-reanimated';
-import type { PagerProps } from '@/services/controls';
+import type { PagerProps } from '@/services/ports/controls';
 
 const AnimatedPagerView = Animated.createAnimatedComponent(PagerView);
 

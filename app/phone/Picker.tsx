@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog } from '@/components/ui';
-import type { PickerProps } from '@/services/controls';
+import type { PickerProps } from '@/services/ports/controls';
 
 /** The pickers work in UTC, so that a date or time comes back just as it was on their dials. */
 function dialsFor({ mode, value, firstDate, lastDate }: PickerProps) {

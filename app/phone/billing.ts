@@ -1,4 +1,4 @@
-import type { Billing } from '@/services/billing';
+import type { Billing } from '@/services/ports/billing';
 
 const unavailable = async () => ({ failure: 'unavailable' }) as const;
 

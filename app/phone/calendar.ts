@@ -11,9 +11,9 @@ import {
 } from 'expo-calendar';
 import { getEventAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import type { CalendarInfo, PhoneCalendar, PhoneEvent } from '@/services/calendar/phoneCalendar';
 import { isSameSpan, momentsOf, type Span } from '@/services/entries/span';
-import { createQueue } from '@/services/queue';
+import type { CalendarInfo, PhoneCalendar, PhoneEvent } from '@/services/ports/phoneCalendar';
+import { createQueue } from '@/services/state/queue';
 import { fromNativeEvent, toNativeEvent } from './calendarEvent';
 import { permissionFrom } from './permission';
 

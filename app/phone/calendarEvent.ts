@@ -1,7 +1,7 @@
 import { HOUR_MS, localDate, momentAt } from '@phaseleaf/astro';
 import { Platform } from 'react-native';
-import type { EventFields, PhoneEvent } from '@/services/calendar/phoneCalendar';
 import { momentsOf, timedSpan, type Span } from '@/services/entries/span';
+import type { EventFields, PhoneEvent } from '@/services/ports/phoneCalendar';
 
 /** An event as the native modules return it. The library's own types leave out the nulls. */
 type NativeEvent = {

@@ -1,5 +1,5 @@
 import { Alert } from 'react-native';
-import type { Confirm } from '@/services/controls';
+import type { Confirm } from '@/services/ports/controls';
 
 export const confirm: Confirm = ({ title, message, yes, no }) =>
     new Promise((resolve) => {

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Files } from '@/services/backup/files';
+import type { Files } from '@/services/ports/files';
 
 // A shared file must outlive the share sheet, because the receiving app may read it later.
 const sharedFolder = () => new Directory(Paths.cache, 'exports');

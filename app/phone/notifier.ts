@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/i18n';
-import { createQueue } from '@/services/queue';
-import { reminderTargetSchema, type Notifier, type Reminder } from '@/services/reminders/notifier';
+import { reminderTargetSchema, type Notifier, type Reminder } from '@/services/ports/notifier';
+import { createQueue } from '@/services/state/queue';
 import { permissionFrom } from './permission';
 
 const CHANNEL = 'reminders';

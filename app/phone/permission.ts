@@ -1,5 +1,5 @@
 import { PermissionStatus } from 'expo';
-import type { Permission } from '@/services/permission';
+import type { Permission } from '@/services/ports/permission';
 
 const BY_STATUS: Record<PermissionStatus, Permission> = {
     [PermissionStatus.GRANTED]: 'granted',

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import type { Push } from '@/services/push';
+import type { Push } from '@/services/ports/push';
 
 export const push: Push = {
     // Without Firebase the token call rejects on Android, and on iOS it may never answer.

@@ -1,6 +1,6 @@
 import { isZone } from '@phaseleaf/astro';
 import { getCalendars, getLocales } from 'expo-localization';
-import type { Region } from '@/services/region';
+import type { Region } from '@/services/ports/region';
 
 export function readRegion(): Region {
     const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { TokenVault } from '@/services/account/tokenVault';
+import type { TokenVault } from '@/services/ports/tokenVault';
 
 const KEY = 'session-token';
 

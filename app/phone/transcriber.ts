@@ -1,5 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import type { Transcriber } from '@/services/transcriber';
+import type { Transcriber } from '@/services/ports/transcriber';
 
 const LASTING_ERRORS = ['not-allowed', 'service-not-allowed', 'language-not-supported'];
 

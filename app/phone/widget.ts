@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import type { Widget } from '@/services/widget';
+import type { Widget } from '@/services/ports/widget';
 import { androidWidget, drawOnRequest } from './widgetAndroid';
 import { iosWidget } from './widgetIos';
 

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
-import { createMoonCache } from '@/services/moonCache';
-import { sheetNow, type Widget } from '@/services/widget';
+import { createMoonCache } from '@/services/moon/moonCache';
+import type { Widget } from '@/services/ports/widget';
+import { sheetNow } from '@/services/widget/widgetSheets';
 import { AndroidSheet } from '@/widget/AndroidSheet';
 import identity from '@/widget/identity.json';
 import { readRegion } from './region';

@@ -1,5 +1,5 @@
 import { createWidget } from 'expo-widgets';
-import type { Widget } from '@/services/widget';
+import type { Widget } from '@/services/ports/widget';
 import identity from '@/widget/identity.json';
 import { IosSheet } from '@/widget/IosSheet';
 import { iosTimeline } from '@/widget/iosTimeline';

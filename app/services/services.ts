@@ -1,16 +1,16 @@
 import type { ComponentType } from 'react';
-import type { Server } from './account/request';
-import type { TokenVault } from './account/tokenVault';
-import type { Files } from './backup/files';
-import type { Billing } from './billing';
-import type { PhoneCalendar } from './calendar/phoneCalendar';
-import type { Confirm, PagerProps, PickerProps } from './controls';
-import type { Push } from './push';
-import type { Region } from './region';
-import type { Notifier } from './reminders/notifier';
-import type { KeyValueStorage } from './storage';
-import type { Transcriber } from './transcriber';
-import type { Widget } from './widget';
+import type { Server } from './api/request';
+import type { Billing } from './ports/billing';
+import type { Confirm, PagerProps, PickerProps } from './ports/controls';
+import type { Files } from './ports/files';
+import type { KeyValueStorage } from './ports/keyValueStorage';
+import type { Notifier } from './ports/notifier';
+import type { PhoneCalendar } from './ports/phoneCalendar';
+import type { Push } from './ports/push';
+import type { Region } from './ports/region';
+import type { TokenVault } from './ports/tokenVault';
+import type { Transcriber } from './ports/transcriber';
+import type { Widget } from './ports/widget';
 
 /** All that the app needs from the phone. An entry point hands it to `<App>`. */
 export type Services = {

@@ -2,7 +2,7 @@
 'use no memo';
 
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
-import type { WidgetSheet } from '@/services/widget';
+import type { WidgetSheet } from '@/services/widget/widgetSheets';
 import { androidStyles, type AndroidStyles } from './androidStyles';
 import identity from './identity.json';
 import { moonSvg } from './moonSvg';

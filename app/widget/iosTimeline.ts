@@ -2,7 +2,11 @@ import type { ImageProps } from '@expo/ui/swift-ui';
 import type { PhaseName } from '@phaseleaf/astro';
 import type { WidgetTimelineEntry } from 'expo-widgets';
 import { i18n } from '@/i18n';
-import { sheetTimeline, type WidgetSheet, type WidgetSituation } from '@/services/widget';
+import {
+    sheetTimeline,
+    type WidgetSheet,
+    type WidgetSituation,
+} from '@/services/widget/widgetSheets';
 import { colors } from '@/theme';
 import identity from './identity.json';
 

@@ -1,5 +1,5 @@
-import { litPath, MOON_BOX, turnFor } from '@/services/moonShape';
-import type { WidgetMoon } from '@/services/widget';
+import { litPath, MOON_BOX, turnFor } from '@/services/moon/moonShape';
+import type { WidgetMoon } from '@/services/widget/widgetSheets';
 import { colors } from '@/theme';
 
 const RADIUS = MOON_BOX / 2;

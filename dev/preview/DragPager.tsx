@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState, type MouseEvent, type PointerEve
 import { View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { PagerProps } from '@/services/controls';
+import type { PagerProps } from '@/services/ports/controls';
 
 const DRAG_STARTS_AT_PX = 10;
 const TURNS_AT = 0.2;

@@ -1,4 +1,4 @@
-import type { Files } from '@/services/backup/files';
+import type { Files } from '@/services/ports/files';
 
 /** A download for the share sheet, and the browser's file chooser for the phone's. */
 export const browserFiles: Files = {

@@ -1,7 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import cors from '@fastify/cors';
 import type { Repositories } from '@phaseleaf/backend/src/repositories/repositories';
 import { buildServer } from '@phaseleaf/backend/src/server';
+import { randomBytes } from 'node:crypto';
 import { memoryRepositories } from './memory/memoryRepositories';
 import { recordMails, recordPushes, type Print } from './recorders';
 import { standInVerifier } from './standInVerifier';

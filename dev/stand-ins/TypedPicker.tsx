@@ -1,7 +1,7 @@
 import { isCalendarDate } from '@phaseleaf/astro';
 import { useState } from 'react';
 import { Button, Dialog, Field } from '@/components/ui';
-import type { PickerProps } from '@/services/controls';
+import type { PickerProps } from '@/services/ports/controls';
 
 /** Stands in for the phone's date and time pickers. Like them, it gives only values in range. */
 export function TypedPicker({

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@phaseleaf/astro';
 import { PRODUCTS, type ProductId } from '@phaseleaf/contract';
-import type { Billing } from '@/services/billing';
+import type { Billing } from '@/services/ports/billing';
 import type { StandInReceipt } from './receipt';
 
 const SHELF: Record<ProductId, { price: string; days: number | null }> = {

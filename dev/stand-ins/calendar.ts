@@ -1,7 +1,7 @@
-import type { PhoneCalendar, PhoneEvent } from '@/services/calendar/phoneCalendar';
 import { momentsOf } from '@/services/entries/span';
-import type { Permission } from '@/services/permission';
-import type { KeyValueStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
+import type { Permission } from '@/services/ports/permission';
+import type { PhoneCalendar, PhoneEvent } from '@/services/ports/phoneCalendar';
 
 type State = { permission: Permission; events: PhoneEvent[]; lastId: number };
 

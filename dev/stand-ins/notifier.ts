@@ -1,5 +1,5 @@
-import type { Permission } from '@/services/permission';
-import type { Notifier, Reminder, ReminderTarget } from '@/services/reminders/notifier';
+import type { Notifier, Reminder, ReminderTarget } from '@/services/ports/notifier';
+import type { Permission } from '@/services/ports/permission';
 
 /** Keeps reminders in memory and shows none. `allows` answers the permission prompt. */
 export function createStandInNotifier(allows: () => boolean) {

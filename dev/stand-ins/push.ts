@@ -1,4 +1,4 @@
-import type { Push } from '@/services/push';
+import type { Push } from '@/services/ports/push';
 
 /** Has a token for the dev server's recorder. `deliver` plays a message arriving. */
 export function createStandInPush(): Push & { deliver: () => void } {

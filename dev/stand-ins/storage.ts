@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
 
 export function createMemoryStorage(): KeyValueStorage {
     const values = new Map<string, string>();

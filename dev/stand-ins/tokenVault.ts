@@ -1,5 +1,5 @@
-import type { TokenVault } from '@/services/account/tokenVault';
-import type { KeyValueStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
+import type { TokenVault } from '@/services/ports/tokenVault';
 
 const KEY = 'stand-in-secure-store';
 

@@ -1,4 +1,4 @@
-import type { Transcriber } from '@/services/transcriber';
+import type { Transcriber } from '@/services/ports/transcriber';
 
 const HEARD = 'best day for a haircut';
 const SPEAKS_FOR_MS = 1200;

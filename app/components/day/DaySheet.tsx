@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlanList } from '@/components/entries/PlanList';
 import { Text } from '@/components/ui';
 import { useMoonDay } from '@/hooks/useMoonDay';
-import { thoughtFor } from '@/services/dayTexts';
+import { thoughtFor } from '@/services/moon/dayTexts';
 import { space } from '@/theme';
 import { ADD_BUTTON_SIZE } from './AddButton';
 import { HouseLine } from './HouseLine';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { pieceFor, signNoteFor } from '@/services/dayTexts';
+import { pieceFor, signNoteFor } from '@/services/moon/dayTexts';
 import { gradients, space } from '@/theme';
 
 type Props = { day: MoonDay; onPress: () => void };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useClock } from '@/contexts/ClockContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { usePadSlots } from '@/hooks/usePadSlots';
-import { useClock } from '@/contexts/ClockContext';
 import { colors, corners, space } from '@/theme';
 import { Binding } from './Binding';
 import { SheetPager } from './SheetPager';

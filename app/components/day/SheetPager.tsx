@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PagerHandle } from '@/services/controls';
+import type { PagerHandle } from '@/services/ports/controls';
 import { AddButton } from './AddButton';
 import { RestingSheet, TearingSheet, type SheetScrolls } from './TearingSheet';
 

@@ -5,7 +5,7 @@ import { Masthead } from '@/components/frame/Masthead';
 import { Button, Ground } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
-import { canTurn } from '@/services/padDates';
+import { canTurn } from '@/services/pad/padDates';
 import { Pad } from './Pad';
 
 /** In less width than this, at the usual text size, the Today button takes the name's place. */

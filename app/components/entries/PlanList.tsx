@@ -5,7 +5,7 @@ import { NotLoaded } from '@/components/frame/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { usePlanSources } from '@/hooks/usePlanSources';
-import { plansOn, type DayPlan } from '@/services/dayPlans';
+import { plansOn, type DayPlan } from '@/services/agenda/agenda';
 import { space } from '@/theme';
 import { AppointmentRow, PhoneEventRow } from './AppointmentRow';
 import { DraftRows } from './DraftRows';

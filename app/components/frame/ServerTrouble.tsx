@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ErrorText, Icon, Loading, Message } from '@/components/ui';
 import type { Remote } from '@/hooks/useRemote';
-import { Offline, Refusal } from '@/services/account/request';
+import { Offline, Refusal } from '@/services/api/request';
 import { space } from '@/theme';
 
 function useTroubleText() {

@@ -5,8 +5,8 @@ import { MoonGlyph } from '@/components/moon/MoonGlyph';
 import { Card, Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useOpenDay } from '@/hooks/useOpenDay';
-import { inWeeks, sampleWeek, type MonthDay } from '@/services/monthGrid';
-import { QUARTER_LIGHT } from '@/services/moonShape';
+import { inWeeks, sampleWeek, type MonthDay } from '@/services/month/monthGrid';
+import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import { colors, corners, space, TOUCH_SIZE } from '@/theme';
 
 const MARKER_SIZE = 14;

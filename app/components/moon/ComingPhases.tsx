@@ -12,7 +12,7 @@ import { Section, Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useMoon } from '@/contexts/MoonContext';
 import { useOpenDay } from '@/hooks/useOpenDay';
-import { QUARTER_LIGHT } from '@/services/moonShape';
+import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import { space } from '@/theme';
 import { MoonGlyph } from './MoonGlyph';
 

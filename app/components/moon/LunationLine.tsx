@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { QUARTER_LIGHT } from '@/services/moonShape';
+import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import { space } from '@/theme';
 import { MoonGlyph } from './MoonGlyph';
 

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useClock } from '@/contexts/ClockContext';
-import { litPath, MOON_BOX, turnFor, type MoonLight } from '@/services/moonShape';
+import { litPath, MOON_BOX, turnFor, type MoonLight } from '@/services/moon/moonShape';
 import { colors } from '@/theme';
 
 const RADIUS = MOON_BOX / 2;

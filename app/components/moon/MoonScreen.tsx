@@ -7,7 +7,7 @@ import { ReminderSwitch } from '@/components/settings/ReminderSwitch';
 import { Button, Card, Screen } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useObservable } from '@/hooks/useObservable';
-import { pieceFor } from '@/services/dayTexts';
+import { pieceFor } from '@/services/moon/dayTexts';
 import { ComingPhases } from './ComingPhases';
 import { NewMoonEcho } from './NewMoonEcho';
 import { PieceText } from './PieceText';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { ECLIPSE_LINES } from '@/content/eclipseLines';
 import { useClock } from '@/contexts/ClockContext';
-import { pieceFor } from '@/services/dayTexts';
-import { QUARTER_LIGHT } from '@/services/moonShape';
+import { pieceFor } from '@/services/moon/dayTexts';
+import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import { space } from '@/theme';
 import { MoonGlyph } from './MoonGlyph';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText, Field, Icon, Text } from '@/components/ui';
 import { useReflection } from '@/hooks/useReflection';
-import { REFLECTION_LIMIT } from '@/services/reflections';
+import { REFLECTION_LIMIT } from '@/services/moon/reflections';
 import { space } from '@/theme';
 
 type Props = { lunation: Lunation };

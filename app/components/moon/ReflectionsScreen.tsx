@@ -7,7 +7,7 @@ import { Card, Ground, Message, Text, useContentStyle } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
-import { newestFirst } from '@/services/reflections';
+import { newestFirst } from '@/services/moon/reflections';
 import { LunationLine } from './LunationLine';
 
 export function ReflectionsScreen() {

@@ -9,7 +9,7 @@ import { useProfile } from '@/contexts/MemberContext';
 import { useTell } from '@/contexts/NoticeContext';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { BillingResult, Offer } from '@/services/billing';
+import type { BillingResult, Offer } from '@/services/ports/billing';
 import { space } from '@/theme';
 import { ProductText } from './ProductText';
 

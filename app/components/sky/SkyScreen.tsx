@@ -8,7 +8,7 @@ import { Card, Loading, Screen, Section, Text } from '@/components/ui';
 import { useClock, useNow } from '@/contexts/ClockContext';
 import { useMoonDay } from '@/hooks/useMoonDay';
 import { useSky } from '@/hooks/useSky';
-import { aspectLine, aspectTitle, moonSignLine, retrogradeLine } from '@/services/skyLines';
+import { aspectLine, aspectTitle, moonSignLine, retrogradeLine } from '@/services/sky/skyLines';
 import { space } from '@/theme';
 import { SignMark } from './SignMark';
 

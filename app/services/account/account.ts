@@ -1,9 +1,10 @@
 import { profileSchema, type Profile, type ProfileUpdate } from '@phaseleaf/contract';
-import { createObservable } from '../observable';
+import { createApi } from '../api/api';
+import { isRefusal, request } from '../api/request';
 import type { Services } from '../services';
-import { keysUnder, parseJson, userKey } from '../storage';
-import { createApi } from './api';
-import { isRefusal, request } from './request';
+import { createObservable } from '../state/observable';
+import { keysUnder, userKey } from '../storage/keys';
+import { parseJson } from '../storage/parseJson';
 
 const PROFILE_KEY = 'profile';
 

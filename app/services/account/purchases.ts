@@ -1,10 +1,10 @@
 import type { ProductId } from '@phaseleaf/contract';
 import { z } from 'zod';
-import type { BillingFailure } from '../billing';
+import { isRefusal, type Refusal } from '../api/request';
+import type { BillingFailure } from '../ports/billing';
 import type { Services } from '../services';
-import { createStoredValue } from '../storedValue';
+import { createStoredValue } from '../storage/storedValue';
 import type { Account } from './account';
-import { isRefusal, type Refusal } from './request';
 
 /** `unsent`: the store has been paid, and our server does not know yet. */
 export type PurchaseOutcome = 'granted' | 'unsent' | 'nothingToRestore' | BillingFailure;

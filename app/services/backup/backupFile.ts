@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { entrySchema } from '../entries/entry';
-import { reflectionSchema } from '../reflections';
-import { parseJson } from '../storage';
-import type { PickedFile } from './files';
+import { reflectionSchema } from '../moon/reflections';
+import type { PickedFile } from '../ports/files';
+import { parseJson } from '../storage/parseJson';
 
 const FORMAT = 'phaseleaf-backup';
 const VERSION = 1;

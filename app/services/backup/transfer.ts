@@ -1,6 +1,6 @@
 import type { EntryStore } from '../entries/entryStore';
-import type { RecordStore } from '../recordStore';
-import type { ReflectionStore } from '../reflections';
+import type { ReflectionStore } from '../moon/reflections';
+import type { RecordStore } from '../storage/recordStore';
 import type { Writing } from './backupFile';
 
 type Stores = { entries: EntryStore; reflections: ReflectionStore };

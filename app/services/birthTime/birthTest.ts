@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { TEST_QUESTIONS } from '@/content/testQuestions';
 import type { Account } from '../account/account';
-import { userKey, type KeyValueStorage } from '../storage';
-import { createStoredValue } from '../storedValue';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createStoredValue } from '../storage/storedValue';
 import { birthOf } from './birthForm';
 import { scoreAnswers } from './scoring';
 

@@ -2,11 +2,11 @@ import { contentOf, isSameContent, spanOf, type Content, type Entry } from '../e
 import type { EntryStore } from '../entries/entryStore';
 import { mergeInto } from '../entries/merge';
 import { momentsOf } from '../entries/span';
-import { createQueue } from '../queue';
+import type { PhoneCalendar, PhoneEvent } from '../ports/phoneCalendar';
+import { createQueue } from '../state/queue';
 import { createEventFinder, SEARCH_REACH_MS, type EventFinder } from './eventFinder';
 import type { Link, LinkStore } from './links';
 import { markedEntryId, markedFields, unmarkedContent } from './marker';
-import type { PhoneCalendar, PhoneEvent } from './phoneCalendar';
 
 export type SyncOutcome = 'done' | 'denied' | 'noCalendar' | 'failed';
 

@@ -1,8 +1,8 @@
 import { addDays, addMonths, type CalendarDate } from '@phaseleaf/astro';
-import { createObservable } from '../observable';
-import type { Permission } from '../permission';
-import { createQueue } from '../queue';
-import type { PhoneCalendar, PhoneEvent } from './phoneCalendar';
+import type { Permission } from '../ports/permission';
+import type { PhoneCalendar, PhoneEvent } from '../ports/phoneCalendar';
+import { createObservable } from '../state/observable';
+import { createQueue } from '../state/queue';
 
 export type NamedEvent = PhoneEvent & { calendarName: string };
 

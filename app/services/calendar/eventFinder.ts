@@ -1,9 +1,9 @@
 import { DAY_MS } from '@phaseleaf/astro';
 import { isSameText } from '../entries/entry';
 import { isSameSpan, momentsOf, type Span } from '../entries/span';
+import type { PhoneCalendar, PhoneEvent } from '../ports/phoneCalendar';
 import type { Link } from './links';
 import { markedEntryId } from './marker';
-import type { PhoneCalendar, PhoneEvent } from './phoneCalendar';
 
 /** How far from now we look for an event whose id and time have both changed. */
 export const SEARCH_REACH_MS = 366 * DAY_MS;

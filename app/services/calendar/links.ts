@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { contentSchema } from '../entries/entry';
-import { createRecordStore, type RecordStore } from '../recordStore';
-import { userKey, type KeyValueStorage } from '../storage';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createRecordStore, type RecordStore } from '../storage/recordStore';
 
 const linkSchema = z.object({
     /** The entry's id. */

@@ -1,5 +1,5 @@
 import type { Content } from '../entries/entry';
-import type { EventFields } from './phoneCalendar';
+import type { EventFields } from '../ports/phoneCalendar';
 
 /**
  * The last line of our events' notes names their entry. Event ids change after an account sync or

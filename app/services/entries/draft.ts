@@ -9,8 +9,9 @@ import {
     type CalendarDate,
 } from '@phaseleaf/astro';
 import { z } from 'zod';
-import { createRecordStore, type RecordStore } from '../recordStore';
-import { userKey, type KeyValueStorage } from '../storage';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createRecordStore, type RecordStore } from '../storage/recordStore';
 import { entrySchema, spanOf, storedTextSchema, type Entry } from './entry';
 import { timedSpan, type Span } from './span';
 

@@ -1,6 +1,7 @@
 import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
-import { createRecordStore, type Records, type RecordStore } from '../recordStore';
-import { userKey, type KeyValueStorage } from '../storage';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createRecordStore, type Records, type RecordStore } from '../storage/recordStore';
 import { entrySchema, spanOf, type Entry } from './entry';
 import { datesOf, spansTouching } from './span';
 

@@ -7,11 +7,11 @@ import {
     type Lunation,
 } from '@phaseleaf/astro';
 import { i18n } from '@/i18n';
-import { pieceFor } from '../dayTexts';
+import type { Preferences } from '../diary/preferences';
 import type { Entry } from '../entries/entry';
-import type { MoonCache } from '../moonCache';
-import type { Preferences } from '../preferences';
-import type { Reminder } from './notifier';
+import { pieceFor } from '../moon/dayTexts';
+import type { MoonCache } from '../moon/moonCache';
+import type { Reminder } from '../ports/notifier';
 
 export const MOON_REMINDER_TIME = '19:00';
 export const LEAD_MINUTES = 15;

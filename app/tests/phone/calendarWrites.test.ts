@@ -1,8 +1,8 @@
 import { momentAt } from '@phaseleaf/astro';
 import { Platform } from 'react-native';
 import { phoneCalendar } from '@/phone/calendar';
-import type { PhoneEvent } from '@/services/calendar/phoneCalendar';
 import { momentsOf, timedSpan, wholeDay, type Span } from '@/services/entries/span';
+import type { PhoneEvent } from '@/services/ports/phoneCalendar';
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import type { StoredEvent } from '../support/fakeSystemCalendar';
 

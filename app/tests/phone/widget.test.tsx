@@ -2,9 +2,9 @@ import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { readRegion } from '@/phone/region';
 import { registerWidgetTask, widget } from '@/phone/widget';
-import { createMoonCache } from '@/services/moonCache';
-import { litPath, turnFor } from '@/services/moonShape';
-import { sheetNow } from '@/services/widget';
+import { createMoonCache } from '@/services/moon/moonCache';
+import { litPath, turnFor } from '@/services/moon/moonShape';
+import { sheetNow } from '@/services/widget/widgetSheets';
 import { iosTimeline } from '@/widget/iosTimeline';
 
 const mockUpdateTimeline = jest.fn();

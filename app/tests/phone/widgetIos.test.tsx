@@ -3,7 +3,7 @@ import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import type { WidgetEnvironment } from 'expo-widgets';
 import { runInNewContext } from 'node:vm';
-import { createMoonCache } from '@/services/moonCache';
+import { createMoonCache } from '@/services/moon/moonCache';
 import { colors } from '@/theme';
 import { IosSheet } from '@/widget/IosSheet';
 import { iosTimeline, type IosSheetProps } from '@/widget/iosTimeline';

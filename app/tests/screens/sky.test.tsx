@@ -1,6 +1,6 @@
 import { skyAt } from '@phaseleaf/astro';
 import { screen } from '@testing-library/react-native';
-import { aspectTitle } from '@/services/skyLines';
+import { aspectTitle } from '@/services/sky/skyLines';
 import { openApp } from '../support/phone';
 import { openTab, textsMatching, wait } from '../support/user';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import * as dayTexts from '@/services/dayTexts';
+import * as dayTexts from '@/services/moon/dayTexts';
 import { openApp } from '../support/phone';
 import { sheetFor, swipe, tap, tearingSheets } from '../support/user';
 

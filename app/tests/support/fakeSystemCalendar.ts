@@ -1,7 +1,7 @@
 import { addDays, localDate, localTime, momentAt } from '@phaseleaf/astro';
 import { Platform } from 'react-native';
 import { timedSpan, type Span } from '@/services/entries/span';
-import type { Permission } from '@/services/permission';
+import type { Permission } from '@/services/ports/permission';
 
 export type StoredCalendar = {
     id: string;

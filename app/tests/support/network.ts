@@ -1,5 +1,5 @@
-import { createApi } from '@/services/account/api';
-import { request } from '@/services/account/request';
+import { createApi } from '@/services/api/api';
+import { request } from '@/services/api/request';
 
 let openRequests = 0;
 

@@ -1,6 +1,6 @@
 import { createStandInCalendar } from '@phaseleaf/dev-stand-ins/calendar';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
-import { createDiary } from '@/services/diary';
+import { createDiary } from '@/services/diary/diary';
 
 const KEY = 'stand-in-calendar';
 

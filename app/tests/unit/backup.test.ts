@@ -2,7 +2,7 @@ import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { readBackup, writeBackup } from '@/services/backup/backupFile';
 import { collectWriting, mergeWriting } from '@/services/backup/transfer';
 import { createEntryStore } from '@/services/entries/entryStore';
-import { createReflectionStore } from '@/services/reflections';
+import { createReflectionStore } from '@/services/moon/reflections';
 import { anAppointment, aNote, aReflection, fileOf } from '../support/records';
 
 const writing = {

@@ -12,7 +12,7 @@ import {
 import { FULL_MOON_PIECES } from '@/content/fullMoonPieces';
 import { NEW_MOON_PIECES } from '@/content/newMoonPieces';
 import { SIGN_NOTES } from '@/content/signNotes';
-import { pieceFor, signNoteFor, thoughtFor } from '@/services/dayTexts';
+import { pieceFor, signNoteFor, thoughtFor } from '@/services/moon/dayTexts';
 
 const events = moonEventsBetween(new Date('2026-12-01'), new Date('2029-03-01'));
 

@@ -1,8 +1,8 @@
 import { addDays, moonDay, moonEventsBetween, startOfDay } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 
-import { createMoonCache, type MoonCache } from '@/services/moonCache';
-import type { KeyValueStorage } from '@/services/storage';
+import { createMoonCache, type MoonCache } from '@/services/moon/moonCache';
+import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
 
 // The real ephemeris, watched so that a test can tell a computed month from a stored one.
 jest.mock('@phaseleaf/astro', () => {

@@ -1,7 +1,7 @@
 import { addDays } from '@phaseleaf/astro';
 import { isMoving, tornPose } from '@/components/day/tear';
-import { litPath } from '@/services/moonShape';
-import { canTurn, needsNewSlots, slotsAround } from '@/services/padDates';
+import { litPath } from '@/services/moon/moonShape';
+import { canTurn, needsNewSlots, slotsAround } from '@/services/pad/padDates';
 
 const today = '2027-03-18';
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { timedSpan } from '@/services/entries/span';
-import { createMoonCache } from '@/services/moonCache';
+import { createMoonCache } from '@/services/moon/moonCache';
 import { planReminders } from '@/services/reminders/planReminders';
 import { anAppointment } from '../support/records';
 

@@ -1,6 +1,6 @@
 import { lunationById } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
-import { createReflectionStore, saveReflection } from '@/services/reflections';
+import { createReflectionStore, saveReflection } from '@/services/moon/reflections';
 import { aReflection } from '../support/records';
 
 const libra = lunationById('full-336');

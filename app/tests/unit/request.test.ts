@@ -1,4 +1,4 @@
-import { Offline, request } from '@/services/account/request';
+import { Offline, request } from '@/services/api/request';
 
 function answeredWith(status: number, body: string) {
     const fetch = async () => new Response(body, { status });

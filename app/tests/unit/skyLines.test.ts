@@ -2,7 +2,7 @@ import { PLANETS, SIGNS, type Aspect } from '@phaseleaf/astro';
 
 import { ASPECT_WORDING, MEANING_LEAD_INS } from '@/content/aspectWording';
 import { HOUSE_LINES } from '@/content/houseLines';
-import { aspectLine, aspectTitle, moonSignLine, retrogradeLine } from '@/services/skyLines';
+import { aspectLine, aspectTitle, moonSignLine, retrogradeLine } from '@/services/sky/skyLines';
 
 const ASPECT_NAMES = ['conjunction', 'sextile', 'square', 'trine', 'opposition'] as const;
 

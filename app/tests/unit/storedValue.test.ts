@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
-import { createPreferences } from '@/services/preferences';
+import { createPreferences } from '@/services/diary/preferences';
 
 it('does not take a failed read for an empty value', async () => {
     const storage = createMemoryStorage();

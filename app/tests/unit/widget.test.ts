@@ -1,8 +1,8 @@
 import { addDays } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
-import * as dayTexts from '@/services/dayTexts';
-import { createMoonCache } from '@/services/moonCache';
-import { sheetNow, sheetTimeline } from '@/services/widget';
+import * as dayTexts from '@/services/moon/dayTexts';
+import { createMoonCache } from '@/services/moon/moonCache';
+import { sheetNow, sheetTimeline } from '@/services/widget/widgetSheets';
 
 const moon = createMoonCache(createMemoryStorage());
 

@@ -1,6 +1,6 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@phaseleaf/astro';
 import { CODE_MINUTES } from '@phaseleaf/contract';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import type { Dependencies } from './dependencies';
 import { keyedHash } from './hashes';
 import type { MailService } from './mailService';

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@phaseleaf/astro';
+import { randomUUID } from 'node:crypto';
 import type { Account } from '../entities/account';
 import type { Friendship } from '../entities/friendship';
 import type { Dependencies } from './dependencies';

@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@phaseleaf/astro';
 import type { Session } from '@phaseleaf/contract';
+import { randomBytes } from 'node:crypto';
 import type { Account } from '../entities/account';
 import type { Dependencies } from './dependencies';
 import { hash } from './hashes';

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { castChart, HOUR_MS } from '@phaseleaf/astro';
+import { randomUUID } from 'node:crypto';
 import { memoryRepositories } from '../../../dev/server/memory/memoryRepositories';
 import type { Account } from '../../src/entities/account';
 import type { Purchase } from '../../src/entities/purchase';

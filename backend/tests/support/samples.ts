@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { ProductId, ProfileUpdate } from '@phaseleaf/contract';
+import { randomUUID } from 'node:crypto';
 import type { StandInReceipt } from '../../../dev/stand-ins/receipt';
 
 /** A Wednesday. */

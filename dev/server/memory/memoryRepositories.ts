@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { AskRepository, Repositories } from '@phaseleaf/backend/src/repositories/repositories';
+import { randomUUID } from 'node:crypto';
 import { accountRepository } from './accountRepository';
 import { codeRepository } from './codeRepository';
 import { counterRepository } from './counterRepository';

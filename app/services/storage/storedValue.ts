@@ -1,7 +1,8 @@
 import type { z } from 'zod';
-import { createObservable, type Observable } from './observable';
-import { createQueue } from './queue';
-import { parseJson, type KeyValueStorage } from './storage';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { createObservable, type Observable } from '../state/observable';
+import { createQueue } from '../state/queue';
+import { parseJson } from './parseJson';
 
 /** One small value under one key. It is undefined until it has been read. */
 export type StoredValue<T> = Observable<T | undefined> & {

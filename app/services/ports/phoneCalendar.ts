@@ -1,5 +1,5 @@
 import type { Span } from '../entries/span';
-import type { Permission } from '../permission';
+import type { Permission } from './permission';
 
 export type EventFields = { title: string; notes: string; span: Span };
 

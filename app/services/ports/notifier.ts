@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema } from '../entries/span';
-import type { Permission } from '../permission';
+import type { Permission } from './permission';
 
 export const reminderTargetSchema = z.union([
     z.object({ lunationId: z.string() }),

@@ -1,5 +1,5 @@
 import { localDate, localTime, type CalendarDate } from '@phaseleaf/astro';
-import type { Region } from './region';
+import type { Region } from '../ports/region';
 
 export type Formats = ReturnType<typeof createFormats>;
 

@@ -1,5 +1,5 @@
 import { errorSchema, type ErrorCode } from '@phaseleaf/contract';
-import { parseJson } from '../storage';
+import { parseJson } from '../storage/parseJson';
 
 const TIMEOUT_MS = 10_000;
 

@@ -6,8 +6,8 @@ import {
     type CalendarDate,
     type Lunation,
 } from '@phaseleaf/astro';
-import { plansOn, type PlanSources } from './dayPlans';
-import type { MoonCache } from './moonCache';
+import { plansOn, type PlanSources } from '../agenda/agenda';
+import type { MoonCache } from '../moon/moonCache';
 
 const WEEK_DAYS = 7;
 const A_SUNDAY = '2000-01-02';

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import type { NamedEvent } from './calendar/calendarView';
-import { isOurs } from './calendar/eventFinder';
-import type { Link } from './calendar/links';
-import { markedEntryId } from './calendar/marker';
-import { spanOf, type Entry } from './entries/entry';
-import { entriesOn } from './entries/entryStore';
-import { isSameSpan, spansTouching } from './entries/span';
-import type { Records } from './recordStore';
+import type { NamedEvent } from '../calendar/calendarView';
+import { isOurs } from '../calendar/eventFinder';
+import type { Link } from '../calendar/links';
+import { markedEntryId } from '../calendar/marker';
+import { spanOf, type Entry } from '../entries/entry';
+import { entriesOn } from '../entries/entryStore';
+import { isSameSpan, spansTouching } from '../entries/span';
+import type { Records } from '../storage/recordStore';
 
 /** One line of a sheet: an entry of ours, or another event from the phone's calendar. */
 export type DayPlan =

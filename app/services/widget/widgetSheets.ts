@@ -9,15 +9,13 @@ import {
     type PhaseName,
 } from '@phaseleaf/astro';
 import { i18n } from '@/i18n';
-import { thoughtFor } from './dayTexts';
-import { createFormats, type Formats } from './formats';
-import type { MoonCache } from './moonCache';
-import type { MoonLight } from './moonShape';
-import type { Region } from './region';
+import { createFormats, type Formats } from '../clock/formats';
+import { thoughtFor } from '../moon/dayTexts';
+import type { MoonCache } from '../moon/moonCache';
+import type { MoonLight } from '../moon/moonShape';
+import type { Region } from '../ports/region';
 
 export type WidgetSituation = { now: Date; region: Region; moon: MoonCache };
-
-export type Widget = { refresh(situation: WidgetSituation): Promise<void> };
 
 export type WidgetMoon = MoonLight & { phaseName: PhaseName; hemisphere: Hemisphere };
 

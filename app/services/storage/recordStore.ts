@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { createObservable, type Observable } from './observable';
-import { createQueue } from './queue';
-import { keysUnder, parseJson, type KeyValueStorage } from './storage';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { createObservable, type Observable } from '../state/observable';
+import { createQueue } from '../state/queue';
+import { keysUnder } from './keys';
+import { parseJson } from './parseJson';
 
 const FORMAT_VERSION = 1;
 

@@ -8,7 +8,7 @@ import {
     type MoonEvent,
 } from '@phaseleaf/astro';
 
-import type { KeyValueStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
 
 /** `day` and `events` work at any time: they compute whichever month the cache lacks. */
 export type MoonCache = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { userKey, type KeyValueStorage } from './storage';
-import { createStoredValue } from './storedValue';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createStoredValue } from '../storage/storedValue';
 
 const preferencesSchema = z.object({
     showPhoneEvents: z.boolean().default(true),

@@ -1,10 +1,11 @@
 import { SIGNS, type Lunation } from '@phaseleaf/astro';
 import { z } from 'zod';
+import { storedTextSchema } from '../entries/entry';
+import { momentSchema } from '../entries/span';
+import type { KeyValueStorage } from '../ports/keyValueStorage';
+import { userKey } from '../storage/keys';
+import { createRecordStore, type RecordStore } from '../storage/recordStore';
 import { pieceFor } from './dayTexts';
-import { storedTextSchema } from './entries/entry';
-import { momentSchema } from './entries/span';
-import { createRecordStore, type RecordStore } from './recordStore';
-import { userKey, type KeyValueStorage } from './storage';
 
 export const REFLECTION_LIMIT = 2000;
 

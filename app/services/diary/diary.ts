@@ -1,11 +1,11 @@
-import { createCalendarSync } from './calendar/calendarSync';
-import { createCalendarView } from './calendar/calendarView';
-import { createLinkStore } from './calendar/links';
-import { createDraftStore } from './entries/draft';
-import { createEntryStore } from './entries/entryStore';
+import { createCalendarSync } from '../calendar/calendarSync';
+import { createCalendarView } from '../calendar/calendarView';
+import { createLinkStore } from '../calendar/links';
+import { createDraftStore } from '../entries/draft';
+import { createEntryStore } from '../entries/entryStore';
+import { createReflectionStore } from '../moon/reflections';
+import type { Services } from '../services';
 import { createPreferences } from './preferences';
-import { createReflectionStore } from './reflections';
-import type { Services } from './services';
 
 export type Diary = ReturnType<typeof createDiary>;
 
