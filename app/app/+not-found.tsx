@@ -1,4 +1,4 @@
-import { MissingScreen } from '@/components/frame/MissingScreen';
+import { MissingScreen } from '@/components/feedback/MissingScreen';
 
 export default function NotFoundRoute() {
     return <MissingScreen />;

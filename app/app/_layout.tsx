@@ -3,7 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { NoticeBanner } from '@/components/frame/NoticeBanner';
+import { NoticeBanner } from '@/components/feedback/NoticeBanner';
 import { AccountProvider, useAccount } from '@/contexts/AccountContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { MoonProvider } from '@/contexts/MoonContext';
@@ -13,7 +13,7 @@ import { useWidget } from '@/hooks/useWidget';
 import '@/i18n';
 import { colors } from '@/theme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/feedback/CrashScreen';
 
 const NAVIGATION_THEME = {
     ...DarkTheme,

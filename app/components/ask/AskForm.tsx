@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ActionTrouble } from '@/components/frame/ServerTrouble';
+import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Chips, Field, Section, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClock } from '@/contexts/ClockContext';

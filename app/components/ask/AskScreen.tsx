@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Intro } from '@/components/frame/Intro';
-import { Masthead } from '@/components/frame/Masthead';
+import { Masthead } from '@/components/navigation/Masthead';
 import { Paywall } from '@/components/paywall/Paywall';
-import { Button, Screen } from '@/components/ui';
+import { Button, Intro, Screen } from '@/components/ui';
 import { useUnlocked } from '@/hooks/useUnlocked';
 import { AskForm } from './AskForm';
 

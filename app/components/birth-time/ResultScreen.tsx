@@ -1,10 +1,9 @@
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Intro } from '@/components/frame/Intro';
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { SignMark } from '@/components/sky/SignMark';
-import { Button, Card, Loading, Screen, Text } from '@/components/ui';
+import { Button, Card, Intro, Loading, Screen, Text } from '@/components/ui';
 import { RISING_SIGN_TEXTS } from '@/content/risingSigns';
 import { useFullProfile, useMembership } from '@/contexts/MemberContext';
 import { useGoBack } from '@/hooks/useGoBack';

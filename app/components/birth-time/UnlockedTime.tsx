@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionTrouble } from '@/components/frame/ServerTrouble';
+import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClock } from '@/contexts/ClockContext';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Row, Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useMembership, useProfile } from '@/contexts/MemberContext';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PickerButton } from '@/components/frame/PickerButton';
+import { PickerButton } from '@/components/forms/PickerButton';
 import { Chips, ErrorText, Row, SwitchRow, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { happenedTwice, type BirthFields } from '@/services/birthTime/birthForm';

@@ -1,7 +1,7 @@
 import { addDays } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Masthead } from '@/components/frame/Masthead';
+import { Masthead } from '@/components/navigation/Masthead';
 import { Button, Ground } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';

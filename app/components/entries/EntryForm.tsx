@@ -1,7 +1,7 @@
 import { characterCount } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Chips, ErrorText, Field, Screen } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { BODY_LIMIT, TITLE_LIMIT } from '@/services/entries/checkDraft';

@@ -1,7 +1,7 @@
 import { firstOfMonth, type CalendarDate } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NotLoaded } from '@/components/frame/NotLoaded';
+import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { usePlanSources } from '@/hooks/usePlanSources';

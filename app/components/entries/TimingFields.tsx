@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PickerButton } from '@/components/frame/PickerButton';
+import { PickerButton } from '@/components/forms/PickerButton';
 import { Card, ErrorText, Row, SwitchRow } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import type { DraftProblems } from '@/services/entries/checkDraft';

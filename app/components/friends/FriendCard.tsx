@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionTrouble } from '@/components/frame/ServerTrouble';
+import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useTask } from '@/hooks/useTask';

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { EmailForm } from '@/components/frame/EmailForm';
-import { Intro } from '@/components/frame/Intro';
-import { Masthead } from '@/components/frame/Masthead';
-import { Loaded } from '@/components/frame/ServerTrouble';
-import { Message, Screen, Section } from '@/components/ui';
+import { Loaded } from '@/components/feedback/ServerTrouble';
+import { EmailForm } from '@/components/forms/EmailForm';
+import { Masthead } from '@/components/navigation/Masthead';
+import { Intro, Message, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRemote } from '@/hooks/useRemote';

@@ -1,8 +1,8 @@
 import type { Friend, Match } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionTrouble, Loaded } from '@/components/frame/ServerTrouble';
-import { StackBar } from '@/components/frame/StackBar';
+import { ActionTrouble, Loaded } from '@/components/feedback/ServerTrouble';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Message, Meter, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useProfile } from '@/contexts/MemberContext';

@@ -1,8 +1,8 @@
 import type { Lunation } from '@phaseleaf/astro';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { NotLoaded } from '@/components/frame/NotLoaded';
-import { StackBar } from '@/components/frame/StackBar';
+import { NotLoaded } from '@/components/feedback/NotLoaded';
+import { StackBar } from '@/components/navigation/StackBar';
 import { ReminderSwitch } from '@/components/settings/ReminderSwitch';
 import { Button, Card, Screen } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';

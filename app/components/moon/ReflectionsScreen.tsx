@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { NotLoaded } from '@/components/frame/NotLoaded';
-import { StackBar } from '@/components/frame/StackBar';
+import { NotLoaded } from '@/components/feedback/NotLoaded';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Ground, Message, Text, useContentStyle } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useGoBack } from '@/hooks/useGoBack';

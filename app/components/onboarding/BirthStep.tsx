@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BirthForm } from '@/components/birth/BirthForm';
-import { StepHead } from '@/components/frame/StepHead';
+import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useRemote } from '@/hooks/useRemote';

@@ -2,8 +2,8 @@ import { CODE_MINUTES, verifyRequestSchema, type Session } from '@phaseleaf/cont
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionTrouble } from '@/components/frame/ServerTrouble';
-import { StepHead } from '@/components/frame/StepHead';
+import { ActionTrouble } from '@/components/feedback/ServerTrouble';
+import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Field } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useTell } from '@/contexts/NoticeContext';

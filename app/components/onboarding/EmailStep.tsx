@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmailForm } from '@/components/frame/EmailForm';
-import { StepHead } from '@/components/frame/StepHead';
+import { EmailForm } from '@/components/forms/EmailForm';
+import { StepHead } from '@/components/forms/StepHead';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { STEPS } from './steps';

@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StepHead } from '@/components/frame/StepHead';
+import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useProfile } from '@/contexts/MemberContext';
 import { BirthStep } from './BirthStep';

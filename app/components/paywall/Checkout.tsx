@@ -2,7 +2,7 @@ import { activePlan, PRODUCTS, unlocks, type ProductId } from '@phaseleaf/contra
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionTrouble, Trouble } from '@/components/frame/ServerTrouble';
+import { ActionTrouble, Trouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Option, Text } from '@/components/ui';
 import { useNow } from '@/contexts/ClockContext';
 import { useProfile } from '@/contexts/MemberContext';

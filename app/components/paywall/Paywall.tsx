@@ -1,9 +1,8 @@
 import type { ProductId } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Intro } from '@/components/frame/Intro';
-import { Loaded } from '@/components/frame/ServerTrouble';
-import { Row, Text } from '@/components/ui';
+import { Loaded } from '@/components/feedback/ServerTrouble';
+import { Intro, Row, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRemote } from '@/hooks/useRemote';

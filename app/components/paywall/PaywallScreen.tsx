@@ -1,6 +1,6 @@
 import type { ProductId } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Screen } from '@/components/ui';
 import { useProfile } from '@/contexts/MemberContext';
 import { useGoBack } from '@/hooks/useGoBack';

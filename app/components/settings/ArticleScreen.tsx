@@ -1,4 +1,4 @@
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Screen, Text } from '@/components/ui';
 import type { Article } from '@/content/articles';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActionTrouble } from '@/components/frame/ServerTrouble';
-import { StackBar } from '@/components/frame/StackBar';
+import { ActionTrouble } from '@/components/feedback/ServerTrouble';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useDiary } from '@/contexts/DiaryContext';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { StackBar } from '@/components/frame/StackBar';
+import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Row, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';

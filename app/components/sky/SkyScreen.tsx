@@ -1,10 +1,9 @@
 import type { Sky } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Intro } from '@/components/frame/Intro';
-import { Masthead } from '@/components/frame/Masthead';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
-import { Card, Loading, Screen, Section, Text } from '@/components/ui';
+import { Masthead } from '@/components/navigation/Masthead';
+import { Card, Intro, Loading, Screen, Section, Text } from '@/components/ui';
 import { useClock, useNow } from '@/contexts/ClockContext';
 import { useMoonDay } from '@/hooks/useMoonDay';
 import { useSky } from '@/hooks/useSky';

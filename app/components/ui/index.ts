@@ -5,6 +5,7 @@ export { Dialog } from './Dialog';
 export { ErrorText } from './ErrorText';
 export { Field } from './Field';
 export { Icon } from './Icon';
+export { Intro } from './Intro';
 export { Meter } from './Meter';
 export { Option } from './Option';
 export { Row, SwitchRow } from './Row';

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { TabBar } from '@/components/frame/TabBar';
+import { TabBar } from '@/components/navigation/TabBar';
 
 export default function TabsLayout() {
     return (

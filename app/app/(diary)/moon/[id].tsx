@@ -1,6 +1,6 @@
 import { lunationById } from '@phaseleaf/astro';
 import { useLocalSearchParams } from 'expo-router';
-import { MissingScreen } from '@/components/frame/MissingScreen';
+import { MissingScreen } from '@/components/feedback/MissingScreen';
 import { MoonScreen } from '@/components/moon/MoonScreen';
 import { dateSchema } from '@/services/entries/span';
 

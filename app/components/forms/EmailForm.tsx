@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import { ActionTrouble } from './ServerTrouble';
+import { ActionTrouble } from '../feedback/ServerTrouble';
 
 type Props = {
     label: string;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
 import { space } from '@/theme';
+import { Text } from './Text';
 
 type Props = { title: string; text?: string; centered?: boolean };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
 import { Meter } from '@/components/ui';
 import { space } from '@/theme';
-import { Intro } from './Intro';
+import { Intro } from '../ui/Intro';
 
 type Props = { step: number; of: number; title: string; text?: string };
 
