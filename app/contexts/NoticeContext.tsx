@@ -6,16 +6,16 @@ const SHOWN_FOR_MS = 10_000;
 type Notice = { text: string };
 
 const NoticeContext = createContext<{ notice: Notice | null; dismiss: () => void } | null>(null);
-const TellContext = createContext<((text: string) => void) | null>(null);
+const ShowNoticeContext = createContext<((text: string) => void) | null>(null);
 
 export const useNotice = () => useRequired(NoticeContext);
 
 /** Returns a function that shows a passing message over whichever screen is open. */
-export const useTell = () => useRequired(TellContext);
+export const useShowNotice = () => useRequired(ShowNoticeContext);
 
 export function NoticeProvider({ children }: { children: ReactNode }) {
     const [notice, setNotice] = useState<Notice | null>(null);
-    const [tell] = useState(() => (text: string) => setNotice({ text }));
+    const [showNotice] = useState(() => (text: string) => setNotice({ text }));
 
     useEffect(() => {
         if (!notice) return;
@@ -24,10 +24,10 @@ export function NoticeProvider({ children }: { children: ReactNode }) {
     }, [notice]);
 
     return (
-        <TellContext value={tell}>
+        <ShowNoticeContext value={showNotice}>
             <NoticeContext value={{ notice, dismiss: () => setNotice(null) }}>
                 {children}
             </NoticeContext>
-        </TellContext>
+        </ShowNoticeContext>
     );
 }

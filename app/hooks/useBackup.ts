@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { readBackup, SIZE_LIMIT_MB, writeBackup } from '@/services/backup/backupFile';
 import { collectWriting, mergeWriting } from '@/services/backup/transfer';
@@ -12,7 +12,7 @@ export function useBackup() {
     const { files } = useServices();
     const { today } = useClock();
     const diary = useDiary();
-    const tell = useTell();
+    const showNotice = useShowNotice();
 
     async function exportFile() {
         await files.share(`phaseleaf-${today}.json`, writeBackup(await collectWriting(diary)));
@@ -23,16 +23,16 @@ export function useBackup() {
         if (!file) return;
         const read = await readBackup(file);
         if ('refusal' in read) {
-            return tell(
+            return showNotice(
                 t(`backup.refusal.${read.refusal}`, { limit: SIZE_LIMIT_MB, place: read.place }),
             );
         }
-        tell(t('backup.imported', { count: await mergeWriting(diary, read) }));
+        showNotice(t('backup.imported', { count: await mergeWriting(diary, read) }));
         diary.refresh();
     }
 
     return {
-        exporting: useTask(() => exportFile().catch(() => tell(t('backup.exportFailed')))),
-        importing: useTask(() => importFile().catch(() => tell(t('backup.importFailed')))),
+        exporting: useTask(() => exportFile().catch(() => showNotice(t('backup.exportFailed')))),
+        importing: useTask(() => importFile().catch(() => showNotice(t('backup.importFailed')))),
     };
 }

@@ -1,6 +1,6 @@
 import type { ProductId } from '@phaseleaf/contract';
 import { useState } from 'react';
-import { useMembership } from '@/contexts/MemberContext';
+import { useOutbox } from '@/contexts/ProfileContext';
 import type { PurchaseOutcome } from '@/services/account/purchases';
 import { useObservable } from './useObservable';
 import { useTask } from './useTask';
@@ -10,7 +10,7 @@ type Attempt = () => Promise<PurchaseOutcome>;
 type Setback = { outcome: Exclude<PurchaseOutcome, 'granted'>; again: Attempt };
 
 export function useCheckout(onGranted: () => void) {
-    const { purchases } = useMembership();
+    const { purchases } = useOutbox();
     const hasUnsent = useObservable(purchases.hasUnsent);
     const [fromStore, setFromStore] = useState<Setback | null>(null);
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { SyncOutcome } from '@/services/calendar/calendarSync';
 import type { Draft } from '@/services/entries/draft';
@@ -11,10 +11,10 @@ export function useEntryActions() {
     const { t } = useTranslation();
     const { confirm } = useServices();
     const { entries, calendarSync, calendarView } = useDiary();
-    const tell = useTell();
+    const showNotice = useShowNotice();
 
     function report(outcome: SyncOutcome, after?: 'delete') {
-        if (outcome !== 'done') tell(t(`calendar.notice.${after ?? outcome}`));
+        if (outcome !== 'done') showNotice(t(`calendar.notice.${after ?? outcome}`));
         calendarView.refresh();
     }
 

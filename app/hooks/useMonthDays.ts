@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useMoon } from '@/contexts/MoonContext';
 import { monthDays } from '@/services/month/monthGrid';
-import { usePlanSources } from './usePlanSources';
+import { useAgendaSources } from './useAgendaSources';
 
 const DRAW_FIRST_MS = 100;
 
@@ -20,5 +20,5 @@ export function useMonthDays(month: CalendarDate) {
         return () => clearTimeout(timer);
     }, [moon, month]);
 
-    return monthDays(month, zone, moon, usePlanSources(month));
+    return monthDays(month, zone, moon, useAgendaSources(month));
 }

@@ -5,7 +5,7 @@ import { onForeground } from '@/contexts/appState';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useMoon } from '@/contexts/MoonContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReminderTarget } from '@/services/ports/notifier';
 import { planReminders } from '@/services/reminders/planReminders';
@@ -19,7 +19,7 @@ export function useReminders() {
     const { zone } = useClock();
     const diary = useDiary();
     const moon = useMoon();
-    const tell = useTell();
+    const showNotice = useShowNotice();
     const openDay = useOpenDay();
     const preferences = useObservable(diary.preferences);
     const entries = useObservable(diary.entries);
@@ -30,7 +30,9 @@ export function useReminders() {
         if (!preferences || entries.status !== 'ready') return;
         const standing = entries.all().filter(({ id }) => links.byId(id)?.state !== 'removed');
         const situation = { now: new Date(), zone, preferences, moon, entries: standing };
-        notifier.replaceAll(planReminders(situation)).catch(() => tell(t('reminders.failed')));
+        notifier
+            .replaceAll(planReminders(situation))
+            .catch(() => showNotice(t('reminders.failed')));
     });
 
     const open = useEffectEvent((target: ReminderTarget) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 
 /** Returns the handler for a small change that storage refused. */
 export function useReportUnsaved() {
     const { t } = useTranslation();
-    const tell = useTell();
-    return () => tell(t('common.changeNotSaved'));
+    const showNotice = useShowNotice();
+    return () => showNotice(t('common.changeNotSaved'));
 }

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { useAccount } from '@/contexts/AccountContext';
 import { DiaryProvider } from '@/contexts/DiaryContext';
-import { MemberProvider, useProfile } from '@/contexts/MemberContext';
+import { ProfileProvider, useProfile } from '@/contexts/ProfileContext';
 import { ShownDayProvider } from '@/contexts/ShownDayContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useReminders } from '@/hooks/useReminders';
@@ -14,13 +14,13 @@ export default function DiaryLayout() {
 
     if (!profile) return null;
     return (
-        <MemberProvider key={profile.userId} profile={profile}>
+        <ProfileProvider key={profile.userId} profile={profile}>
             <DiaryProvider userId={profile.userId}>
                 <ShownDayProvider>
                     <DiaryStack />
                 </ShownDayProvider>
             </DiaryProvider>
-        </MemberProvider>
+        </ProfileProvider>
     );
 }
 

@@ -5,7 +5,7 @@ import { StackBar } from '@/components/navigation/StackBar';
 import { SignMark } from '@/components/sky/SignMark';
 import { Button, Card, Intro, Loading, Screen, Text } from '@/components/ui';
 import { RISING_SIGN_TEXTS } from '@/content/risingSigns';
-import { useFullProfile, useMembership } from '@/contexts/MemberContext';
+import { useFullProfile, useOutbox } from '@/contexts/ProfileContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
 import { useUnlocked } from '@/hooks/useUnlocked';
@@ -16,7 +16,7 @@ import { UnlockedTime } from './UnlockedTime';
 
 export function ResultScreen() {
     const { t } = useTranslation();
-    const taken = useObservable(useMembership().birthTest);
+    const taken = useObservable(useOutbox().birthTest);
 
     if (taken === null) return <Redirect href="/test" />;
     return (

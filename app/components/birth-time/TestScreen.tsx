@@ -7,7 +7,7 @@ import { StepHead } from '@/components/forms/StepHead';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, ErrorText, Option, Screen, Text } from '@/components/ui';
 import { TEST_QUESTIONS } from '@/content/testQuestions';
-import { useMembership } from '@/contexts/MemberContext';
+import { useOutbox } from '@/contexts/ProfileContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useTask } from '@/hooks/useTask';
 import { space } from '@/theme';
@@ -16,7 +16,7 @@ const UNANSWERED = -1;
 
 export function TestScreen() {
     const { t } = useTranslation();
-    const { birthTest, catchUp } = useMembership();
+    const { birthTest, catchUp } = useOutbox();
     const navigation = useNavigation();
     const [index, setIndex] = useState(0);
     const [answers, setAnswers] = useState(TEST_QUESTIONS.map(() => UNANSWERED));

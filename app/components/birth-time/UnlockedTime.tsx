@@ -3,7 +3,7 @@ import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClock } from '@/contexts/ClockContext';
-import { useFullProfile } from '@/contexts/MemberContext';
+import { useFullProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTask } from '@/hooks/useTask';
 import { birthOf } from '@/services/birthTime/birthForm';

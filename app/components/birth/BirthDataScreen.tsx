@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Row, Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useMembership, useProfile } from '@/contexts/MemberContext';
+import { useOutbox, useProfile } from '@/contexts/ProfileContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
 import { fieldsOf } from '@/services/birthTime/birthForm';
@@ -14,7 +14,7 @@ export function BirthDataScreen() {
     const { t } = useTranslation();
     const account = useAccount();
     const savedBirth = JSON.stringify(fieldsOf(useProfile()));
-    const takenTest = useObservable(useMembership().birthTest);
+    const takenTest = useObservable(useOutbox().birthTest);
     const goBack = useGoBack();
 
     return (

@@ -6,7 +6,7 @@ import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { PickerButton } from '@/components/forms/PickerButton';
 import { Button, Card, ErrorText, Row } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { useMembership, useProfile } from '@/contexts/MemberContext';
+import { useOutbox, useProfile } from '@/contexts/ProfileContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTask } from '@/hooks/useTask';
 import {
@@ -30,7 +30,7 @@ type Props = {
 export function BirthForm({ buttonLabel, save, children }: Props) {
     const { t } = useTranslation();
     const { format, today } = useClock();
-    const { birthTest } = useMembership();
+    const { birthTest } = useOutbox();
     const profile = useProfile();
     const saved = fieldsOf(profile);
     const [fields, setFields] = useState(saved);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SignMark } from '@/components/sky/SignMark';
 import { Card, Section, Text } from '@/components/ui';
-import { useFullProfile } from '@/contexts/MemberContext';
+import { useFullProfile } from '@/contexts/ProfileContext';
 
 export function ChartSigns() {
     const { t } = useTranslation();

@@ -16,7 +16,7 @@ export function AddButton({ date }: Props) {
 
     return (
         <Tappable
-            aria-label={t('plans.add')}
+            aria-label={t('agenda.add')}
             onPress={() => router.navigate({ pathname: '/entry', params: { date } })}
             style={styles.button}
         >

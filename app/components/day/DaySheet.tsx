@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { StyleSheet, View } from 'react-native';
-import { PlanList } from '@/components/entries/PlanList';
+import { Agenda } from '@/components/agenda/Agenda';
 import { Text } from '@/components/ui';
 import { useMoonDay } from '@/hooks/useMoonDay';
 import { thoughtFor } from '@/services/moon/dayTexts';
@@ -25,7 +25,7 @@ export function DaySheet({ date }: Props) {
                 <SignNoteCard day={day} onPress={openMoon} />
             )}
             <HouseLine moonSign={day.moonSign} />
-            <PlanList date={date} />
+            <Agenda date={date} />
         </View>
     );
 }

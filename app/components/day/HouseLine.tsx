@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { HOUSE_LINES } from '@/content/houseLines';
-import { useProfile } from '@/contexts/MemberContext';
+import { useProfile } from '@/contexts/ProfileContext';
 import { useUnlocked } from '@/hooks/useUnlocked';
 import { space } from '@/theme';
 

@@ -2,7 +2,7 @@ import { addDays } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Masthead } from '@/components/navigation/Masthead';
-import { Button, Ground } from '@/components/ui';
+import { Button, FixedScreen } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { canTurn } from '@/services/pad/padDates';
@@ -25,22 +25,22 @@ export function TodayScreen() {
                 <Button
                     variant="soft"
                     color="gold"
-                    label={t('day.today')}
-                    spokenLabel={t('day.backToToday')}
+                    label={t('pad.today')}
+                    spokenLabel={t('pad.backToToday')}
                     onPress={() => show(today)}
                 />
             )}
             <Button
                 variant="round"
                 icon="chevron-left"
-                label={t('day.previous')}
+                label={t('pad.previous')}
                 disabled={!canTurn(shownDate, -1, today)}
                 onPress={() => show(addDays(shownDate, -1))}
             />
             <Button
                 variant="round"
                 icon="chevron-right"
-                label={t('day.next')}
+                label={t('pad.next')}
                 disabled={!canTurn(shownDate, 1, today)}
                 onPress={() => show(addDays(shownDate, 1))}
             />
@@ -48,8 +48,8 @@ export function TodayScreen() {
     );
 
     return (
-        <Ground header={header}>
+        <FixedScreen header={header}>
             <Pad />
-        </Ground>
+        </FixedScreen>
     );
 }

@@ -7,7 +7,7 @@ import { useEntryForm } from '@/hooks/useEntryForm';
 import { BODY_LIMIT, TITLE_LIMIT } from '@/services/entries/checkDraft';
 import type { Draft } from '@/services/entries/draft';
 import { space } from '@/theme';
-import { CalendarHint } from './CalendarHint';
+import { CalendarHint } from '../calendar/CalendarHint';
 import { TimingFields } from './TimingFields';
 
 type Props = { initial: Draft };

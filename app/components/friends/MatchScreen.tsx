@@ -5,7 +5,7 @@ import { ActionTrouble, Loaded } from '@/components/feedback/ServerTrouble';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Message, Meter, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useProfile } from '@/contexts/MemberContext';
+import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRemote } from '@/hooks/useRemote';

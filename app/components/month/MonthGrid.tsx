@@ -41,7 +41,7 @@ export function MonthGrid({ days }: Props) {
     );
 }
 
-function DayCell({ date, lunation, planCount, onPress }: MonthDay & { onPress: () => void }) {
+function DayCell({ date, lunation, itemCount, onPress }: MonthDay & { onPress: () => void }) {
     const { t } = useTranslation();
     const { today, format } = useClock();
     const isToday = date === today;
@@ -49,7 +49,7 @@ function DayCell({ date, lunation, planCount, onPress }: MonthDay & { onPress: (
         format.day(date),
         isToday && t('month.today'),
         lunation && t(`month.${lunation.kind}`),
-        planCount > 0 && t('month.entries', { count: planCount }),
+        itemCount > 0 && t('month.entries', { count: itemCount }),
     ];
 
     return (
@@ -63,7 +63,7 @@ function DayCell({ date, lunation, planCount, onPress }: MonthDay & { onPress: (
             </Text>
             <View style={styles.marks}>
                 {lunation && <MoonGlyph light={QUARTER_LIGHT[lunation.kind]} size={MARKER_SIZE} />}
-                {planCount > 0 && <View style={[styles.dot, isToday && styles.dotOnGold]} />}
+                {itemCount > 0 && <View style={[styles.dot, isToday && styles.dotOnGold]} />}
             </View>
         </Tappable>
     );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { StackBar } from '@/components/navigation/StackBar';
-import { Card, Ground, Message, Text, useContentStyle } from '@/components/ui';
+import { Card, FixedScreen, Message, Text, useContentStyle } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
@@ -28,7 +28,7 @@ export function ReflectionsScreen() {
         );
 
     return (
-        <Ground header={<StackBar title={t('moon.past')} />}>
+        <FixedScreen header={<StackBar title={t('moon.past')} />}>
             <FlatList
                 data={newestFirst(all())}
                 contentContainerStyle={contentStyle}
@@ -40,6 +40,6 @@ export function ReflectionsScreen() {
                     </Card>
                 )}
             />
-        </Ground>
+        </FixedScreen>
     );
 }

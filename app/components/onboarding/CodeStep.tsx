@@ -6,7 +6,7 @@ import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Field } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useTask } from '@/hooks/useTask';
 import { STEPS } from './steps';
 
@@ -15,7 +15,7 @@ type Props = { email: string; onCorrect: () => void };
 export function CodeStep({ email, onCorrect }: Props) {
     const { t } = useTranslation();
     const account = useAccount();
-    const tell = useTell();
+    const showNotice = useShowNotice();
     const [code, setCode] = useState('');
     const [problem, setProblem] = useState<string>();
     // A code works once, so its session is kept for a retry if the connection then drops.
@@ -33,7 +33,7 @@ export function CodeStep({ email, onCorrect }: Props) {
     const resending = useTask(async () => {
         await account.api.sendCode(email);
         setCode('');
-        tell(t('signIn.resent'));
+        showNotice(t('signIn.resent'));
     });
 
     return (

@@ -2,7 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Text } from '@/components/ui';
-import { useProfile } from '@/contexts/MemberContext';
+import { useProfile } from '@/contexts/ProfileContext';
 import { BirthStep } from './BirthStep';
 import { STEPS } from './steps';
 

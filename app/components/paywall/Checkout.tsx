@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTrouble, Trouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Option, Text } from '@/components/ui';
 import { useNow } from '@/contexts/ClockContext';
-import { useProfile } from '@/contexts/MemberContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useProfile } from '@/contexts/ProfileContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { BillingResult, Offer } from '@/services/ports/billing';
@@ -24,10 +24,10 @@ export function Checkout({ offers, suggested, onGranted, reloadOffers }: Props) 
     const { t } = useTranslation();
     const { entitlement } = useProfile();
     const now = useNow();
-    const tell = useTell();
+    const showNotice = useShowNotice();
     const goBack = useGoBack();
     const [chosen, setChosen] = useState(suggested);
-    const checkout = useCheckout(onGranted ?? (() => tell(t('paywall.granted'))));
+    const checkout = useCheckout(onGranted ?? (() => showNotice(t('paywall.granted'))));
 
     const priceOf = (product: ProductId) =>
         'value' in offers

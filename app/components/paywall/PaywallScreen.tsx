@@ -2,7 +2,7 @@ import type { ProductId } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Screen } from '@/components/ui';
-import { useProfile } from '@/contexts/MemberContext';
+import { useProfile } from '@/contexts/ProfileContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOnChange } from '@/hooks/useOnChange';
 import { Paywall } from './Paywall';

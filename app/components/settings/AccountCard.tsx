@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components/ui';
 import { useClock, useNow } from '@/contexts/ClockContext';
-import { useFullProfile } from '@/contexts/MemberContext';
+import { useFullProfile } from '@/contexts/ProfileContext';
 
 export function AccountCard() {
     const { t } = useTranslation();

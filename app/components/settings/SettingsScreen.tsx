@@ -6,7 +6,7 @@ import { Button, Card, Row, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { AccountCard } from './AccountCard';
-import { CalendarSettings } from './CalendarSettings';
+import { CalendarSettings } from '../calendar/CalendarSettings';
 import { ReminderSwitch } from './ReminderSwitch';
 import { WritingSettings } from './WritingSettings';
 

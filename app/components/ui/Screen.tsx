@@ -11,7 +11,7 @@ const KEYBOARD_CLEARANCE = 120;
 type Props = { header?: ReactNode; children: ReactNode };
 
 /** The night sky, with content clear of the status bar. For screens that do their own scrolling. */
-export function Ground({ header, children }: Props) {
+export function FixedScreen({ header, children }: Props) {
     const { top, left, right } = useSafeAreaInsets();
 
     return (
@@ -31,7 +31,7 @@ export function useContentStyle() {
 
 export function Screen({ header, children }: Props) {
     return (
-        <Ground header={header}>
+        <FixedScreen header={header}>
             <KeyboardAwareScrollView
                 bottomOffset={KEYBOARD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
@@ -39,7 +39,7 @@ export function Screen({ header, children }: Props) {
             >
                 {children}
             </KeyboardAwareScrollView>
-        </Ground>
+        </FixedScreen>
     );
 }
 

@@ -9,7 +9,7 @@ export { Intro } from './Intro';
 export { Meter } from './Meter';
 export { Option } from './Option';
 export { Row, SwitchRow } from './Row';
-export { Ground, Screen, useContentStyle } from './Screen';
+export { FixedScreen, Screen, useContentStyle } from './Screen';
 export { Section } from './Section';
 export { Loading, Message } from './States';
 export { Tappable } from './Tappable';

@@ -6,27 +6,27 @@ import {
     type CalendarDate,
     type Lunation,
 } from '@phaseleaf/astro';
-import { plansOn, type PlanSources } from '../agenda/agenda';
+import { agendaOn, type AgendaSources } from '../agenda/agenda';
 import type { MoonCache } from '../moon/moonCache';
 
 const WEEK_DAYS = 7;
 const A_SUNDAY = '2000-01-02';
 
-export type MonthDay = { date: CalendarDate; lunation: Lunation | null; planCount: number };
+export type MonthDay = { date: CalendarDate; lunation: Lunation | null; itemCount: number };
 
 /** `month` is the month's first day. */
 export function monthDays(
     month: CalendarDate,
     zone: string,
     moon: MoonCache,
-    sources: PlanSources,
+    sources: AgendaSources,
 ): MonthDay[] {
     return Array.from({ length: daysBetween(month, addMonths(month, 1)) }, (_, index) => {
         const date = addDays(month, index);
         return {
             date,
             lunation: moon.day(date, zone).lunation,
-            planCount: plansOn(date, zone, sources).length,
+            itemCount: agendaOn(date, zone, sources).length,
         };
     });
 }

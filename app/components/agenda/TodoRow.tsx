@@ -5,8 +5,8 @@ import { useDiary } from '@/contexts/DiaryContext';
 import { useReportUnsaved } from '@/hooks/useReportUnsaved';
 import type { Note } from '@/services/entries/entry';
 import { toggleDone } from '@/services/entries/entryStore';
-import { openEntry } from './openEntry';
-import { PlanLine, useMarginWidth } from './PlanLine';
+import { openEntry } from '../entries/openEntry';
+import { AgendaLine, useMarginWidth } from './AgendaLine';
 
 type Props = { note: Note };
 
@@ -20,7 +20,7 @@ export function NoteRow({ note }: Props) {
         <View style={styles.row}>
             <Tappable
                 role="checkbox"
-                aria-label={t('plans.tick', { title: note.title })}
+                aria-label={t('agenda.tick', { title: note.title })}
                 aria-checked={note.done}
                 onPress={() => toggleDone(entries, note.id).catch(reportUnsaved)}
                 style={[styles.box, { width }]}
@@ -31,7 +31,7 @@ export function NoteRow({ note }: Props) {
                     size={22}
                 />
             </Tappable>
-            <PlanLine
+            <AgendaLine
                 title={note.title}
                 detail={note.body.trim()}
                 isDone={note.done}

@@ -2,14 +2,14 @@ import { localDate, type CalendarDate } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useTell } from '@/contexts/NoticeContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { NamedEvent } from '@/services/calendar/calendarView';
 import type { Appointment } from '@/services/entries/entry';
 import { datesOf, type Span } from '@/services/entries/span';
-import { openEntry } from './openEntry';
-import { PlanLine } from './PlanLine';
-import { RemovedChoice } from './RemovedChoice';
+import { openEntry } from '../entries/openEntry';
+import { AgendaLine } from './AgendaLine';
+import { RemovedChoice } from '../calendar/RemovedChoice';
 
 type AppointmentProps = { appointment: Appointment; date: CalendarDate; isRemoved: boolean };
 
@@ -19,7 +19,7 @@ export function AppointmentRow({ appointment, date, isRemoved }: AppointmentProp
 
     return (
         <>
-            <PlanLine margin={start} title={title} detail={until} onPress={() => openEntry(id)} />
+            <AgendaLine margin={start} title={title} detail={until} onPress={() => openEntry(id)} />
             {isRemoved && <RemovedChoice entryId={id} />}
         </>
     );
@@ -32,19 +32,19 @@ export function PhoneEventRow({ event, date }: PhoneEventProps) {
     const { calendar } = useServices();
     const { zone } = useClock();
     const { refresh } = useDiary();
-    const tell = useTell();
+    const showNotice = useShowNotice();
     const { start, until } = useSpanWords(event.span, date);
 
     // On iOS the event opens over the app, so no return to the foreground follows an edit there.
     const open = () =>
-        calendar.openEvent(event, zone).then(refresh, () => tell(t('plans.openFailed')));
+        calendar.openEvent(event, zone).then(refresh, () => showNotice(t('agenda.openFailed')));
 
     return (
-        <PlanLine
+        <AgendaLine
             margin={start}
-            title={event.title || t('plans.untitled')}
+            title={event.title || t('agenda.untitled')}
             detail={[event.calendarName, until].filter(Boolean).join(' · ')}
-            accessibilityHint={t('plans.opensInCalendar')}
+            accessibilityHint={t('agenda.opensInCalendar')}
             onPress={open}
         />
     );
@@ -57,13 +57,13 @@ function useSpanWords(span: Span, date: CalendarDate): { start: string; until?: 
     const { first, last } = datesOf(span, zone);
 
     if (span.allDay) {
-        const until = last > date ? t('plans.until', { end: format.shortDay(last) }) : undefined;
-        return { start: t('plans.allDay'), until };
+        const until = last > date ? t('agenda.until', { end: format.shortDay(last) }) : undefined;
+        return { start: t('agenda.allDay'), until };
     }
     const end = new Date(span.end);
     const endDay = last > date ? `${format.shortDay(localDate(end, zone))}, ` : '';
     return {
-        start: first < date ? t('plans.continues') : format.timeOf(new Date(span.start)),
-        until: t('plans.until', { end: endDay + format.timeOf(end) }),
+        start: first < date ? t('agenda.continues') : format.timeOf(new Date(span.start)),
+        until: t('agenda.until', { end: endDay + format.timeOf(end) }),
     };
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useObservable } from '@/hooks/useObservable';
-import { openEntry } from './openEntry';
-import { PlanLine } from './PlanLine';
+import { openEntry } from '../entries/openEntry';
+import { AgendaLine } from './AgendaLine';
 
 type Props = { date: CalendarDate };
 
@@ -17,11 +17,11 @@ export function DraftRows({ date }: Props) {
     return drafts
         .filter(({ startDate }) => date === today || date === startDate)
         .map(({ id, title }) => (
-            <PlanLine
+            <AgendaLine
                 key={id}
-                margin={t('plans.draft')}
-                title={title.trim() || t('plans.untitled')}
-                detail={t('plans.draftHint')}
+                margin={t('agenda.draft')}
+                title={title.trim() || t('agenda.untitled')}
+                detail={t('agenda.draftHint')}
                 onPress={() => openEntry(id)}
             />
         ));

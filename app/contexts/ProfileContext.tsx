@@ -1,17 +1,17 @@
 import type { FullProfile, Profile } from '@phaseleaf/contract';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { createMembership, type Membership } from '@/services/account/membership';
+import { createOutbox, type Outbox } from '@/services/account/outbox';
 import { useAccount } from './AccountContext';
 import { onForeground } from './appState';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
 const ProfileContext = createContext<Profile | null>(null);
-const MembershipContext = createContext<Membership | null>(null);
+const OutboxContext = createContext<Outbox | null>(null);
 
 export const useProfile = () => useRequired(ProfileContext);
 
-export const useMembership = () => useRequired(MembershipContext);
+export const useOutbox = () => useRequired(OutboxContext);
 
 /** For the screens that open only once birth data has been saved. */
 export function useFullProfile(): FullProfile {
@@ -23,19 +23,19 @@ export function useFullProfile(): FullProfile {
 type Props = { profile: Profile; children: ReactNode };
 
 /** Give it the user's id as its key, so that nothing of one account outlives it. */
-export function MemberProvider({ profile, children }: Props) {
+export function ProfileProvider({ profile, children }: Props) {
     const services = useServices();
     const account = useAccount();
-    const [membership] = useState(() => createMembership(services, account, profile.userId));
+    const [outbox] = useState(() => createOutbox(services, account, profile.userId));
 
     useEffect(() => {
-        membership.catchUp();
-        return onForeground(membership.catchUp);
-    }, [membership]);
+        outbox.catchUp();
+        return onForeground(outbox.catchUp);
+    }, [outbox]);
 
     return (
-        <MembershipContext value={membership}>
+        <OutboxContext value={outbox}>
             <ProfileContext value={profile}>{children}</ProfileContext>
-        </MembershipContext>
+        </OutboxContext>
     );
 }

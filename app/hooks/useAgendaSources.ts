@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { useEffect } from 'react';
 import { useDiary } from '@/contexts/DiaryContext';
-import type { PlanSources } from '@/services/agenda/agenda';
+import type { AgendaSources } from '@/services/agenda/agenda';
 import { useObservable } from './useObservable';
 import { usePreference } from './usePreference';
 
-/** What `plansOn` needs for the days of the month that starts on `month`. */
-export function usePlanSources(month: CalendarDate): PlanSources {
+/** What `agendaOn` needs for the days of the month that starts on `month`. */
+export function useAgendaSources(month: CalendarDate): AgendaSources {
     const { entries, links, calendarView } = useDiary();
     const [showPhoneEvents] = usePreference('showPhoneEvents');
     const monthEvents = useObservable(calendarView).events[month];

@@ -4,26 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { usePlanSources } from '@/hooks/usePlanSources';
-import { plansOn, type DayPlan } from '@/services/agenda/agenda';
+import { useAgendaSources } from '@/hooks/useAgendaSources';
+import { agendaOn, type AgendaItem } from '@/services/agenda/agenda';
 import { space } from '@/theme';
 import { AppointmentRow, PhoneEventRow } from './AppointmentRow';
 import { DraftRows } from './DraftRows';
-import { NoteRow } from './NoteRow';
+import { NoteRow } from './TodoRow';
 
 type Props = { date: CalendarDate };
 
-export function PlanList({ date }: Props) {
+export function Agenda({ date }: Props) {
     const { t } = useTranslation();
     const { zone } = useClock();
-    const sources = usePlanSources(firstOfMonth(date));
+    const sources = useAgendaSources(firstOfMonth(date));
     const { status } = sources.entries;
-    const plans = plansOn(date, zone, sources);
+    const items = agendaOn(date, zone, sources);
 
-    function rowFor(plan: DayPlan, index: number) {
-        if (plan.source === 'phone')
-            return <PhoneEventRow key={index} event={plan.event} date={date} />;
-        const { entry, removedFromCalendar } = plan;
+    function rowFor(item: AgendaItem, index: number) {
+        if (item.source === 'phone')
+            return <PhoneEventRow key={index} event={item.event} date={date} />;
+        const { entry, removedFromCalendar } = item;
         if (entry.type === 'note') return <NoteRow key={entry.id} note={entry} />;
         return (
             <AppointmentRow
@@ -38,15 +38,15 @@ export function PlanList({ date }: Props) {
     return (
         <View>
             <Text role="heading" variant="label" color="muted" style={styles.heading}>
-                {t('plans.heading')}
+                {t('agenda.heading')}
             </Text>
             <DraftRows date={date} />
-            {status === 'ready' ? plans.map(rowFor) : <NotLoaded status={status} />}
-            {status === 'ready' && plans.length === 0 && (
+            {status === 'ready' ? items.map(rowFor) : <NotLoaded status={status} />}
+            {status === 'ready' && items.length === 0 && (
                 <View style={styles.empty}>
-                    <Text variant="strong">{t('plans.empty')}</Text>
+                    <Text variant="strong">{t('agenda.empty')}</Text>
                     <Text variant="small" color="muted">
-                        {t('plans.emptyHint')}
+                        {t('agenda.emptyHint')}
                     </Text>
                 </View>
             )}

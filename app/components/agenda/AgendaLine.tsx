@@ -19,7 +19,7 @@ type Props = {
     onPress: () => void;
 };
 
-export function PlanLine({ margin, title, detail, isDone, ...pressable }: Props) {
+export function AgendaLine({ margin, title, detail, isDone, ...pressable }: Props) {
     const width = useMarginWidth();
 
     return (

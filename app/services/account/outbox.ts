@@ -3,10 +3,10 @@ import type { Services } from '../services';
 import type { Account } from './account';
 import { createPurchases } from './purchases';
 
-export type Membership = ReturnType<typeof createMembership>;
+export type Outbox = ReturnType<typeof createOutbox>;
 
 /** What a signed-in account keeps on the phone until the server has heard of it. */
-export function createMembership(services: Services, account: Account, userId: string) {
+export function createOutbox(services: Services, account: Account, userId: string) {
     const purchases = createPurchases(services, account, userId);
     const birthTest = createBirthTest(services.storage, account, userId);
 

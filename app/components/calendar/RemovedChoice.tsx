@@ -19,12 +19,12 @@ export function RemovedChoice({ entryId }: Props) {
     return (
         <Card variant="inset" style={styles.choice}>
             <Text variant="smallStrong" color="gold">
-                {t('plans.removed')}
+                {t('agenda.removed')}
             </Text>
             <View style={styles.buttons}>
                 <Button
                     variant="soft"
-                    label={t('plans.putBack')}
+                    label={t('agenda.putBack')}
                     onPress={() => actions.putBack(entryId)}
                 />
                 <Button variant="plain" color="error" label={t('common.delete')} onPress={remove} />
