@@ -17,6 +17,7 @@ import { widget } from './widget';
 export function createPhoneServices(serverUrl: string): Services {
     return {
         server: { url: serverUrl, fetch },
+        logError: (error, message) => console.error(message, error),
         storage: AsyncStorage,
         tokenVault,
         readRegion,

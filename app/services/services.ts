@@ -5,6 +5,7 @@ import type { Confirm, PagerProps, PickerProps } from './ports/controls';
 import type { Files } from './ports/files';
 import type { KeyValueStorage } from './ports/keyValueStorage';
 import type { Notifier } from './ports/notifier';
+import type { LogError } from './ports/logError';
 import type { PhoneCalendar } from './ports/phoneCalendar';
 import type { Push } from './ports/push';
 import type { Region } from './ports/region';
@@ -15,6 +16,7 @@ import type { Widget } from './ports/widget';
 /** All that the app needs from the phone. An entry point hands it to `<App>`. */
 export type Services = {
     server: Server;
+    logError: LogError;
     storage: KeyValueStorage;
     tokenVault: TokenVault;
     readRegion: () => Region;

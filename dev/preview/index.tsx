@@ -16,6 +16,7 @@ import './preview.css';
 
 const services: Services = {
     server: { url: process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8080`, fetch },
+    logError: (error, message) => console.error(message, error),
     storage: AsyncStorage,
     tokenVault: createStandInTokenVault(AsyncStorage),
     readRegion,

@@ -13,6 +13,7 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { phoneCalendar } from '@/phone/calendar';
 import { Pager } from '@/phone/Pager';
 import { createAccount } from '@/services/account/account';
+import { allowLogged, logError } from './errorLog';
 import { systemCalendar } from './fakeExpoCalendar';
 import { createNetwork } from './network';
 import { settle } from './user';
@@ -41,6 +42,7 @@ export async function createPhone({
     const network = createNetwork(backend);
     const services = {
         server: { url: '', fetch: network.fetch },
+        logError,
         tokenVault: createStandInTokenVault(createMemoryStorage()),
         push: createStandInPush(),
         billing: createStandInBilling(),
@@ -93,8 +95,12 @@ export async function createPhone({
             systemCalendar.setZone(newZone);
             await setAppState('active');
         },
-        fillStorage: () =>
-            jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full')),
+        fillStorage() {
+            allowLogged(/Disk full/);
+            return jest
+                .spyOn(services.storage, 'setItem')
+                .mockRejectedValue(new Error('Disk full'));
+        },
     };
 }
 
