@@ -3,7 +3,7 @@ import { createDevServer } from '@phaseleaf/dev-server/devServer';
 import { test as base, expect } from '@playwright/test';
 import { createUser, type User } from './user';
 
-export const API_PORT = 8090;
+export const API_PORT = Number(process.env.E2E_PORT ?? 8090);
 
 /** Each test gets a user, and a server on an empty PostgreSQL database. A console error fails it. */
 export const test = base.extend<{ user: User }>({

@@ -1,10 +1,16 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from '../scripts/chromium';
 import { API_PORT } from './fixtures';
+import type { ShootOptions } from './screenshots/shoot';
 
-const PREVIEW_PORT = 8092;
+const PREVIEW_PORT = API_PORT + 2;
 
-export default defineConfig({
+const PHONES = [
+    { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+    { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+];
+
+export default defineConfig<ShootOptions>({
     outputDir: '../test-results',
     reporter: 'list',
     workers: 1,
@@ -12,8 +18,12 @@ export default defineConfig({
     timeout: 300_000,
     expect: { timeout: 15_000 },
     projects: [
-        { name: 'journeys', testMatch: 'journeys.spec.ts' },
-        { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
+        { name: 'journeys', testDir: 'journeys' },
+        ...PHONES.map((phone) => ({
+            name: `screenshots-${phone.viewport.width}`,
+            testDir: 'screenshots',
+            use: { ...phone, deviceScaleFactor: 2 },
+        })),
     ],
     use: {
         baseURL: `http://localhost:${PREVIEW_PORT}`,
