@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { Files } from '@/services/ports/files';
 
 // A shared file must outlive the share sheet, because the receiving app may read it later.
@@ -11,6 +12,9 @@ export const files: Files = {
         file.create({ intermediates: true, overwrite: true });
         file.write(json);
         await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    async shareText(text) {
+        await Share.share({ message: text });
     },
     async discardShared() {
         if (sharedFolder().exists) sharedFolder().delete();

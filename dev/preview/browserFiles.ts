@@ -1,6 +1,6 @@
 import type { Files } from '@/services/ports/files';
 
-/** A download for the share sheet, and the browser's file chooser for the phone's. */
+/** A download or an alert for the share sheet, and the browser's file chooser for the phone's. */
 export const browserFiles: Files = {
     async share(name, json) {
         const link = document.createElement('a');
@@ -8,6 +8,7 @@ export const browserFiles: Files = {
         link.download = name;
         link.click();
     },
+    shareText: async (text) => window.alert(text),
     discardShared: async () => {},
     pick: () =>
         new Promise((resolve) => {

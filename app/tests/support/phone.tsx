@@ -54,6 +54,7 @@ export async function createPhone({
         notifier: createStandInNotifier(() => allowsNotifications),
         files: {
             share: jest.fn().mockResolvedValue(undefined),
+            shareText: jest.fn().mockResolvedValue(undefined),
             pick: jest.fn(),
             discardShared: jest.fn(),
         },
