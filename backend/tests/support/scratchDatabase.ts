@@ -15,8 +15,8 @@ export async function runSql(url: string, statement: string, values?: unknown[])
     }
 }
 
-/** A new, migrated database on the server at DATABASE_URL. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/** A new, migrated database on the server at DATABASE_URL. A dump is restored into it first. */
+export async function createScratchDatabase(dump?: string): Promise<ScratchDatabase> {
     const serverUrl = process.env.DATABASE_URL;
     if (!serverUrl) {
         throw new Error(
@@ -28,6 +28,7 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     await runSql(serverUrl, `create database ${name}`);
     const url = new URL(serverUrl);
     url.pathname = name;
+    if (dump) await runSql(url.href, dump);
     const { repositories, close } = await openDatabase(url.href);
 
     return {

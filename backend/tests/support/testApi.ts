@@ -53,17 +53,20 @@ export async function createTestApi(
     const requestCode = (email: string) => guest.post('/auth/code', { email });
     const verify = (email: string, code: string) => guest.post('/auth/verify', { email, code });
 
-    async function signIn(email: string) {
-        await requestCode(email);
-        const session: Session = (await verify(email, lastCode(email))).body;
-        const user = client({ authorization: `Bearer ${session.token}` });
+    function withToken(token: string) {
+        const user = client({ authorization: `Bearer ${token}` });
         return {
             ...user,
-            ...session,
             buy: (product: ProductId) => user.post('/purchases', { receipt: receiptFor(product) }),
             invite: (friend: string) => user.post('/friends/invite', { email: friend }),
             friends: async (): Promise<Friend[]> => (await user.get('/friends')).body.friends,
         };
+    }
+
+    async function signIn(email: string) {
+        await requestCode(email);
+        const session: Session = (await verify(email, lastCode(email))).body;
+        return { ...withToken(session.token), ...session };
     }
 
     /** Signs in and saves birth data. */
@@ -82,6 +85,7 @@ export async function createTestApi(
         send,
         requestCode,
         verify,
+        withToken,
         signIn,
         signUp,
         passTime,
