@@ -4,8 +4,8 @@ import type { Billing } from './ports/billing';
 import type { Confirm, PagerProps, PickerProps } from './ports/controls';
 import type { Files } from './ports/files';
 import type { KeyValueStorage } from './ports/keyValueStorage';
-import type { Notifier } from './ports/notifier';
 import type { LogError } from './ports/logError';
+import type { Notifier } from './ports/notifier';
 import type { PhoneCalendar } from './ports/phoneCalendar';
 import type { Push } from './ports/push';
 import type { Region } from './ports/region';
@@ -31,3 +31,6 @@ export type Services = {
     Pager: ComponentType<PagerProps>;
     Picker: ComponentType<PickerProps>;
 };
+
+/** What a store needs of them. */
+export type StorageServices = Pick<Services, 'storage' | 'logError'>;

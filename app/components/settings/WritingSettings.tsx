@@ -10,7 +10,7 @@ export function WritingSettings() {
     const diary = useDiary();
     const entries = useObservable(diary.entries);
     const reflections = useObservable(diary.reflections);
-    const unreadable = entries.unreadableIds.length + reflections.unreadableIds.length;
+    const unreadable = entries.damagedIds.length + reflections.damagedIds.length;
 
     return (
         <Section title={t('settings.writing')}>

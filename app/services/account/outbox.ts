@@ -8,7 +8,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 /** What a signed-in account keeps on the phone until the server has heard of it. */
 export function createOutbox(services: Services, account: Account, userId: string) {
     const purchases = createPurchases(services, account, userId);
-    const birthTest = createBirthTest(services.storage, account, userId);
+    const birthTest = createBirthTest(services, account, userId);
 
     async function sendPushToken() {
         const token = await services.push.register();

@@ -9,13 +9,15 @@ import type { Account } from './account';
 /** `unsent`: the store has been paid, and our server does not know yet. */
 export type PurchaseOutcome = 'granted' | 'unsent' | 'nothingToRestore' | BillingFailure;
 
+const unsentSchema = z.array(z.object({ receipt: z.string(), buyer: z.string() }));
+
 /** Carries receipts from the store to the server. */
-export function createPurchases({ billing, storage }: Services, account: Account, userId: string) {
+export function createPurchases(services: Services, account: Account, userId: string) {
+    const { billing } = services;
     // One list for the phone, since all who sign in on it share its store account.
-    const unsent = createStoredValue({
-        storage,
+    const unsent = createStoredValue(services, {
         key: 'unsent-receipts',
-        schema: z.array(z.object({ receipt: z.string(), buyer: z.string() })),
+        format: { schema: unsentSchema, upgrades: [] },
         initial: [],
     });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TEST_QUESTIONS } from '@/content/testQuestions';
 import type { Account } from '../account/account';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createStoredValue } from '../storage/storedValue';
 import { birthOf } from './birthForm';
@@ -13,11 +13,10 @@ const takenSchema = z.object({
     isInProfile: z.boolean(),
 });
 
-export function createBirthTest(storage: KeyValueStorage, account: Account, userId: string) {
-    const taken = createStoredValue({
-        storage,
+export function createBirthTest(services: StorageServices, account: Account, userId: string) {
+    const taken = createStoredValue(services, {
         key: userKey(userId, 'birth-test'),
-        schema: takenSchema.nullable(),
+        format: { schema: takenSchema.nullable(), upgrades: [] },
         initial: null,
     });
 

@@ -99,8 +99,8 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     }
 
     function idsToSync(): string[] {
-        const { all, byId, unreadableIds } = entries.get();
-        const isDeleted = ({ id }: Link) => !byId(id) && !unreadableIds.includes(id);
+        const { all, byId, damagedIds } = entries.get();
+        const isDeleted = ({ id }: Link) => !byId(id) && !damagedIds.includes(id);
         // Asked once, since it is a native call and there can be thousands of entries.
         const presentZone = zone();
         const due = all().filter((entry) => needsSync(entry, presentZone));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { contentSchema } from '../entries/entry';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
+import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
 
@@ -23,6 +24,8 @@ export type Link = z.infer<typeof linkSchema>;
 
 export type LinkStore = RecordStore<Link>;
 
-export function createLinkStore(storage: KeyValueStorage, userId: string): LinkStore {
-    return createRecordStore({ storage, name: userKey(userId, 'link'), schema: linkSchema });
+const linkFormat: Format<Link> = { schema: linkSchema, upgrades: [] };
+
+export function createLinkStore(services: StorageServices, userId: string): LinkStore {
+    return createRecordStore(services, { name: userKey(userId, 'link'), format: linkFormat });
 }

@@ -11,16 +11,17 @@ export type Diary = ReturnType<typeof createDiary>;
 
 /** All that one account keeps on this phone. */
 export function createDiary(
-    { storage, calendar, readRegion }: Pick<Services, 'storage' | 'calendar' | 'readRegion'>,
+    services: Pick<Services, 'storage' | 'logError' | 'calendar' | 'readRegion'>,
     userId: string,
 ) {
+    const { calendar, readRegion } = services;
     const zone = () => readRegion().zone;
     const stores = {
-        entries: createEntryStore(storage, userId),
-        links: createLinkStore(storage, userId),
-        drafts: createDraftStore(storage, userId),
-        reflections: createReflectionStore(storage, userId),
-        preferences: createPreferences(storage, userId),
+        entries: createEntryStore(services, userId),
+        links: createLinkStore(services, userId),
+        drafts: createDraftStore(services, userId),
+        reflections: createReflectionStore(services, userId),
+        preferences: createPreferences(services, userId),
     };
     const calendarSync = createCalendarSync({ ...stores, calendar, zone });
     const calendarView = createCalendarView(calendar, zone);

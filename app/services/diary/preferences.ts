@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createStoredValue } from '../storage/storedValue';
 
@@ -11,11 +11,10 @@ const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export function createPreferences(storage: KeyValueStorage, userId: string) {
-    return createStoredValue({
-        storage,
+export function createPreferences(services: StorageServices, userId: string) {
+    return createStoredValue(services, {
         key: userKey(userId, 'preferences'),
-        schema: preferencesSchema,
+        format: { schema: preferencesSchema, upgrades: [] },
         initial: preferencesSchema.parse({}),
     });
 }

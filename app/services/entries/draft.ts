@@ -9,7 +9,8 @@ import {
     type CalendarDate,
 } from '@phaseleaf/astro';
 import { z } from 'zod';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
+import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
 import { entrySchema, spanOf, storedTextSchema, type Entry } from './entry';
@@ -43,8 +44,10 @@ type Timing = z.infer<typeof timingSchema>;
 /** The editor's fields as they stand, valid or not. A note's date is `startDate`. */
 export type Draft = z.infer<typeof draftSchema>;
 
-export function createDraftStore(storage: KeyValueStorage, userId: string): RecordStore<Draft> {
-    return createRecordStore({ storage, name: userKey(userId, 'draft'), schema: draftSchema });
+export const draftFormat: Format<Draft> = { schema: draftSchema, upgrades: [] };
+
+export function createDraftStore(services: StorageServices, userId: string): RecordStore<Draft> {
+    return createRecordStore(services, { name: userKey(userId, 'draft'), format: draftFormat });
 }
 
 /** On today's sheet an appointment starts at the next full hour. */

@@ -1,10 +1,8 @@
 import { z } from 'zod';
+import type { Format } from '../storage/format';
 import { dateSchema, isSameSpan, momentSchema, spanSchema, wholeDay, type Span } from './span';
 
-/**
- * Far above what the editor accepts, because text read back from the phone's calendar is never
- * cut. It keeps a record under the 2 MB that Android can read in one row.
- */
+/** Far above what the editor accepts, because text from a calendar or an import is never cut. */
 export const storedTextSchema = z.string().max(100_000);
 
 const common = {
@@ -23,6 +21,8 @@ export const entrySchema = z.discriminatedUnion('type', [
 export type Entry = z.infer<typeof entrySchema>;
 export type Note = Extract<Entry, { type: 'note' }>;
 export type Appointment = Extract<Entry, { type: 'appointment' }>;
+
+export const entryFormat: Format<Entry> = { schema: entrySchema, upgrades: [] };
 
 export const contentSchema = z.object({
     title: storedTextSchema,

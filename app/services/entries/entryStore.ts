@@ -1,17 +1,16 @@
 import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type Records, type RecordStore } from '../storage/recordStore';
-import { entrySchema, spanOf, type Entry } from './entry';
+import { entryFormat, spanOf, type Entry } from './entry';
 import { datesOf, spansTouching } from './span';
 
 export type EntryStore = RecordStore<Entry>;
 
-export function createEntryStore(storage: KeyValueStorage, userId: string): EntryStore {
-    return createRecordStore({
-        storage,
+export function createEntryStore(services: StorageServices, userId: string): EntryStore {
+    return createRecordStore(services, {
         name: userKey(userId, 'entry'),
-        schema: entrySchema,
+        format: entryFormat,
         groupsOf: utcDatesOf,
     });
 }

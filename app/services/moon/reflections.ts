@@ -2,7 +2,8 @@ import { SIGNS, type Lunation } from '@phaseleaf/astro';
 import { z } from 'zod';
 import { storedTextSchema } from '../entries/entry';
 import { momentSchema } from '../entries/span';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
+import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
 import { pieceFor } from './dayTexts';
@@ -25,11 +26,12 @@ export type Reflection = z.infer<typeof reflectionSchema>;
 
 export type ReflectionStore = RecordStore<Reflection>;
 
-export function createReflectionStore(storage: KeyValueStorage, userId: string): ReflectionStore {
-    return createRecordStore({
-        storage,
+export const reflectionFormat: Format<Reflection> = { schema: reflectionSchema, upgrades: [] };
+
+export function createReflectionStore(services: StorageServices, userId: string): ReflectionStore {
+    return createRecordStore(services, {
         name: userKey(userId, 'reflection'),
-        schema: reflectionSchema,
+        format: reflectionFormat,
     });
 }
 

@@ -1,8 +1,7 @@
-import type { z } from 'zod';
-import type { KeyValueStorage } from '../ports/keyValueStorage';
+import type { StorageServices } from '../services';
 import { createObservable, type Observable } from '../state/observable';
 import { createQueue } from '../state/queue';
-import { parseJson } from './parseJson';
+import { decode, encode, type Format } from './format';
 
 /** One small value under one key. It is undefined until it has been read. */
 export type StoredValue<T> = Observable<T | undefined> & {
@@ -11,27 +10,33 @@ export type StoredValue<T> = Observable<T | undefined> & {
 };
 
 type Options<T> = {
-    storage: KeyValueStorage;
     key: string;
-    schema: z.ZodType<T>;
-    /** Stands in for a value that is missing or damaged. */
+    format: Format<T>;
+    /** Stands in for a value that is missing or damaged, but never for a read that failed. */
     initial: T;
 };
 
-export function createStoredValue<T>({
-    storage,
-    key,
-    schema,
-    initial,
-}: Options<T>): StoredValue<T> {
+export function createStoredValue<T>(
+    { storage, logError }: StorageServices,
+    { key, format, initial }: Options<T>,
+): StoredValue<T> {
     const state = createObservable<T | undefined>(undefined);
     const enqueue = createQueue();
+
+    function valueIn(text: string): T {
+        try {
+            return decode(format, text);
+        } catch (error) {
+            logError(error, 'A stored value is damaged');
+            return initial;
+        }
+    }
 
     async function read(): Promise<T> {
         const known = state.get();
         if (known !== undefined) return known;
         const text = await storage.getItem(key);
-        const value = schema.safeParse(parseJson(text)).data ?? initial;
+        const value = text === null ? initial : valueIn(text);
         state.set(value);
         return value;
     }
@@ -43,7 +48,7 @@ export function createStoredValue<T>({
         update: (change) =>
             enqueue(async () => {
                 const value = change(await read());
-                await storage.setItem(key, JSON.stringify(value));
+                await storage.setItem(key, encode(format, value));
                 state.set(value);
             }),
     };

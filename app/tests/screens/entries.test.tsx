@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { allowLogged } from '../support/errorLog';
 import { openApp } from '../support/phone';
 import {
     addAppointment,
@@ -227,6 +228,7 @@ describe('nothing typed is lost', () => {
     it('offers a retry when storage cannot be read', async () => {
         const phone = await openApp();
         await addNote('Bins');
+        allowLogged(/could not be listed/);
         const failure = jest
             .spyOn(phone.storage, 'getAllKeys')
             .mockRejectedValue(new Error('Busy'));

@@ -1,6 +1,7 @@
 import { createStandInCalendar } from '@phaseleaf/dev-stand-ins/calendar';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { createDiary } from '@/services/diary/diary';
+import { logError } from './errorLog';
 
 const KEY = 'stand-in-calendar';
 
@@ -10,7 +11,7 @@ export async function createSyncedDiary() {
     const calendar = createStandInCalendar(phoneSide, () => true);
     const storage = createMemoryStorage();
     const open = () =>
-        createDiary({ storage, calendar, readRegion: () => ({ zone: 'UTC' }) }, 'ana');
+        createDiary({ storage, logError, calendar, readRegion: () => ({ zone: 'UTC' }) }, 'ana');
     const read = async () => JSON.parse(await phoneSide.getItem(KEY));
     const write = async (changes) =>
         phoneSide.setItem(KEY, JSON.stringify({ ...(await read()), ...changes }));

@@ -3,6 +3,7 @@ import { readBackup, writeBackup } from '@/services/backup/backupFile';
 import { collectWriting, mergeWriting } from '@/services/backup/transfer';
 import { createEntryStore } from '@/services/entries/entryStore';
 import { createReflectionStore } from '@/services/moon/reflections';
+import { logError } from '../support/errorLog';
 import { anAppointment, aNote, aReflection, fileOf } from '../support/records';
 
 const writing = {
@@ -58,8 +59,8 @@ describe('merging', () => {
     beforeEach(async () => {
         const storage = createMemoryStorage();
         stores = {
-            entries: createEntryStore(storage, 'ana'),
-            reflections: createReflectionStore(storage, 'ana'),
+            entries: createEntryStore({ storage, logError }, 'ana'),
+            reflections: createReflectionStore({ storage, logError }, 'ana'),
         };
         await mergeWriting(stores, writing);
     });

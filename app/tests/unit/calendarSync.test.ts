@@ -1,3 +1,4 @@
+import { allowLogged } from '../support/errorLog';
 import { anAppointment, between } from '../support/records';
 import { createSyncedDiary } from '../support/syncedDiary';
 
@@ -109,6 +110,7 @@ it('never deletes a series that the user made of our event', async () => {
 });
 
 it('does not delete the event of an entry that has become unreadable', async () => {
+    allowLogged(/is damaged/);
     await world.storage.setItem(`user:ana:entry:${dentist.id}`, '{');
     world.restart();
 

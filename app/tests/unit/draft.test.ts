@@ -3,6 +3,7 @@ import { checkDraft } from '@/services/entries/checkDraft';
 import { blankDraft, draftOf, moveEndTime, moveStart, setAllDay } from '@/services/entries/draft';
 import { createEntryStore } from '@/services/entries/entryStore';
 import { saveDraft } from '@/services/entries/saveDraft';
+import { logError } from '../support/errorLog';
 import { anAppointment, aNote, between } from '../support/records';
 
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -11,7 +12,7 @@ const draftFor = (span, zone = 'UTC') => draftOf(anAppointment({ span }), zone);
 const evening = draftFor(between('2027-05-07T20:00Z', '2027-05-07T21:30Z'));
 
 async function savedOver(stored, draft) {
-    const store = createEntryStore(createMemoryStorage(), 'ana');
+    const store = createEntryStore({ storage: createMemoryStorage(), logError }, 'ana');
     await store.save(stored);
     await saveDraft(store, draft);
     return store.get().byId(draft.id);

@@ -1,5 +1,7 @@
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { createEntryStore } from '@/services/entries/entryStore';
+import { NotRead } from '@/services/storage/recordStore';
+import { allowLogged, logError } from '../support/errorLog';
 import { aNote } from '../support/records';
 
 const [good, bad] = [aNote(), aNote()];
@@ -8,7 +10,7 @@ const badKey = `user:ana:entry:${bad.id}`;
 let storage;
 
 async function reopen(userId = 'ana') {
-    const store = createEntryStore(storage, userId);
+    const store = createEntryStore({ storage, logError }, userId);
     await store.load();
     return store;
 }
@@ -32,9 +34,12 @@ it('shows one user nothing of another’s', async () => {
 describe.each([
     ['cut short', '{"version":1,"rec'],
     ['of the wrong shape', '{"version":1,"record":{"title":7}}'],
-    ['from a newer version', JSON.stringify({ version: 2, record: bad })],
+    ['from a newer version', JSON.stringify({ version: 99, record: bad })],
 ])('a record that is %s', (_kind, text) => {
-    beforeEach(() => storage.setItem(badKey, text));
+    beforeEach(async () => {
+        allowLogged(/is damaged/);
+        await storage.setItem(badKey, text);
+    });
 
     it('hides no other', async () => {
         expect((await reopen()).get().all()).toEqual([good]);
@@ -48,10 +53,79 @@ describe.each([
     });
 });
 
-it('reads the others when one row fails its whole batch', async () => {
-    jest.spyOn(storage, 'multiGet').mockRejectedValue(new Error('Row too big'));
+describe('a record whose read fails', () => {
+    let store;
 
-    expect((await reopen()).get().all()).toEqual([good]);
+    beforeEach(async () => {
+        await (await reopen()).save(bad);
+        const { getItem } = storage;
+        allowLogged(/Busy/);
+        jest.spyOn(storage, 'multiGet').mockRejectedValue(new Error('Busy'));
+        jest.spyOn(storage, 'getItem').mockImplementation((key) =>
+            key === badKey ? Promise.reject(new Error('Busy')) : getItem(key),
+        );
+        store = createEntryStore({ storage, logError }, 'ana');
+        await Promise.allSettled([store.load()]);
+    });
+
+    it('makes the store say that it is not complete', () => {
+        expect(store.get().status).toBe('failed');
+    });
+
+    it('does not count as damaged', () => {
+        expect(store.get().damagedIds).toEqual([]);
+    });
+
+    it('hides no other', () => {
+        expect(store.get().all()).toEqual([good]);
+    });
+
+    it('cannot be written over', async () => {
+        await expect(store.save({ ...bad, title: 'Other' })).rejects.toThrow(NotRead);
+    });
+
+    it('does not stop new writing', async () => {
+        const added = aNote();
+
+        await store.save(added);
+
+        expect(store.get().byId(added.id)).toEqual(added);
+    });
+
+    it('is there once a later read succeeds', async () => {
+        jest.restoreAllMocks();
+
+        await store.load();
+
+        expect(store.get().byId(bad.id)).toEqual(bad);
+    });
+});
+
+it('writes nothing while the keys cannot be listed', async () => {
+    allowLogged(/Busy/);
+    jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('Busy'));
+    const store = createEntryStore({ storage, logError }, 'ana');
+
+    await expect(store.save({ ...good, title: 'Other' })).rejects.toThrow(NotRead);
+});
+
+it('leaves a snapshot as it was handed out', async () => {
+    const store = await reopen();
+    const snapshot = store.get();
+
+    await store.remove(good.id);
+
+    expect(snapshot.all()).toEqual([good]);
+    expect(snapshot.inGroup(good.date)).toEqual([good]);
+});
+
+it('keeps a group the same array while other groups change', async () => {
+    const store = await reopen();
+    const before = store.get().inGroup(good.date);
+
+    await store.save(aNote({ date: '2027-06-01' }));
+
+    expect(store.get().inGroup(good.date)).toBe(before);
 });
 
 it('does not show a change that could not be stored', async () => {

@@ -1,6 +1,7 @@
 import { lunationById } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { createReflectionStore, saveReflection } from '@/services/moon/reflections';
+import { logError } from '../support/errorLog';
 import { aReflection } from '../support/records';
 
 const libra = lunationById('full-336');
@@ -8,7 +9,7 @@ const libra = lunationById('full-336');
 let store;
 
 beforeEach(() => {
-    store = createReflectionStore(createMemoryStorage(), 'ana');
+    store = createReflectionStore({ storage: createMemoryStorage(), logError }, 'ana');
 });
 
 it('stores the questions with the answer', async () => {
