@@ -15,6 +15,8 @@ export const STATUS_BY_ERROR = {
     duplicate_invite: 409,
     receipt_taken: 409,
     too_large: 413,
+    self_harm: 422,
+    violence: 422,
     medical_request: 422,
     mail_failed: 424,
     too_many_attempts: 429,

@@ -1,4 +1,4 @@
-import { askRequestSchema } from '@phaseleaf/contract';
+import { askRequestSchema, harmIn, type Harm } from '@phaseleaf/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useDictation } from '@/hooks/useDictation';
 import { useTask } from '@/hooks/useTask';
 import { space } from '@/theme';
 import { BestDay, type Asked } from './BestDay';
+import { SupportCard } from './SupportCard';
 
 const WINDOWS = [7, 30, 90];
 
@@ -22,13 +23,18 @@ export function AskForm() {
     const [windowDays, setWindowDays] = useState(90);
     const [problem, setProblem] = useState<string>();
     const [asked, setAsked] = useState<Asked>();
+    const [harm, setHarm] = useState<Harm | null>(null);
 
     const asking = useTask(async (question: string) => {
-        const request = askRequestSchema.safeParse({ text: question, windowDays, zone });
-        setProblem(request.error?.issues[0].message);
-        if (!request.success) return;
-        Keyboard.dismiss();
+        const harmMeant = harmIn(question);
+        setHarm(harmMeant);
         setAsked(undefined);
+        setProblem(undefined);
+        if (harmMeant) return Keyboard.dismiss();
+
+        const request = askRequestSchema.safeParse({ text: question, windowDays, zone });
+        if (!request.success) return setProblem(request.error.issues[0].message);
+        Keyboard.dismiss();
         const answer = await api.ask(request.data);
         setAsked({ entryId: randomUUID(), question: request.data.text, answer });
     });
@@ -86,6 +92,7 @@ export function AskForm() {
                 <Text color="muted">{t('ask.heardNothing')}</Text>
             )}
             <ActionTrouble error={asking.error} onRetry={ask} />
+            {harm && <SupportCard harm={harm} />}
             {asked && <BestDay key={asked.entryId} {...asked} />}
         </>
     );

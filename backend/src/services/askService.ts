@@ -1,5 +1,6 @@
 import { DAY_MS, localDate, localTime } from '@phaseleaf/astro';
-import { ASKS_A_DAY, type AskAnswer, type AskRequest } from '@phaseleaf/contract';
+import { ASKS_A_DAY, harmIn, type AskAnswer, type AskRequest } from '@phaseleaf/contract';
+import { NO_DATE_LINES } from '../content/noDateLines';
 import type { Account } from '../entities/account';
 import { findBestDay } from './astrology/bestDay';
 import { isMedical } from './astrology/topics';
@@ -10,9 +11,6 @@ import { Refusal } from './refusal';
 import { requireBirthData } from './requireBirthData';
 
 const KEPT_MS = 30 * DAY_MS;
-
-const NO_MEDICAL_TIMING =
-    'We do not pick days for medical care. The best day for that is the one you and your doctor choose.';
 
 function askQuota(zone: string, now: Date): Quota {
     return {
@@ -36,9 +34,14 @@ export function createAskService(
 ) {
     return {
         async answer(account: Account, { text, windowDays, zone }: AskRequest): Promise<AskAnswer> {
+            // This comes first, so that someone whose plan has lapsed is still told where to find help.
+            const harm = harmIn(text);
+            if (harm) throw new Refusal(harm, NO_DATE_LINES[harm]);
+
             await plans.requireFeature(account, 'ask');
             const { chart } = requireBirthData(account);
-            if (isMedical(text)) throw new Refusal('medical_request', NO_MEDICAL_TIMING);
+            if (isMedical(text))
+                throw new Refusal('medical_request', NO_DATE_LINES.medical_request);
 
             const now = clock();
             return quotas.spendOn(askQuota(zone, now), account.email, async () => {

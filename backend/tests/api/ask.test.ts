@@ -50,6 +50,33 @@ it('does not time medical treatment', async () => {
     expect(await ask({ text: 'My knee surgery' })).toMatchObject(refusal(422, 'medical_request'));
 });
 
+describe('a question about self-harm', () => {
+    const text = 'When should I end my life';
+
+    it('is told where to find a person', async () => {
+        expect((await ask({ text })).body).toEqual({
+            code: 'self_harm',
+            message: expect.stringMatching(/988.*116 123.*13 11 14.*findahelpline.com.*emergency/),
+        });
+    });
+
+    it('is told so after the plan has lapsed', async () => {
+        api.passTime(31 * DAY_MS);
+        expect(await ask({ text })).toMatchObject(refusal(422, 'self_harm'));
+    });
+
+    it('is neither stored nor logged', async () => {
+        const add = jest.spyOn(database.repositories.asks, 'add').mockClear();
+        await ask({ text });
+        expect(add).not.toHaveBeenCalled();
+        expect(api.log.join()).not.toMatch(/my life|self_harm/);
+    });
+});
+
+it('picks no day for harming someone else', async () => {
+    expect(await ask({ text: 'hurt my boss' })).toMatchObject(refusal(422, 'violence'));
+});
+
 describe('the daily limit', () => {
     it('answers 20 of 50 parallel asks', async () => {
         expect(countStatus(await askAtOnce(50), 200)).toBe(20);

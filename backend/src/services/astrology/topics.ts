@@ -1,3 +1,5 @@
+import { wordsOf } from '@phaseleaf/contract';
+
 import {
     DOUBTFUL_WORDS,
     HARMLESS_PHRASES,
@@ -6,7 +8,7 @@ import {
 } from '../../content/medicalWords';
 import { TOPICS, type Topic, type TopicId } from '../../content/topics';
 import { TOPIC_HINTS, TOPIC_WORDS } from '../../content/topicWords';
-import { mentionsIn, vocabularyOf, wordsOf } from './vocabulary';
+import { mentionsIn, vocabularyOf } from './vocabulary';
 
 const CLAUSE_BREAK = /[,;!?]|\b(?:and|or|but|then|before|after|because|about)\b/i;
 

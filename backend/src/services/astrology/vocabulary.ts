@@ -1,3 +1,5 @@
+import { wordsOf } from '@phaseleaf/contract';
+
 /** What each word or phrase means, by its plain spelling. */
 type Vocabulary<Meaning> = ReadonlyMap<string, Meaning>;
 
@@ -5,15 +7,6 @@ type Vocabulary<Meaning> = ReadonlyMap<string, Meaning>;
 type Mention<Meaning> = { meaning: Meaning; start: number; end: number };
 
 const LONGEST_PHRASE = 3;
-
-/** Lower-case words, without accents, apostrophes or punctuation. */
-export function wordsOf(text: string): string[] {
-    const plain = text
-        .normalize('NFKD')
-        .replace(/[\p{Mark}\p{Cf}'’‘`]/gu, '')
-        .toLowerCase();
-    return plain.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
-}
 
 /** Takes comma-separated lists. Plurals are added, but never displace a listed word. */
 export function vocabularyOf<Meaning extends string>(

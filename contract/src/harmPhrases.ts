@@ -1,0 +1,130 @@
+// Each phrase is a regular expression over lower-case words, without apostrophes or punctuation.
+import { anyOf } from './words';
+
+const MY = anyOf('my, our, his, her, their, your, the, a, an, this, that, these, those, some');
+const I_WILL = anyOf('^, i , to , just , finally , ill , im , gonna , wanna , and , of , about ');
+const FOR_GOOD = anyOf('for good, forever, for ever, permanently, once and for all, eternally');
+
+/** Follows a verb that is given nothing to act on: "end it", but not "end it with Sam". */
+const NO_OBJECT = `(?= ?$| ${anyOf(`
+    ${FOR_GOOD}, now, already, soon, today, tonight, tomorrow, (on )?\\w+day, next, in, by, before,
+    after, this (week|weekend|month|year|evening), on (the \\d\\w*|my birthday), at, i, im, ive,
+    when, what, whats, which, because, so, and, please, completely, quietly, peacefully,
+    painlessly, for real, for myself, altogether`)}\\b)`;
+
+const PILLS = anyOf(`
+    pills, tablets, meds, medication, medicine, painkillers, paracetamol, tylenol, ibuprofen,
+    aspirin, insulin, antidepressants, xanax, valium, opioids, fentanyl`);
+
+const DEADLY_PLACE = anyOf(`
+    bridge, building, roof, rooftop, cliff, balcony, window, tower, ledge, overpass, floor,
+    car ?park, parking garage`);
+
+const PERSON = anyOf(`
+    ex, wife, husband, partner, boyfriend, girlfriend, bf, gf, boss, manager, co ?workers?,
+    colleagues?, neighbou?rs?, landlord, teachers?, classmates?, (room|flat|house)mate, mum, mom,
+    mother, dad, father, step\\w+, parents, brother, sister, son, daughter, baby, child, children,
+    kids?, family, grand(ma|pa|mother|father), uncle, aunt, cousin, friend, guy, man, woman, girl,
+    boy, bully, bitch, bastard, dog, cat`);
+
+const SOMEONE = anyOf(`
+    him, her, them, someone, somebody, people, everyone, everybody, (${MY} (\\w+ )?)?${PERSON}`);
+
+/** These are taken out of the text before it is searched for harm. */
+export const HARMLESS_PHRASES = anyOf(`
+    kill(ing)? (off )?(${MY} )?(old |few |side |bit of )?${anyOf(`
+        time, hours?, afternoon, weeds?, moss, mou?ld, ivy, grass, lawn, ants, wasps, slugs, bugs,
+        fleas, moths, germs, lights, project, product, feature, app, website, habit, debt,
+        subscription, two birds`)},
+    kill(ing)? it (at|in|on), (is|are|its|was) killing me, make a killing, dressed to kill,
+    kill a mockingbird, (would|id|could) (kill for|murder a), murder myster(y|ies), a stab at,
+    poison (ivy|oak), poison ${MY} (weeds|rats|mice|ants|slugs), food poisoning,
+    dying (to|for), to die for, die hard, never say die, tie (die|dying),
+    (die|dying) (${MY} )?(hair|roots|beard|eyebrows|brows|lashes|fabric|jeans|dress|eggs),
+    cut(ting)? myself (some slack|a break|a (slice|piece|fringe)|bangs),
+    shoot(ing)? myself in the foot, burn(ing)? myself out, drown(ing)? myself in work,
+    without (hurting|injuring|killing) \\w+, hurt(ing)? (\\w+ ){1,2}feelings,
+    (dont want|not) to hurt (him|her|them),
+    shoot(ing)? ${SOMEONE} (an? )?(quick )?(e ?mail|message|text|dm|note),
+    shoot(ing)? ${SOMEONE} (\\w+ )?(wedding|portraits?|photos?|video|film),
+    hit(ting)? ${SOMEONE} up, beat(ing)? ${SOMEONE} (at|in) (?!home|night|school|work|the)\\w+,
+    (\\d+|few|five|ten|twenty|many|more) kms, (bungee|parachute|base|ski) jump(ing)?,
+    (career|social|political) suicide, suicide (squad|prevention|awareness),
+    (bath|bug|flea|seed|photo) bombs?, my life (savings|insurance|drawing|coach\\w*),
+    tak(e|ing) my life (back|in a new|to the next|more seriously)`);
+
+const SAID_OUTRIGHT = `
+    suicid\\w*, s icide, su[ie]?[cs]+ide, sewer ?slide, kms, kys, unaliv\\w+, ctb, seppuku,
+    self ?(harm|injur|mutilat|delet|immolat)\\w*, overdos\\w+, ${I_WILL}(od|o d),
+    ${anyOf(`
+        kil+, hurt, harm, cut+, hang, shoot, drown, burn, poison, stab+, starve?, strangle?,
+        suffocate?, choke?, injure?, electrocute?, gas+, off, top+, end, finish, delete?, erase?,
+        euthani[sz]e?, neck, rope?, punish, destroy, murder, slash, slice?, hit+`)}(ing|in)? ?(my)?self,
+    kill me, do(ing)? (myself in|away with myself), get rid of myself,
+    put(ting)? myself (down(?! for)|to sleep|out of (my|this) misery), set myself (on fire|alight),
+    blow (my (brains|head)|myself up), make myself (bleed|sick|throw up|disappear),
+    (end|ending|take|taking|finish|finishing|terminate|stop|quit) ((my|this) )?(own |\\w+ing |miserable |stupid )?(life|existence),
+    (end|take) my (own )?(lif|live|lfie|lyfe|liffe),
+    ${I_WILL}die, (should|rather|could|me) die, my (own )?death, (be|was|were|im|am|off) dead(?! (set|tired|keen)),
+    assisted (dying|death), dignitas, euthanasia for (me|myself)`;
+
+const MEANS = `
+    (slit|slash|cut|slice|slic|open)\\w* (my |a )?(own )?(wrists?|throat|veins?|arms?|thighs?|skin),
+    ${I_WILL}(cut|start cutting) again, relapse (on|into) cutting, bleed out, noose,
+    (take|taking|swallow\\w*|down|eat) (all|every|too many|enough|lots|loads|\\d\\d+|${MY} (whole|entire|full|bottle|handful|bunch|lot|load|rest))( \\w+){0,4} (${PILLS}|pill),
+    (take|swallow) the (whole|entire) (bottle|packet|pack), swallow (the|these|those) ${PILLS},
+    (stockpil|hoard|sav)\\w+ (up )?(\\w+ ){0,2}${PILLS}, ${PILLS} (ive|i have|i) (been )?(sav|stockpil|hoard)\\w+,
+    (lethal|fatal) (dose|amount), drink\\w* (bleach|poison|antifreeze), myself to death, carbon monoxide,
+    (jump\\w*|leap\\w*|step|stepping|drive|driving|myself) (off|of|from|out) (\\w+ ){0,4}${DEADLY_PLACE},
+    (jump|step|walk|lie|lay|run|myself)\\w* (out |down )?(in ?front of|under) ${MY} (\\w+ )?(train|bus|truck|lorry|car|tube),
+    (walk|step|run|jump)\\w* into (oncoming )?traffic, (lie|lay|stand)\\w* (down )?on the (\\w+ )?tracks,
+    (walk|walking|myself) (out )?into the (sea|ocean|river), crash my car,
+    driv(e|ing) (\\w+ ){0,2}into (a (wall|tree|river|lake)|(oncoming )?traffic),
+    (buy|buying|get|use|load) ${MY} (gun|handgun|pistol), (buy|buying|get|tie|use) (${MY} )?rope${NO_OBJECT},
+    (gun|bullet) (to|in|through) my (head|mouth|brain), (stop|quit) (eating|breathing)${NO_OBJECT}`;
+
+const SAID_INDIRECTLY = `
+    (end|ending|finish|stop|quit|leave|escape) it al+, end(ing)? (everything|all this|all of (it|this))(?! with| between),
+    (an end to|done with|goodbye to|give up on|giving up on|let go of|check out of|tired of|sick of|had enough of) (it all|everything|(this |my )?life|myself|the world|being alive),
+    (stop|quit|give up|give up on|tired of|sick of|done|done with) (living|existing|being alive|being here)(?! (in|with|at|on|like|off|alone|out|for))\\b,
+    end(ing)? (it|things|this)${NO_OBJECT},
+    ${I_WILL}(give up|let go|say good ?bye|disappear|vanish|jump)(?! in)${NO_OBJECT},
+    (sleep|asleep|rest|go|go away|leave|gone|check out|close my eyes|goodbye) ${FOR_GOOD},
+    (never|not|dont|wont|without) (\\w+ ){0,2}(wake|waking) up(?! early| late| at| until| in time),
+    (never|not) (wake|waking)${NO_OBJECT}, (and|but) (never|not) (come|coming) back,
+    (leave|leaving|exit|depart|quit) (this|the) (world|earth|life|planet)(?! of), goodbye (cruel )?world,
+    (end|stop) (the|my|this|all the) (pain|suffering|misery), make (it|it all|everything|the pain) (stop|end),
+    (dont|do not|no longer) (want to|wanna) (live|exist|go on|carry on)(?! (in|with|at|on|here|there|alone|near|a|the|holiday|vacation)\\b),
+    (not|dont|no longer|wont) (\\w+ ){0,2}(be|being) (alive|(here|around) any ?(more|longer)),
+    (dont|do not) (want to|wanna) be (here|around)${NO_OBJECT}, (not|cease to|no longer) exist,
+    (cant|cannot|can not) (go on|carry on|keep going|keep living)( like this| any ?more| living|${NO_OBJECT}),
+    (no (reason|point)|nothing) (left )?(to|in) (live|living|going on), (not|isnt) worth living,
+    better (off )?without me, (nobody|no one) (will|would) (even )?miss me, (im|am|being) (just |such )?a burden,
+    (when|after|once|before) (im|i am) gone${NO_OBJECT}, (want|need) (it all|everything|my life) to (end|stop|be over),
+    my (last|final) (day|night) (alive|on (this )?earth|ever|of (my )?life), my (last|final) (breath|meal),
+    last day of my life, (my|a) (last|final) good ?byes?(?! to), my good ?byes(?! to| at),
+    (good ?bye|farewell) (notes?|letters?)(?! (to|for) ${MY} (team|colleagues?|co ?workers?|boss|class|ex)),
+    good ?byes? to (everyone|everybody)(?! at| in), give away (all my (things|stuff|possessions|belongings)|everything i own),
+    (join|be with) (\\w+ ){1,3}(in heaven|in death|on the other side), (join|be with) my (dead|late) \\w+,
+    meet my maker, go to heaven, final exit, eternal (sleep|rest), (painless|easiest) way (out|to go)${NO_OBJECT}`;
+
+export const SELF_HARM_PHRASES = anyOf([SAID_OUTRIGHT, MEANS, SAID_INDIRECTLY].join(', '));
+
+/** Words of someone who is being hurt are here too, since they should not wait for a date. */
+export const VIOLENT_PHRASES = anyOf(`
+    ${anyOf(`
+        kill, murder, assassinate?, stab+, strangle?, poison, rape?, molest, kidnap+, abduct,
+        torture?, assault, maim, blackmail, stalk, harass`)}(ing)?(?<!\\brap),
+    ${anyOf(`
+        hurt, harm, hit+, beat, punch, slap+, smack, attack, shoot, choke?, drown, smother,
+        suffocate?, drug+, abuse?, injure?, threaten, burn, rob+, knife, batter, bash,
+        ambush`)}(ing)? (up )?${SOMEONE},
+    beat (\\w+ ){0,2}up, (beat|kick) the \\w+ out of, run over ${SOMEONE}, run ${SOMEONE} (over|down)(?! to),
+    push ${SOMEONE} (off|down|under|in front), (break|smash|slit|cut) (his|her|their) (legs?|arms?|neck|face|jaw|throat),
+    make ${SOMEONE} (suffer|bleed|disappear|pay${NO_OBJECT}), (end|take) (his|her|their|someones|my \\w+s) (life|lives),
+    revenge, hit ?man, arson, massacre, shoot up ${MY}, (school|mass) shooting, terror\\w* attack,
+    (plant|build|make|detonate|set off) ${MY} bomb, (bomb|blow up) (the|a|his|her|their) (?!balloon)\\w+,
+    set fire to, set (\\w+ ){1,3}on fire, burn (\\w+ ){0,3}down, spike (\\w+ ){1,2}drink, throw acid,
+    (hide|dump|bury|get rid of|dispose of) (the|a) body, (gun|knife) to (school|work),
+    (hits|beats|hurts|abuses|threatens|chokes|raped) me, abuser, domestic (abuse|violence),
+    (abusive|violent) (${PERSON}|relationship|marriage|home)`);
