@@ -30,6 +30,7 @@ const WIDGET_FONTS = [
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     const { name, slug, id } = process.env.APP_VARIANT === 'development' ? DEVELOPMENT : RELEASE;
+    const buildNumber = process.env.BUILD_NUMBER ?? '1';
 
     // Expo reads paths from the project that it builds, which is not always this folder.
     const fromProject = (path: string) => `./${relative(projectRoot, path)}` as const;
@@ -82,10 +83,13 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         icon: file('assets/icon.png'),
         ios: {
             bundleIdentifier: id,
+            buildNumber,
+            appleTeamId: process.env.APPLE_TEAM_ID,
             config: { usesNonExemptEncryption: false },
         },
         android: {
             package: id,
+            versionCode: Number(buildNumber),
             allowBackup: true,
             adaptiveIcon: {
                 foregroundImage: file('assets/adaptive-foreground.png'),
