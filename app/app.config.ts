@@ -105,6 +105,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         },
         plugins: [
             'expo-router',
+            // iOS 27 stops an app at launch unless it uses scenes.
+            ['expo-build-properties', { ios: { enableSceneSupport: true } }],
             ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
             ['expo-localization', { supportsRTL: false }],
             ['expo-notifications', { icon: file('assets/notification.png'), color: palette.gold }],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { captures, read, SETTINGS } from './projects';
+import { captures, PROJECTS, read, SETTINGS } from './projects';
 
 // Expo runs expo-dev-client's plugin on every project of the workspace, linked or not.
 const DEV_LAUNCHER_REASON =
@@ -51,3 +51,22 @@ describe('iOS', () => {
         assert.match(infoPlist(), /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
     });
 });
+
+for (const { folder, name } of PROJECTS) {
+    const file = (path: string) => read(`ios/${name}/${path}`, folder);
+
+    describe(`the launch of ${folder} on iOS`, () => {
+        it('goes through Expo’s scene delegate', () => {
+            const pattern = /<key>UISceneDelegateClassName<\/key>\s*<string>(\w+)/g;
+            assert.deepEqual(captures(file('Info.plist'), pattern), ['EXExpoAppSceneDelegate']);
+        });
+
+        it('hands React Native to the scene', () => {
+            assert.match(file('AppDelegate.swift'), /AppDelegate: .*ExpoReactNativeFactoryProvider/);
+        });
+
+        it('does not start React Native a second time', () => {
+            assert.doesNotMatch(file('AppDelegate.swift'), /startReactNative/);
+        });
+    });
+}

@@ -6,6 +6,8 @@ import { fonts } from '../../app/theme';
 import widget from '../../app/widget/identity.json';
 import { captures, PROJECTS, read, workspace } from './projects';
 
+const [LINK_SCHEME] = widget.link.split(':');
+
 for (const { folder, name, id } of PROJECTS) {
     describe(`the iOS widget of ${folder}`, () => {
         const file = (path: string) => read(`ios/${path}`, folder);
@@ -20,6 +22,12 @@ for (const { folder, name, id } of PROJECTS) {
         it('has the name that the app writes its timeline under', () => {
             const source = file(`ExpoWidgetsTarget/${widget.name}.swift`);
             assert.deepEqual(captures(source, /let name: String = "(\w+)"/g), [widget.name]);
+        });
+
+        it('has a link that the app answers', () => {
+            const pattern = /<key>CFBundleURLSchemes<\/key>(.*?)<\/array>/gs;
+            const schemes = captures(file(`${name}/Info.plist`), pattern).join();
+            assert.ok(schemes.includes(`<string>${LINK_SCHEME}</string>`));
         });
 
         it('shares a group with the app', () => {
@@ -47,6 +55,10 @@ for (const { folder, name, id } of PROJECTS) {
                 'android.intent.action.TIME_SET',
                 `${id}.WIDGET_CLICK`,
             ]);
+        });
+
+        it('has a link that the app answers', () => {
+            assert.ok(file('AndroidManifest.xml').includes(`android:scheme="${LINK_SCHEME}"`));
         });
 
         it('has our provider, which sets the midnight alarm', () => {
