@@ -135,6 +135,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             file('plugins/withAccentColor.ts'),
             file('plugins/withBackup.ts'),
             file('plugins/withExactAlarms.ts'),
+            file('plugins/withLeftToRight.ts'),
             // Room for the largest import, 50 MB, many times over.
             [file('plugins/withStorageLimit.ts'), { megabytes: 512 }],
         ],

@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { PROJECTS, read } from './projects';
+
+for (const { folder, name } of PROJECTS) {
+    describe(`${folder} on a phone in another language`, () => {
+        const iosFile = (path: string) => read(`ios/${name}/${path}`, folder);
+        const androidFile = (path: string) => read(`android/app/src/main/${path}`, folder);
+
+        it('runs left to right on iOS', () => {
+            assert.match(iosFile('Info.plist'), /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+        });
+
+        it('runs left to right on Android, from the first launch', () => {
+            assert.match(androidFile('AndroidManifest.xml'), /android:supportsRtl="false"/);
+        });
+    });
+}
