@@ -18,6 +18,34 @@ const SPEECH_REASON =
     'Phaseleaf turns a question that you speak in Ask into text. Your phone may send the audio ' +
     'to Apple to do this.';
 
+// What our server holds, in Apple's terms. docs/release.md says which is which.
+const COLLECTED_DATA = [
+    'EmailAddress',
+    'UserID',
+    'DeviceID',
+    'Contacts',
+    'PurchaseHistory',
+    'OtherUserContent',
+    'OtherDataTypes',
+];
+
+const PRIVACY_MANIFEST = {
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    })),
+    // `pod install` adds the libraries' own reasons, but expo-widgets has none for its App Group.
+    NSPrivacyAccessedAPITypes: [
+        {
+            NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+            NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+    ],
+};
+
 const WIDGET_TITLE = 'Today’s sheet';
 const WIDGET_DESCRIPTION = 'The date, the moon and a thought for the day.';
 
@@ -86,6 +114,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             buildNumber,
             appleTeamId: process.env.APPLE_TEAM_ID,
             config: { usesNonExemptEncryption: false },
+            privacyManifests: PRIVACY_MANIFEST,
         },
         android: {
             package: id,
@@ -127,8 +156,9 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                 },
             ],
             ['expo-status-bar', { style: 'light' }],
+            // Plugins write last to first, so each of ours stands before the library that it amends.
+            file('plugins/withWidgetPrivacyManifest.ts'),
             ['expo-widgets', iosWidgets],
-            // Plugins write their files last to first, and this one replaces a file of the next.
             [file('plugins/withMidnightUpdates.ts'), { widgetName: widget.name }],
             ['react-native-android-widget', androidWidgets],
             file('plugins/withAlignedWorkManager.ts'),

@@ -4,6 +4,7 @@ import { after, before } from 'node:test';
 import './prebuild/android';
 import './prebuild/ios';
 import './prebuild/language';
+import './prebuild/privacy';
 import { generateProjects, removeProjects } from './prebuild/projects';
 import './prebuild/widgets';
 
