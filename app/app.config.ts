@@ -92,8 +92,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
                 targetCellWidth: 4,
                 targetCellHeight: 2,
                 resizeMode: 'horizontal|vertical',
-                // For phones whose battery saver drops the midnight alarm.
-                updatePeriodMillis: 30 * 60 * 1000,
+                // Where a battery saver drops the midnight alarm, this turns the page by morning.
+                updatePeriodMillis: 6 * 60 * 60 * 1000,
             },
         ],
     };

@@ -52,7 +52,7 @@ const withProvider: ConfigPlugin<Options> = (config, { widgetName }) =>
 
 /**
  * Redraws the Android widget at midnight, and when the clock, zone or language changes. Android's
- * own updates come every half hour at best, which would leave yesterday's sheet up that long.
+ * own updates come at a fixed interval, which would leave yesterday's sheet up until the next.
  */
 const withMidnightUpdates: ConfigPlugin<Options> = (config, options) =>
     withProvider(withSettingsChanges(config, options), options);

@@ -41,6 +41,7 @@ for (const { folder, name, id } of PROJECTS) {
     describe(`the Android widget of ${folder}`, () => {
         const main = 'android/app/src/main';
         const file = (path: string) => read(`${main}/${path}`, folder);
+        const provider = () => file(`java/${id.replaceAll('.', '/')}/widget/${widget.name}.java`);
 
         it('hears of updates, taps, and changes to the clock, zone and language', () => {
             const receiver = new RegExp(
@@ -62,15 +63,19 @@ for (const { folder, name, id } of PROJECTS) {
         });
 
         it('has our provider, which sets the midnight alarm', () => {
-            const source = file(`java/${id.replaceAll('.', '/')}/widget/${widget.name}.java`);
+            const source = provider();
             assert.deepEqual(captures(source, /^package ([\w.]+);/gm), [`${id}.widget`]);
             assert.deepEqual(captures(source, /^public class (\w+)/gm), [widget.name]);
             assert.match(source, /setExactAndAllowWhileIdle/);
         });
 
-        it('also updates every half hour', () => {
+        it('is drawn again after a redraw in landscape', () => {
+            assert.match(provider(), /if \(isOnItsSide\(context\)\) redrawOnceUpright/);
+        });
+
+        it('is redrawn by Android itself only every six hours', () => {
             const settings = file(`res/xml/widgetprovider_${widget.name.toLowerCase()}.xml`);
-            assert.match(settings, /android:updatePeriodMillis="1800000"/);
+            assert.match(settings, /android:updatePeriodMillis="21600000"/);
         });
 
         it('has the fonts that it draws with', () => {
