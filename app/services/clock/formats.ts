@@ -1,18 +1,18 @@
 import { localDate, localTime, type CalendarDate } from '@phaseleaf/astro';
 import type { Region } from '../ports/region';
+import { englishLocale } from './englishLocale';
 
 export type Formats = ReturnType<typeof createFormats>;
 
 /** Intl only spells dates here. It works in UTC, because its own zone rules can be out of date. */
 export function createFormats({ locale, uses24Hours, zone }: Region, today: CalendarDate) {
+    // The calendar is in the tag, because Hermes on iOS loses Intl's `calendar` option.
+    const english = `${englishLocale(locale)}-u-ca-gregory`;
+
     function speller(options: Intl.DateTimeFormatOptions) {
         let formatter: Intl.DateTimeFormat | undefined;
         return (isoText: string) => {
-            formatter ??= new Intl.DateTimeFormat(locale, {
-                ...options,
-                calendar: 'gregory',
-                timeZone: 'UTC',
-            });
+            formatter ??= new Intl.DateTimeFormat(english, { ...options, timeZone: 'UTC' });
             return formatter.format(new Date(isoText));
         };
     }

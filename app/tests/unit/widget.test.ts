@@ -52,10 +52,12 @@ describe('the sheet', () => {
         });
     });
 
-    it('spells the date for the locale', () => {
-        expect(sheetNow(at('2027-03-18T09:00Z', 'Europe/Berlin', 'de-DE')).weekday).toBe(
-            'Donnerstag',
-        );
+    it.each(['de-DE', 'th-TH', 'fa-IR', 'ar-SA'])('has an English date on a %s phone', (locale) => {
+        expect(sheetNow(at('2027-03-18T09:00Z', 'UTC', locale))).toMatchObject({
+            weekday: 'Thursday',
+            dayNumber: '18',
+            month: 'March 2027',
+        });
     });
 
     it.each([
@@ -91,9 +93,11 @@ describe('the timeline', () => {
         });
     });
 
-    it('turns at local midnight after the clocks go forward', () => {
-        expect(shownAt('2027-03-28T22:59Z')?.sheet?.dayNumber).toBe('28');
-        expect(shownAt('2027-03-28T23:00Z')?.sheet?.dayNumber).toBe('29');
+    it.each([
+        ['2027-03-28T22:59Z', '28'],
+        ['2027-03-28T23:00Z', '29'],
+    ])('at %s, after the clocks go forward, shows day %s', (moment, dayNumber) => {
+        expect(shownAt(moment)?.sheet?.dayNumber).toBe(dayNumber);
     });
 
     it('reaches 60 days ahead', () => {
