@@ -164,6 +164,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
             file('plugins/withAlignedWorkManager.ts'),
             file('plugins/withAccentColor.ts'),
             file('plugins/withBackup.ts'),
+            file('plugins/withEnglishPickers.ts'),
             file('plugins/withExactAlarms.ts'),
             file('plugins/withLeftToRight.ts'),
             // Room for the largest import, 50 MB, many times over.

@@ -1,8 +1,13 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+    DateTimePickerAndroid,
+    type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { englishLocale } from '@/services/clock/englishLocale';
 import type { PickerProps } from '@/services/ports/controls';
 
 /** The pickers work in UTC, so that a date or time comes back just as it was on their dials. */
@@ -24,6 +29,12 @@ function readDials(mode: PickerProps['mode'], picked: Date): string {
     return mode === 'date' ? date : time.slice(0, 'HH:MM'.length);
 }
 
+/** The locale is all that tells the iOS wheels their order and their clock. */
+function wheelLocale({ mode, locale, uses24Hours }: PickerProps): string {
+    if (mode === 'date') return englishLocale(locale);
+    return uses24Hours ? 'en-GB' : 'en-US';
+}
+
 export function IosPicker(props: PickerProps) {
     const { t } = useTranslation();
     const dials = dialsFor(props);
@@ -34,6 +45,7 @@ export function IosPicker(props: PickerProps) {
             <DateTimePicker
                 {...dials}
                 value={picked}
+                locale={wheelLocale(props)}
                 display="spinner"
                 themeVariant="dark"
                 onValueChange={(_event, date) => setPicked(date)}
@@ -47,14 +59,20 @@ export function IosPicker(props: PickerProps) {
     );
 }
 
+/** Its language comes from plugins/withEnglishPickers.ts. */
 export function AndroidPicker(props: PickerProps) {
+    const { logError } = useServices();
     const open = useEffectEvent(() =>
         DateTimePickerAndroid.open({
             ...dialsFor(props),
             is24Hour: props.uses24Hours,
+            firstDayOfWeek: props.firstWeekday as AndroidNativeProps['firstDayOfWeek'],
             onValueChange: (_event, picked) => props.onPick(readDials(props.mode, picked)),
             onDismiss: props.onCancel,
-            onError: props.onCancel,
+            onError(error) {
+                logError(error, 'Could not open the date or time picker');
+                props.onCancel();
+            },
         }),
     );
 

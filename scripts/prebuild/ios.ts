@@ -62,7 +62,10 @@ for (const { folder, name } of PROJECTS) {
         });
 
         it('hands React Native to the scene', () => {
-            assert.match(file('AppDelegate.swift'), /AppDelegate: .*ExpoReactNativeFactoryProvider/);
+            assert.match(
+                file('AppDelegate.swift'),
+                /AppDelegate: .*ExpoReactNativeFactoryProvider/,
+            );
         });
 
         it('does not start React Native a second time', () => {

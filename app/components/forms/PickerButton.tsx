@@ -17,7 +17,7 @@ type Props = {
 
 export function PickerButton({ text, lastDate = LAST_DATE, onPick, ...picker }: Props) {
     const { Picker } = useServices();
-    const { uses24Hours } = useClock();
+    const { locale, uses24Hours, firstWeekday } = useClock();
     const [isOpen, setOpen] = useState(false);
 
     function open() {
@@ -43,7 +43,9 @@ export function PickerButton({ text, lastDate = LAST_DATE, onPick, ...picker }: 
                     {...picker}
                     firstDate={FIRST_DATE}
                     lastDate={lastDate}
+                    locale={locale}
                     uses24Hours={uses24Hours}
+                    firstWeekday={firstWeekday}
                     onPick={pick}
                     onCancel={() => setOpen(false)}
                 />

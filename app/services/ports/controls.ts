@@ -20,7 +20,10 @@ export type PickerProps = {
     value: string;
     firstDate: string;
     lastDate: string;
+    locale: string;
     uses24Hours: boolean;
+    /** 0 is Sunday. */
+    firstWeekday: number;
     onPick: (value: string) => void;
     onCancel: () => void;
 };
