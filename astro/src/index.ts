@@ -17,6 +17,7 @@ export {
 export { castChart, wholeSignHouse, type Chart } from './chart';
 export { eclipseAt } from './eclipses';
 export { quartersAfter } from './eventLookup';
+export { fixedOffsetZone } from './fixedOffsetZone';
 export {
     lunationById,
     lunationOnOrBefore,

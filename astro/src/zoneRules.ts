@@ -1,17 +1,22 @@
 import { tz, type MomentZone } from 'moment-timezone';
+import { fixedOffsetOf } from './fixedOffsetZone';
 
 export type ZoneRules = Pick<MomentZone, 'untils' | 'utcOffset'>;
 
 const START_OF_1970 = 0;
 
 export function isZone(name: string): boolean {
-    return tz.zone(name) !== null;
+    return tz.zone(name) !== null || fixedOffsetOf(name) !== null;
 }
 
-export function rulesOf(zone: string): MomentZone {
+export function rulesOf(zone: string): ZoneRules & { name: string } {
     const rules = tz.zone(zone);
-    if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
-    return rules;
+    if (rules) return rules;
+
+    const minutesAhead = fixedOffsetOf(zone);
+    if (minutesAhead === null) throw new RangeError(`Unknown time zone: ${zone}`);
+    // moment-timezone counts minutes behind UTC.
+    return { name: zone, untils: [Infinity], utcOffset: () => -minutesAhead };
 }
 
 /**

@@ -114,14 +114,36 @@ describe('startOfDay', () => {
     });
 });
 
+describe('a zone named by its offset', () => {
+    const noon = new Date('2027-03-18T12:00Z');
+
+    it.each([
+        ['GMT+05:30', '17:30'],
+        ['GMT+0545', '17:45'],
+        ['GMT-03:30', '08:30'],
+        ['GMT-00:30', '11:30'],
+        ['GMT+8', '20:00'],
+        ['GMT+14:00', '02:00'],
+    ])('in %s shows %s at noon UTC', (zone, time) => {
+        expect(localTime(noon, zone)).toBe(time);
+    });
+
+    it('starts its day at its own midnight', () => {
+        expect(startOfDay('2027-03-18', 'GMT+05:30')).toEqual(new Date('2027-03-17T18:30Z'));
+    });
+});
+
 describe('isZone', () => {
-    it.each(['Europe/London', 'Asia/Calcutta', 'UTC'])('knows %s', (name) => {
+    it.each(['Europe/London', 'Asia/Calcutta', 'UTC', 'GMT+05:30'])('knows %s', (name) => {
         expect(isZone(name)).toBe(true);
     });
 
-    it.each(['', 'Moon/Tycho', 'constructor'])('does not know "%s"', (name) => {
-        expect(isZone(name)).toBe(false);
-    });
+    it.each(['', 'Moon/Tycho', 'constructor', 'GMT+25:00', 'GMT+05:75'])(
+        'does not know "%s"',
+        (name) => {
+            expect(isZone(name)).toBe(false);
+        },
+    );
 });
 
 describe('hemisphereOf', () => {
