@@ -11,13 +11,15 @@ import { AndroidPicker, IosPicker } from './Picker';
 import { push } from './push';
 import { readRegion } from './region';
 import { tokenVault } from './tokenVault';
-import { transcriber } from './transcriber';
+import { createTranscriber } from './transcriber';
 import { widget } from './widget';
 
 export function createPhoneServices(serverUrl: string): Services {
+    const logError: Services['logError'] = (error, message) => console.error(message, error);
+
     return {
         server: { url: serverUrl, fetch },
-        logError: (error, message) => console.error(message, error),
+        logError,
         storage: AsyncStorage,
         tokenVault,
         readRegion,
@@ -25,7 +27,7 @@ export function createPhoneServices(serverUrl: string): Services {
         notifier,
         push,
         billing,
-        transcriber,
+        transcriber: createTranscriber(logError),
         widget,
         files,
         confirm,
