@@ -69,8 +69,11 @@ export const notifier: Notifier = {
             await Notifications.dismissAllNotificationsAsync();
         }),
 
+    // The library keeps the last tap until it is cleared. The one that starts the app can also
+    // arrive as an event, so taking every tap from there opens none twice.
     onOpen(handler) {
-        function open(response: Notifications.NotificationResponse | null) {
+        function openLastTapped() {
+            const response = Notifications.getLastNotificationResponse();
             const data = response?.notification.request.content.data;
             const target = reminderTargetSchema.safeParse(data).data;
             if (!target) return;
@@ -78,8 +81,8 @@ export const notifier: Notifier = {
             handler(target);
         }
 
-        open(Notifications.getLastNotificationResponse());
-        const subscription = Notifications.addNotificationResponseReceivedListener(open);
+        openLastTapped();
+        const subscription = Notifications.addNotificationResponseReceivedListener(openLastTapped);
         return () => subscription.remove();
     },
 };

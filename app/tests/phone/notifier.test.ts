@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { notifier } from '@/phone/notifier';
 
 const mockPending = new Map();
+const mockTaps = { last: null, listener: (_response) => {} };
 
 jest.mock('expo-notifications', () => ({
     AndroidImportance: { HIGH: 6 },
@@ -13,9 +14,12 @@ jest.mock('expo-notifications', () => ({
     getAllScheduledNotificationsAsync: async () => [...mockPending.values()],
     scheduleNotificationAsync: async (request) => mockPending.set(request.identifier, request),
     cancelScheduledNotificationAsync: async (identifier) => mockPending.delete(identifier),
-    getLastNotificationResponse: jest.fn(),
-    clearLastNotificationResponse: jest.fn(),
-    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+    getLastNotificationResponse: () => mockTaps.last,
+    clearLastNotificationResponse: () => (mockTaps.last = null),
+    addNotificationResponseReceivedListener(listener) {
+        mockTaps.listener = listener;
+        return { remove() {} };
+    },
 }));
 
 const reminder = (id: string) => ({
@@ -44,14 +48,43 @@ it('creates the Android channel before it asks for permission', async () => {
     );
 });
 
-it('reports the tap that started the app', () => {
-    const data = { lunationId: 'full-336' };
-    jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue({
-        notification: { request: { content: { data } } },
-    });
+describe('a tapped reminder', () => {
+    const target = { lunationId: 'full-336' };
+    const response = { notification: { request: { content: { data: target } } } };
     const handler = jest.fn();
 
-    notifier.onOpen(handler);
+    it('is opened when it started the app', () => {
+        mockTaps.last = response;
 
-    expect(handler).toHaveBeenCalledWith(data);
+        notifier.onOpen(handler);
+
+        expect(handler.mock.calls).toEqual([[target]]);
+    });
+
+    it('is opened while the app runs', () => {
+        notifier.onOpen(handler);
+
+        mockTaps.last = response;
+        mockTaps.listener(response);
+
+        expect(handler.mock.calls).toEqual([[target]]);
+    });
+
+    it('is opened once when its event arrives just after the app has started', () => {
+        mockTaps.last = response;
+        notifier.onOpen(handler);
+
+        mockTaps.listener(response);
+
+        expect(handler).toHaveBeenCalledTimes(1);
+    });
+
+    it('is not opened again for the next user who signs in', () => {
+        mockTaps.last = response;
+        notifier.onOpen(jest.fn());
+
+        notifier.onOpen(handler);
+
+        expect(handler).not.toHaveBeenCalled();
+    });
 });

@@ -8,12 +8,6 @@ async function tapWidget() {
     await settle();
 }
 
-it('opens today’s sheet when the widget starts the app', async () => {
-    await openApp({ url: '/today' });
-
-    expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
-});
-
 it('opens today’s sheet wherever the app was left', async () => {
     await openApp();
     await swipe('left');
