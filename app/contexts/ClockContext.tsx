@@ -1,5 +1,5 @@
 import { localDate, MINUTE_MS, type CalendarDate } from '@phaseleaf/astro';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createFormats, type Formats } from '@/services/clock/formats';
 import type { Region } from '@/services/ports/region';
 import { onForeground } from './appState';
@@ -17,23 +17,23 @@ export const useClock = () => useRequired(ClockContext);
 /** Changes every minute. */
 export const useNow = () => useRequired(NowContext);
 
-function clockIn(region: Region): Clock {
-    const today = localDate(new Date(), region.zone);
-    return { ...region, today, format: createFormats(region, today) };
-}
-
 /** Looks at the phone's date and settings as each minute starts, and on return to the foreground. */
 export function ClockProvider({ children }: { children: ReactNode }) {
     const { readRegion } = useServices();
-    const [clock, setClock] = useState(() => clockIn(readRegion()));
+    const [{ zone, locale, uses24Hours, firstWeekday }, setRegion] = useState(readRegion);
     const [now, setNow] = useState(() => new Date());
+    const today = localDate(now, zone);
+
+    const clock = useMemo(() => {
+        const region = { zone, locale, uses24Hours, firstWeekday };
+        return { ...region, today, format: createFormats(region, today) };
+    }, [zone, locale, uses24Hours, firstWeekday, today]);
 
     useEffect(() => {
         let timer: ReturnType<typeof setTimeout> | undefined;
 
         function check() {
-            const next = clockIn(readRegion());
-            setClock((known) => (JSON.stringify(known) === JSON.stringify(next) ? known : next));
+            setRegion(readRegion());
             setNow(new Date());
             clearTimeout(timer);
             timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
