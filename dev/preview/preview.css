@@ -22,3 +22,8 @@ textarea {
 textarea {
     field-sizing: content;
 }
+
+/* The browser's Switch paints its thumb teal when on, where a phone keeps `thumbColor`. */
+div:has(+ input[role='switch']:checked) {
+    background-color: #fff8e1 !important;
+}

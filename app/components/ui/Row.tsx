@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, corners, space, TOUCH_SIZE } from '@/theme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, space, TOUCH_SIZE } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -29,7 +29,7 @@ export function Row({ onPress, children, ...caption }: RowProps) {
 
 type SwitchRowProps = Caption & { value: boolean; onChange: (value: boolean) => void };
 
-/** The whole row is the switch. */
+/** The whole row takes the tap, and is what a screen reader knows as the switch. */
 export function SwitchRow({ value, onChange, ...caption }: SwitchRowProps) {
     return (
         <Tappable
@@ -39,8 +39,14 @@ export function SwitchRow({ value, onChange, ...caption }: SwitchRowProps) {
             style={styles.row}
         >
             <RowCaption {...caption} />
-            <View style={[styles.track, value && styles.trackOn]}>
-                <View style={[styles.thumb, value && styles.thumbOn]} />
+            <View aria-hidden style={styles.switch}>
+                <Switch
+                    value={value}
+                    onValueChange={onChange}
+                    trackColor={{ false: colors.fieldEdge, true: colors.goldDark }}
+                    ios_backgroundColor={colors.fieldEdge}
+                    thumbColor={colors.moonLight}
+                />
             </View>
         </Tappable>
     );
@@ -85,15 +91,5 @@ const styles = StyleSheet.create({
     },
     texts: { flexShrink: 1, paddingVertical: space.xs },
     controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
-    track: {
-        width: 46,
-        padding: 2,
-        borderRadius: corners.pill,
-        borderWidth: 1,
-        borderColor: colors.fieldEdge,
-        backgroundColor: colors.chip,
-    },
-    trackOn: { alignItems: 'flex-end', borderColor: colors.gold, backgroundColor: colors.gold },
-    thumb: { width: 22, height: 22, borderRadius: corners.pill, backgroundColor: colors.muted },
-    thumbOn: { backgroundColor: colors.onGold },
+    switch: { pointerEvents: 'none' },
 });
