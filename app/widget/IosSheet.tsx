@@ -125,7 +125,7 @@ export function IosSheet(props: Partial<IosSheetProps>, host: WidgetEnvironment)
     const isSmall = host.widgetFamily === 'systemSmall';
     const { illumination, waxing, hemisphere } = sheet.moon;
     const moonSize = isSmall ? 36 : 46;
-    const turn = rotationEffect(hemisphere === 'south' ? 180 : 0);
+    const rotation = rotationEffect(hemisphere === 'south' ? 180 : 0);
     const light = (isLit: boolean) => foregroundStyle(isLit ? colors.moonLight : colors.moonDark);
 
     // A lit half and a dark half, with the terminator's ellipse laid over both.
@@ -135,7 +135,7 @@ export function IosSheet(props: Partial<IosSheetProps>, host: WidgetEnvironment)
             size={moonSize}
             modifiers={[
                 environment('colorScheme', 'light'),
-                turn,
+                rotation,
                 frame({ width: moonSize, height: moonSize }),
             ]}
         />
@@ -146,7 +146,7 @@ export function IosSheet(props: Partial<IosSheetProps>, host: WidgetEnvironment)
                 padding({ all: 1 }),
                 background(colors.fieldEdge),
                 clipShape('circle'),
-                turn,
+                rotation,
             ]}
         >
             <HStack spacing={0} modifiers={[clipShape('circle')]}>

@@ -74,7 +74,7 @@ describe('the moon', () => {
         expect({ left, middle, right }).toEqual(expected);
     });
 
-    it.each(['fullColor', 'accented'] as const)('is turned round in Sydney when %s', (mode) => {
+    it.each(['fullColor', 'accented'] as const)('is upside down in Sydney when %s', (mode) => {
         const drawn = draw(propsOn('2027-03-11', 'Australia/Sydney'), {
             widgetRenderingMode: mode,
         });
