@@ -8,6 +8,7 @@ import { BODY_LIMIT, TITLE_LIMIT } from '@/services/entries/checkDraft';
 import type { Draft } from '@/services/entries/draft';
 import { space } from '@/theme';
 import { CalendarHint } from '../calendar/CalendarHint';
+import { KeptWordsList } from './KeptWordsList';
 import { TimingFields } from './TimingFields';
 
 type Props = { initial: Draft };
@@ -67,6 +68,11 @@ export function EntryForm({ initial }: Props) {
                 value={draft.body}
                 onChangeText={(body) => edit({ ...draft, body })}
                 error={errorFor('body', BODY_LIMIT)}
+            />
+            <KeptWordsList
+                entryId={draft.id}
+                shown={draft}
+                onUse={(words) => edit({ ...draft, ...words })}
             />
             {!isNew && (
                 <Button

@@ -13,6 +13,7 @@ import type { StorageServices } from '../services';
 import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
+import { draftToVersion2 } from '../storage/upgrades/draftToVersion2';
 import { entrySchema, spanOf, storedTextSchema, type Entry } from './entry';
 import { timedSpan, type Span } from './span';
 
@@ -44,7 +45,7 @@ type Timing = z.infer<typeof timingSchema>;
 /** The editor's fields as they stand, valid or not. A note's date is `startDate`. */
 export type Draft = z.infer<typeof draftSchema>;
 
-export const draftFormat: Format<Draft> = { schema: draftSchema, upgrades: [] };
+export const draftFormat: Format<Draft> = { schema: draftSchema, upgrades: [draftToVersion2] };
 
 export function createDraftStore(services: StorageServices, userId: string): RecordStore<Draft> {
     return createRecordStore(services, { name: userKey(userId, 'draft'), format: draftFormat });

@@ -1,14 +1,29 @@
 import { z } from 'zod';
 import type { Format } from '../storage/format';
+import { entryToVersion2 } from '../storage/upgrades/entryToVersion2';
 import { dateSchema, isSameSpan, momentSchema, spanSchema, wholeDay, type Span } from './span';
 
 /** Far above what the editor accepts, because text from a calendar or an import is never cut. */
 export const storedTextSchema = z.string().max(100_000);
 
+const keptWordsSchema = z.object({
+    title: storedTextSchema,
+    body: storedTextSchema,
+    /** `replacedBy…`: they were the entry's own. `from…`: they arrived, and the entry's own stayed. */
+    reason: z.enum(['replacedByCalendar', 'replacedByImport', 'fromCalendar', 'fromImport']),
+    at: momentSchema,
+});
+
+/** A title and details that lost when two copies of an entry met. */
+export type KeptWords = z.infer<typeof keptWordsSchema>;
+
+export type Words = Pick<KeptWords, 'title' | 'body'>;
+
 const common = {
     id: z.uuid(),
     title: storedTextSchema,
     body: storedTextSchema,
+    keptWords: z.array(keptWordsSchema),
     createdAt: momentSchema,
     updatedAt: momentSchema,
 };
@@ -22,7 +37,7 @@ export type Entry = z.infer<typeof entrySchema>;
 export type Note = Extract<Entry, { type: 'note' }>;
 export type Appointment = Extract<Entry, { type: 'appointment' }>;
 
-export const entryFormat: Format<Entry> = { schema: entrySchema, upgrades: [] };
+export const entryFormat: Format<Entry> = { schema: entrySchema, upgrades: [entryToVersion2] };
 
 export const contentSchema = z.object({
     title: storedTextSchema,

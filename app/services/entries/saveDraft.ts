@@ -1,6 +1,7 @@
 import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
 import { contentOf, spanOf, type Entry } from './entry';
 import type { EntryStore } from './entryStore';
+import { covers } from './keptWords';
 import { mergeInto } from './merge';
 import { timedSpan, type Span } from './span';
 
@@ -21,6 +22,7 @@ function entryOf(draft: Draft, current: Entry | undefined): Entry {
         id: draft.id,
         title: draft.title.trim(),
         body: draft.body,
+        keptWords: current?.keptWords.filter((words) => !covers(draft, words)) ?? [],
         createdAt: current?.createdAt ?? now,
         updatedAt: now,
     };

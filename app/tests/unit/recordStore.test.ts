@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 it('keeps each entry under its own key, with the format’s version', async () => {
     expect(JSON.parse(await storage.getItem(`user:ana:entry:${good.id}`))).toEqual({
-        version: 1,
+        version: 2,
         record: good,
     });
 });

@@ -1,0 +1,3 @@
+export function entryToVersion2(entry: unknown) {
+    return { ...(entry as object), keptWords: [] };
+}
