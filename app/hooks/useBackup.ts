@@ -3,13 +3,15 @@ import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { readBackup, SIZE_LIMIT_MB, writeBackup } from '@/services/backup/backupFile';
+import { BackupRefused, readBackup, writeBackup } from '@/services/backup/backupFile';
+import { importSummary, refusalMessage } from '@/services/backup/backupWording';
 import { collectWriting, mergeWriting } from '@/services/backup/transfer';
+import { NotRead } from '@/services/storage/recordStore';
 import { useTask } from './useTask';
 
 export function useBackup() {
     const { t } = useTranslation();
-    const { files } = useServices();
+    const { files, logError } = useServices();
     const { today } = useClock();
     const diary = useDiary();
     const showNotice = useShowNotice();
@@ -21,18 +23,19 @@ export function useBackup() {
     async function importFile() {
         const file = await files.pick();
         if (!file) return;
-        const read = await readBackup(file);
-        if ('refusal' in read) {
-            return showNotice(
-                t(`backup.refusal.${read.refusal}`, { limit: SIZE_LIMIT_MB, place: read.place }),
-            );
-        }
-        showNotice(t('backup.imported', { count: await mergeWriting(diary, read) }));
+        showNotice(importSummary(await mergeWriting(diary, await readBackup(file))));
         diary.refresh();
     }
 
+    const explain = (action: 'export' | 'import') => (error: unknown) => {
+        if (error instanceof BackupRefused) return showNotice(refusalMessage(error));
+        if (error instanceof NotRead) return showNotice(t(`backup.notRead.${action}`));
+        logError(error, `The ${action} failed`);
+        showNotice(t(`backup.failed.${action}`));
+    };
+
     return {
-        exporting: useTask(() => exportFile().catch(() => showNotice(t('backup.exportFailed')))),
-        importing: useTask(() => importFile().catch(() => showNotice(t('backup.importFailed')))),
+        exporting: useTask(() => exportFile().catch(explain('export'))),
+        importing: useTask(() => importFile().catch(explain('import'))),
     };
 }

@@ -1,61 +1,119 @@
 import { z } from 'zod';
-import { entrySchema } from '../entries/entry';
-import { reflectionSchema } from '../moon/reflections';
+import { TITLE_LIMIT } from '../entries/checkDraft';
+import { draftFormat, type Draft } from '../entries/draft';
+import { entryFormat, type Entry } from '../entries/entry';
+import { reflectionFormat, type Reflection } from '../moon/reflections';
 import type { PickedFile } from '../ports/files';
+import { upgrade, versionOf, type Format } from '../storage/format';
 import { parseJson } from '../storage/parseJson';
 
-const FORMAT = 'phaseleaf-backup';
-const VERSION = 1;
+const FILE_TYPE = 'phaseleaf-backup';
+const FILE_VERSION = 2;
 
 export const SIZE_LIMIT_MB = 50;
+const SIZE_LIMIT = SIZE_LIMIT_MB * 1_000_000;
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
+export type Writing = { entries: Entry[]; reflections: Reflection[]; drafts: Draft[] };
 
-const writingSchema = z.object({
-    entries: z.array(entrySchema),
-    reflections: z.array(reflectionSchema),
+type ListName = keyof Writing;
+
+type Reason =
+    | 'tooLargeToExport'
+    | 'tooLarge'
+    | 'notOurs'
+    | 'notUtf8'
+    | 'damaged'
+    | 'damagedRecord'
+    | 'badDate'
+    | 'newerVersion';
+
+/** Which record is damaged. The first of its list is number 1. */
+type Place = { list: ListName; number: number; title?: string };
+
+export class BackupRefused extends Error {
+    readonly reason: Reason;
+    readonly place?: Place;
+
+    constructor(reason: Reason, place?: Place) {
+        super(reason);
+        this.reason = reason;
+        this.place = place;
+    }
+}
+
+const headerSchema = z.looseObject({
+    format: z.literal(FILE_TYPE),
+    version: z.int().positive(),
 });
 
-export type Writing = z.infer<typeof writingSchema>;
+const listsSchema = z.object({
+    /** The version of each list's records. A file of version 1 has neither this nor drafts. */
+    recordVersions: z.record(z.string(), z.int().positive()).default({}),
+    entries: z.array(z.unknown()),
+    reflections: z.array(z.unknown()),
+    drafts: z.array(z.unknown()).default([]),
+});
 
-type Refused = {
-    refusal: 'tooLarge' | 'notOurs' | 'notUtf8' | 'damaged' | 'badValue' | 'newerVersion';
-    /** Where the bad value is, such as `entries[3].date`. */
-    place?: string;
-};
+const titledSchema = z.object({ title: z.string().min(1).max(TITLE_LIMIT) });
+
+const DATE_FIELDS: unknown[] = ['date', 'span', 'moment', 'createdAt', 'updatedAt'];
 
 export function writeBackup(writing: Writing): string {
-    return JSON.stringify({ format: FORMAT, version: VERSION, ...writing }, null, 2);
+    const recordVersions: Record<ListName, number> = {
+        entries: versionOf(entryFormat),
+        reflections: versionOf(reflectionFormat),
+        drafts: versionOf(draftFormat),
+    };
+    const file = { format: FILE_TYPE, version: FILE_VERSION, recordVersions, ...writing };
+    const text = JSON.stringify(file, null, 2);
+    if (new TextEncoder().encode(text).length > SIZE_LIMIT)
+        throw new BackupRefused('tooLargeToExport');
+    return text;
 }
 
 /** Checks the whole file, so that a refused one changes nothing. */
-export async function readBackup(file: PickedFile): Promise<Writing | Refused> {
-    if (file.size > SIZE_LIMIT_MB * 1_000_000) return { refusal: 'tooLarge' };
+export async function readBackup(file: PickedFile): Promise<Writing> {
+    if (file.size > SIZE_LIMIT) throw new BackupRefused('tooLarge');
+    const lists = listsIn(decodeUtf8(await file.bytes()));
 
-    const text = decodeUtf8(await file.bytes());
-    if (text === null) return { refusal: 'notUtf8' };
-    if (!text.includes(FORMAT)) return { refusal: 'notOurs' };
+    function read<T>(list: ListName, format: Format<T>): T[] {
+        const version = lists.recordVersions[list] ?? 1;
+        if (version > versionOf(format)) throw new BackupRefused('newerVersion');
+        return lists[list].map((record, index) => {
+            try {
+                return upgrade(format, version, record);
+            } catch (error) {
+                const title = titledSchema.safeParse(record).data?.title;
+                throw new BackupRefused(causeOf(error), { list, number: index + 1, title });
+            }
+        });
+    }
 
-    const json = parseJson(text);
-    if (json === undefined) return { refusal: 'damaged' };
-    const header = headerSchema.safeParse(json);
-    if (!header.success) return refuseValue(header.error);
-    if (header.data.version > VERSION) return { refusal: 'newerVersion' };
-
-    const writing = writingSchema.safeParse(json);
-    return writing.success ? writing.data : refuseValue(writing.error);
+    return {
+        entries: read('entries', entryFormat),
+        reflections: read('reflections', reflectionFormat),
+        drafts: read('drafts', draftFormat),
+    };
 }
 
-function refuseValue({ issues: [{ path }] }: z.ZodError): Refused {
-    return path.length === 0
-        ? { refusal: 'notOurs' }
-        : { refusal: 'badValue', place: z.core.toDotPath(path) };
+function causeOf(error: unknown): Reason {
+    const field = error instanceof z.ZodError && error.issues[0].path[0];
+    return DATE_FIELDS.includes(field) ? 'badDate' : 'damagedRecord';
 }
 
-function decodeUtf8(bytes: Uint8Array): string | null {
+function listsIn(text: string) {
+    if (!text.includes(FILE_TYPE)) throw new BackupRefused('notOurs');
+    const header = headerSchema.safeParse(parseJson(text)).data;
+    if (header && header.version > FILE_VERSION) throw new BackupRefused('newerVersion');
+    const lists = listsSchema.safeParse(header).data;
+    if (!lists) throw new BackupRefused('damaged');
+    return lists;
+}
+
+function decodeUtf8(bytes: Uint8Array): string {
     try {
         return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     } catch {
-        return null;
+        throw new BackupRefused('notUtf8');
     }
 }

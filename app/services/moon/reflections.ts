@@ -6,11 +6,12 @@ import type { StorageServices } from '../services';
 import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
+import { reflectionToVersion2 } from '../storage/upgrades/reflectionToVersion2';
 import { pieceFor } from './dayTexts';
 
 export const REFLECTION_LIMIT = 2000;
 
-export const reflectionSchema = z.object({
+const reflectionSchema = z.object({
     /** The lunation's id. */
     id: z.string().regex(/^(new|full)--?\d{1,4}$/),
     kind: z.enum(['new', 'full']),
@@ -19,6 +20,8 @@ export const reflectionSchema = z.object({
     /** The questions as they were worded when they were answered. */
     questions: z.tuple([storedTextSchema, storedTextSchema]).readonly(),
     text: storedTextSchema,
+    /** What a new moon's writer carries to the full moon. Empty if there is none. */
+    line: storedTextSchema,
     updatedAt: momentSchema,
 });
 
@@ -26,7 +29,10 @@ export type Reflection = z.infer<typeof reflectionSchema>;
 
 export type ReflectionStore = RecordStore<Reflection>;
 
-export const reflectionFormat: Format<Reflection> = { schema: reflectionSchema, upgrades: [] };
+export const reflectionFormat: Format<Reflection> = {
+    schema: reflectionSchema,
+    upgrades: [reflectionToVersion2],
+};
 
 export function createReflectionStore(services: StorageServices, userId: string): ReflectionStore {
     return createRecordStore(services, {
@@ -43,6 +49,7 @@ export function saveReflection(store: ReflectionStore, lunation: Lunation, text:
         moment: lunation.moment.toISOString(),
         questions: current?.questions ?? pieceFor(lunation).questions,
         text,
+        line: current?.line ?? '',
         updatedAt: new Date().toISOString(),
     }));
 }

@@ -153,4 +153,6 @@ export function createRecordStore<T extends { id: string }>(
 }
 
 /** What was asked for needs records that storage would not give up. The cause has been logged. */
-export class NotRead extends Error {}
+export class NotRead extends Error {
+    message = 'Some records could not be read.';
+}

@@ -4,6 +4,7 @@ import { timedSpan } from '@/services/entries/span';
 const common = () => ({
     id: randomUUID(),
     body: '',
+    keptWords: [],
     createdAt: '2027-03-01T12:00:00.000Z',
     updatedAt: '2027-03-01T12:00:00.000Z',
 });
@@ -34,6 +35,7 @@ export function aReflection(fields = {}) {
         moment: '2027-03-22T10:44:00.000Z',
         questions: ['What was asked first?', 'What was asked second?'],
         text: 'I said yes again.',
+        line: '',
         updatedAt: '2027-03-22T20:00:00.000Z',
         ...fields,
     } as const;

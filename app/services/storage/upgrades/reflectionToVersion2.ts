@@ -1,0 +1,3 @@
+export function reflectionToVersion2(reflection: unknown) {
+    return { ...(reflection as object), line: '' };
+}
