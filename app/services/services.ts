@@ -17,6 +17,8 @@ import type { Widget } from './ports/widget';
 export type Services = {
     server: Server;
     logError: LogError;
+    /** The latest failures as text, newest first. It is empty when there are none. */
+    readErrorLog: () => Promise<string>;
     storage: KeyValueStorage;
     tokenVault: TokenVault;
     readRegion: () => Region;

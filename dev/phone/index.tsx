@@ -1,4 +1,5 @@
 import { createStandInBilling } from '@phaseleaf/dev-stand-ins/billing';
+import { alsoPrinting } from '@phaseleaf/dev-stand-ins/logError';
 import { createStandInPush } from '@phaseleaf/dev-stand-ins/push';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -9,8 +10,11 @@ import { registerWidgetTask } from '@/phone/widget';
 // The dev server runs on the computer that serves this bundle.
 const computer = Constants.expoConfig?.hostUri?.split(':')[0];
 
+const phone = createPhoneServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${computer}:8080`);
+
 const services = {
-    ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${computer}:8080`),
+    ...phone,
+    logError: alsoPrinting(phone.logError),
     billing: createStandInBilling(),
     push: createStandInPush(),
 };

@@ -1,5 +1,6 @@
 import { createStandInBilling } from '@phaseleaf/dev-stand-ins/billing';
 import { createStandInCalendar } from '@phaseleaf/dev-stand-ins/calendar';
+import { alsoPrinting } from '@phaseleaf/dev-stand-ins/logError';
 import { createStandInNotifier } from '@phaseleaf/dev-stand-ins/notifier';
 import { createStandInPush } from '@phaseleaf/dev-stand-ins/push';
 import { createStandInTokenVault } from '@phaseleaf/dev-stand-ins/tokenVault';
@@ -9,14 +10,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { readRegion } from '@/phone/region';
+import { createErrorLog } from '@/services/errorLog/errorLog';
 import type { Services } from '@/services/services';
 import { browserFiles } from './browserFiles';
 import { DragPager } from './DragPager';
 import './preview.css';
 
+const errorLog = createErrorLog(AsyncStorage, 'the preview');
+
 const services: Services = {
     server: { url: process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8080`, fetch },
-    logError: (error, message) => console.error(message, error),
+    logError: alsoPrinting(errorLog.logError),
+    readErrorLog: errorLog.readErrorLog,
     storage: AsyncStorage,
     tokenVault: createStandInTokenVault(AsyncStorage),
     readRegion,

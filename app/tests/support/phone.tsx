@@ -13,6 +13,7 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { phoneCalendar } from '@/phone/calendar';
 import { Pager } from '@/phone/Pager';
 import { createAccount } from '@/services/account/account';
+import { createErrorLog } from '@/services/errorLog/errorLog';
 import { allowLogged, logError } from './errorLog';
 import { systemCalendar } from './fakeExpoCalendar';
 import { createNetwork } from './network';
@@ -40,9 +41,14 @@ export async function createPhone({
 
     const backend = await createDevServer();
     const network = createNetwork(backend);
+    const errorLog = createErrorLog(createMemoryStorage(), 'a test');
     const services = {
         server: { url: '', fetch: network.fetch },
-        logError,
+        logError(error: unknown, message: string) {
+            logError(error, message);
+            errorLog.logError(error, message);
+        },
+        readErrorLog: errorLog.readErrorLog,
         tokenVault: createStandInTokenVault(createMemoryStorage()),
         push: createStandInPush(),
         billing: createStandInBilling(),
