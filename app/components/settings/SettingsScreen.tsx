@@ -5,8 +5,9 @@ import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Row, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { AccountCard } from './AccountCard';
 import { CalendarSettings } from '../calendar/CalendarSettings';
+import { AccountCard } from './AccountCard';
+import { ErrorLogRow } from './ErrorLogRow';
 import { ReminderSwitch } from './ReminderSwitch';
 import { WritingSettings } from './WritingSettings';
 
@@ -51,6 +52,7 @@ export function SettingsScreen() {
                         title={t('settings.credits')}
                         onPress={() => router.navigate('/credits')}
                     />
+                    <ErrorLogRow />
                     <Row icon="log-out" title={t('settings.signOut')} onPress={signOut} />
                 </Card>
             </Section>

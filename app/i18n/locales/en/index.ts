@@ -4,6 +4,7 @@ import backup from './backup.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import entries from './entries.json';
+import errorLog from './errorLog.json';
 import friends from './friends.json';
 import month from './month.json';
 import moon from './moon.json';
@@ -20,6 +21,7 @@ export const en = {
     ...calendar,
     ...common,
     ...entries,
+    ...errorLog,
     ...friends,
     ...month,
     ...moon,
