@@ -30,6 +30,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
         ...dependencies,
         logError: (error, message) => server.log.error({ err: error }, message),
     });
+    await services.migrateCounters();
 
     server.setValidatorCompiler(validateInput);
     server.setSerializerCompiler(serializerCompiler);

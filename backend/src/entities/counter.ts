@@ -1,7 +1,8 @@
-/** Names one count: of what, for whom, and in the period that ends when. */
-export type Counter = {
+/** What is counted, and for whom. */
+export type CounterKey = {
     name: string;
-    /** An e-mail address, or the keyed hash of a client's network address. */
+    /** A keyed hash, so that a count can outlive an account without naming anyone. */
     subject: string;
-    expiresAt: Date;
 };
+
+export type Counter = CounterKey & { expiresAt: Date };

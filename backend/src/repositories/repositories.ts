@@ -1,7 +1,7 @@
 import type { ReadingKind } from '@phaseleaf/contract';
 import type { Account } from '../entities/account';
 import type { StoredAsk } from '../entities/ask';
-import type { Counter } from '../entities/counter';
+import type { Counter, CounterKey } from '../entities/counter';
 import type { Friendship, FriendshipStatus, InviteResult } from '../entities/friendship';
 import type { Purchase } from '../entities/purchase';
 import type { CachedReading } from '../entities/reading';
@@ -38,6 +38,10 @@ export type CounterRepository = {
     /** Adds one and gives true, unless the count has reached `max`. */
     increment(counter: Counter, max: number): Promise<boolean>;
     decrement(counter: Counter): Promise<void>;
+    /** The sum of the key's counts that have not expired. */
+    total(key: CounterKey, now: Date): Promise<number>;
+    /** Moves each count whose subject holds an e-mail address to that subject's hash. */
+    hashAddresses(hashOf: (subject: string) => string): Promise<void>;
 };
 
 export type PurchaseRepository = {

@@ -1,4 +1,6 @@
+import type { Counter } from '../entities/counter';
 import type { Dependencies } from './dependencies';
+import { keyedHash } from './hashes';
 import type { Refusal } from './refusal';
 
 export type Quota = {
@@ -11,12 +13,29 @@ export type Quota = {
 
 export type QuotaService = ReturnType<typeof createQuotaService>;
 
-export function createQuotaService({ repositories: { counters }, clock }: Dependencies) {
-    /** Counts one use, or throws the quota's refusal. */
-    async function take({ name, max, periodMs, refusal }: Quota, subject: string) {
+export function createQuotaService({
+    repositories: { counters },
+    clock,
+    authSecret,
+}: Dependencies) {
+    const hashOf = (subject: string) => keyedHash(authSecret, subject);
+
+    function currentCounter({ name, periodMs }: Quota, subject: string): Counter {
         const period = Math.floor(clock().getTime() / periodMs);
-        const counter = { name, subject, expiresAt: new Date((period + 1) * periodMs) };
-        if (!(await counters.increment(counter, max))) throw refusal(counter.expiresAt);
+        return { name, subject: hashOf(subject), expiresAt: new Date((period + 1) * periodMs) };
+    }
+
+    /** Throws the quota's refusal if it is used up. Counts nothing. */
+    async function requireRoom(quota: Quota, subject: string): Promise<void> {
+        const counter = currentCounter(quota, subject);
+        const used = await counters.total(counter, clock());
+        if (used >= quota.max) throw quota.refusal(counter.expiresAt);
+    }
+
+    /** Counts one use, or throws the quota's refusal. */
+    async function take(quota: Quota, subject: string) {
+        const counter = currentCounter(quota, subject);
+        if (!(await counters.increment(counter, quota.max))) throw quota.refusal(counter.expiresAt);
         return { giveBack: () => counters.decrement(counter) };
     }
 
@@ -31,5 +50,11 @@ export function createQuotaService({ repositories: { counters }, clock }: Depend
         }
     }
 
-    return { take, spendOn };
+    /**
+     * A database of the first release counts by plain e-mail address. Hashing those needs the
+     * secret, so it cannot be one of the SQL migrations.
+     */
+    const migrateCounters = () => counters.hashAddresses(hashOf);
+
+    return { requireRoom, take, spendOn, migrateCounters };
 }

@@ -31,6 +31,7 @@ export function createServices(dependencies: Dependencies) {
         profiles: createProfileService(dependencies, plans, friends),
         readings: createReadingService(dependencies, plans),
         sessions: createSessionService(dependencies),
+        migrateCounters: quotas.migrateCounters,
         checkHealth: () => dependencies.repositories.ping(),
     };
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import released from '../fixtures/first-release/replies.json';
 import { createScratchDatabase, runSql, type ScratchDatabase } from '../support/scratchDatabase';
 import { createTestApi, refusal, type TestApi } from '../support/testApi';
+import { dumpTables } from '../support/testDatabase';
 
 const DUMP = readFileSync(join(__dirname, '../fixtures/first-release/database.sql'), 'utf8');
 
@@ -75,4 +76,8 @@ it('remembers that the day’s asks are used', async () => {
 
 it('remembers that the day’s invites are used', async () => {
     expect(await as('eli').invite('ivy@example.com')).toMatchObject(refusal(429, 'invite_limit'));
+});
+
+it('keeps the counts without the addresses', async () => {
+    expect((await dumpTables(database)).counters).not.toContain('@');
 });

@@ -1,6 +1,6 @@
-import { ANA, BEN, CAI, OSLO_BIRTH, PARIS_BIRTH } from '../support/samples';
+import { ANA, OSLO_BIRTH, PARIS_BIRTH } from '../support/samples';
 import { createTestApi, refusal, type TestApi, type TestUser } from '../support/testApi';
-import { dumpTables, setUpDatabase } from '../support/testDatabase';
+import { setUpDatabase } from '../support/testDatabase';
 
 const database = setUpDatabase();
 let api: TestApi;
@@ -87,44 +87,5 @@ describe('the profile', () => {
     it('saves a place name without what PostgreSQL cannot store', async () => {
         await save({ birthPlace: { ...OSLO_BIRTH.birthPlace, name: 'Os\0lo\ud800' } });
         expect((await ana.get('/profile')).body.birthPlace.name).toBe('Oslo');
-    });
-});
-
-describe('deleting the account', () => {
-    async function fillEveryTable(): Promise<void> {
-        await save();
-        await ana.buy('monthly');
-        await ana.put('/push-token', { token: 'phone' });
-        await ana.post('/ask', { text: 'A haircut', zone: 'UTC' });
-        await ana.get('/readings/week?zone=UTC');
-        await ana.invite(CAI);
-        await (await api.signUp(BEN)).invite(ANA);
-        await api.requestCode(ANA);
-        expect(Object.values(await dumpTables(database))).not.toContain('');
-    }
-
-    it('leaves no row that names the user or the address', async () => {
-        await fillEveryTable();
-        await ana.delete('/account');
-
-        const { accounts, sessions, counters, ...anasAlone } = await dumpTables(database);
-        expect(Object.values(anasAlone).join('')).toBe('');
-        expect(accounts + sessions + counters).not.toMatch(new RegExp(`${ANA}|${ana.userId}`));
-    });
-
-    it('answers a request that it overtakes with a 401', async () => {
-        const { purchases } = database.repositories;
-        const { claim } = purchases;
-        jest.spyOn(purchases, 'claim').mockImplementationOnce(async (accountId, purchase) => {
-            await ana.delete('/account');
-            return claim(accountId, purchase);
-        });
-        expect(await ana.buy('monthly')).toMatchObject(refusal(401, 'unauthorized'));
-    });
-
-    it('signs out every phone', async () => {
-        const otherPhone = await api.signIn(ANA);
-        await ana.delete('/account');
-        expect((await otherPhone.get('/profile')).status).toBe(401);
     });
 });

@@ -56,7 +56,6 @@ describe.each([
 
         it('is removed with everything that names it', async () => {
             await store.codes.save(CODE);
-            await store.counters.increment(COUNTER, 1);
             await store.purchases.claim(ana.id, PURCHASE);
             await store.readings.save({ ...READING, accountId: ana.id });
             await invite(ANA, CAI);
@@ -65,7 +64,6 @@ describe.each([
             await store.accounts.remove(ana);
 
             expect(await store.codes.countAttempt(ANA)).toBeNull();
-            expect(await store.counters.increment(COUNTER, 1)).toBe(true);
             expect(await store.purchases.listOf(ana.id)).toEqual([]);
             expect(await store.readings.find(ana.id, 'week')).toBeNull();
             expect(await store.friendships.listOf(ANA)).toEqual([]);
@@ -103,6 +101,20 @@ describe.each([
             await countUpTo(20);
             await store.counters.decrement(COUNTER);
             expect(await countUpTo(20)).toBe(1);
+        });
+
+        it('leaves an expired count out of its total', async () => {
+            await countUpTo(3);
+            await store.counters.increment({ ...COUNTER, expiresAt: NOW }, 1);
+            expect(await store.counters.total(COUNTER, NOW)).toBe(3);
+        });
+
+        it('moves from an address to its hash once, however many instances start', async () => {
+            const hashed = { ...COUNTER, subject: 'hash' };
+            await countUpTo(3);
+            await store.counters.increment(hashed, 1);
+            await inParallel(4, () => store.counters.hashAddresses(() => 'hash'));
+            expect(await store.counters.total(hashed, NOW)).toBe(4);
         });
     });
 

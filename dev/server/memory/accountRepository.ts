@@ -38,7 +38,6 @@ export function accountRepository(store: Store): AccountRepository {
                 removeWhere<{ accountId: string }>(table, ({ accountId }) => accountId === id);
             }
             removeWhere(store.friendships, (row) => row.inviter === email || row.invitee === email);
-            removeWhere(store.counters, ({ subject }) => subject === email);
             store.codes.delete(email);
         },
     };

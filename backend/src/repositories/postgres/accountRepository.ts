@@ -1,6 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { AccountRepository } from '../repositories';
-import { accounts, codes, counters, friendships } from './tables';
+import { accounts, codes, friendships } from './tables';
 import { inTransaction, type Database } from './transaction';
 
 export function accountRepository(db: Database): AccountRepository {
@@ -30,7 +30,6 @@ export function accountRepository(db: Database): AccountRepository {
                 // These can name an address that has no account, so no foreign key removes them.
                 await tx.delete(friendships).where(eq(friendships.invitee, email));
                 await tx.delete(codes).where(eq(codes.email, email));
-                await tx.delete(counters).where(eq(counters.subject, email));
             });
         },
     };
