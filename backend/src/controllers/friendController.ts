@@ -1,8 +1,8 @@
 import { friendListSchema, friendParamsSchema, inviteRequestSchema } from '@phaseleaf/contract';
 import type { Controller } from './controller';
-import { limitClient } from './guards';
+import { clientOf } from './guards';
 
-export const friendController: Controller = async (server, { clientLimits, friends, invites }) => {
+export const friendController: Controller = async (server, { friends, invites }) => {
     server.get('/friends', {
         schema: { response: { 200: friendListSchema } },
         handler: async ({ caller }) => ({ friends: await friends.list(caller.account) }),
@@ -10,9 +10,8 @@ export const friendController: Controller = async (server, { clientLimits, frien
 
     server.post('/friends/invite', {
         schema: { body: inviteRequestSchema },
-        preHandler: limitClient(clientLimits, 'invite'),
-        async handler({ caller, body }, reply) {
-            await invites.send(caller.account, body.email);
+        async handler(request, reply) {
+            await invites.send(request.caller.account, request.body.email, clientOf(request));
             return reply.code(204).send();
         },
     });

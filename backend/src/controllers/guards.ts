@@ -1,6 +1,5 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
-import type { LimitedAction } from '../services/clientLimitService';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../services/refusal';
 import type { Services } from '../services/services';
 import type { Caller } from '../services/sessionService';
@@ -34,6 +33,6 @@ export function requireSession(scope: FastifyInstance, sessions: Services['sessi
 }
 
 /** `normalizeIP` makes one client of an IPv6 /64, since one machine can use all of it. */
-export function limitClient(clientLimits: Services['clientLimits'], action: LimitedAction) {
-    return async ({ ip }: { ip: string }) => clientLimits.count(action, normalizeIP(ip));
+export function clientOf(request: FastifyRequest): string {
+    return normalizeIP(request.ip);
 }

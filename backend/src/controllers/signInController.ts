@@ -1,23 +1,22 @@
 import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@phaseleaf/contract';
 import type { Controller } from './controller';
-import { limitClient } from './guards';
+import { clientOf } from './guards';
 
-export const signInController: Controller = async (server, { clientLimits, codes, sessions }) => {
+export const signInController: Controller = async (server, { codes, sessions }) => {
     server.post('/auth/code', {
         schema: { body: codeRequestSchema },
-        preHandler: limitClient(clientLimits, 'code'),
-        async handler({ body }, reply) {
-            await codes.send(body.email);
+        async handler(request, reply) {
+            await codes.send(request.body.email, clientOf(request));
             return reply.code(204).send();
         },
     });
 
     server.post('/auth/verify', {
         schema: { body: verifyRequestSchema, response: { 200: sessionSchema } },
-        preHandler: limitClient(clientLimits, 'verify'),
-        async handler({ body }) {
-            await codes.redeem(body.email, body.code);
-            return sessions.start(body.email);
+        async handler(request) {
+            const { email, code } = request.body;
+            await codes.redeem(email, code, clientOf(request));
+            return sessions.start(email);
         },
     });
 };

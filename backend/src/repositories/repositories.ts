@@ -16,10 +16,10 @@ export type AccountRepository = {
 };
 
 export type CodeRepository = {
-    /** Replaces the address's earlier code. */
+    /** Replaces the code that the same client asked for earlier for that address. */
     save(code: SignInCode): Promise<void>;
-    /** Gives the code with this attempt already counted. */
-    countAttempt(email: string): Promise<SignInCode | null>;
+    /** The address's codes that have not expired, newest first. */
+    listLive(email: string, now: Date): Promise<SignInCode[]>;
     /** Removes the code. True for only one caller. */
     use(code: SignInCode): Promise<boolean>;
 };

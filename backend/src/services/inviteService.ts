@@ -1,21 +1,13 @@
-import { DAY_MS } from '@phaseleaf/astro';
 import { randomUUID } from 'node:crypto';
 import type { Account } from '../entities/account';
 import type { Friendship } from '../entities/friendship';
 import type { Dependencies } from './dependencies';
+import { CLIENT_REQUESTS, INVITES_MADE } from './limits';
 import type { MailService } from './mailService';
 import type { PushService } from './pushService';
-import type { Quota, QuotaService } from './quotaService';
+import type { QuotaService } from './quotaService';
 import { Refusal } from './refusal';
 import { requireBirthData } from './requireBirthData';
-
-const INVITES: Quota = {
-    name: 'invites',
-    max: 20,
-    periodMs: DAY_MS,
-    refusal: () =>
-        new Refusal('invite_limit', 'You have used today’s invites. Try again in a day.'),
-};
 
 export function createInviteService(
     { repositories: { friendships } }: Dependencies,
@@ -51,14 +43,15 @@ export function createInviteService(
     }
 
     return {
-        async send(account: Account, invitee: string): Promise<void> {
+        async send(account: Account, invitee: string, client: string): Promise<void> {
+            await quotas.take(CLIENT_REQUESTS.invite, client);
             const inviter = account.email;
             if (invitee === inviter) {
                 throw new Refusal('own_email', 'That is your own address. Try a friend’s.');
             }
             requireBirthData(account);
             const invite: Friendship = { id: randomUUID(), inviter, invitee, status: 'pending' };
-            await quotas.spendOn(INVITES, inviter, () => place(invite));
+            await quotas.spendOn(INVITES_MADE, inviter, () => place(invite));
         },
     };
 }

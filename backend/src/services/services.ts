@@ -1,5 +1,4 @@
 import { createAskService } from './askService';
-import { createClientLimitService } from './clientLimitService';
 import { createCodeService } from './codeService';
 import type { Dependencies } from './dependencies';
 import { createFriendService } from './friendService';
@@ -23,7 +22,6 @@ export function createServices(dependencies: Dependencies) {
 
     return {
         asks: createAskService(dependencies, plans, quotas),
-        clientLimits: createClientLimitService(dependencies, quotas),
         codes: createCodeService(dependencies, quotas, mail),
         friends,
         invites: createInviteService(dependencies, quotas, mail, pushes),

@@ -10,7 +10,7 @@ import { setUpDatabase } from '../support/testDatabase';
 const database = setUpDatabase();
 
 const LATER = new Date(NOW.getTime() + HOUR_MS);
-const CODE = { email: ANA, codeHash: 'code', attempts: 0, expiresAt: LATER };
+const CODE = { email: ANA, clientHash: 'phone', codeHash: 'code', expiresAt: LATER };
 const COUNTER = { name: 'asks', subject: ANA, expiresAt: LATER };
 const PURCHASE: Purchase = { purchaseId: 'purchase', productId: 'monthly', expiresAt: LATER };
 const READING = { kind: 'week', inputHash: 'input', text: 'First', createdAt: NOW } as const;
@@ -63,7 +63,7 @@ describe.each([
 
             await store.accounts.remove(ana);
 
-            expect(await store.codes.countAttempt(ANA)).toBeNull();
+            expect(await store.codes.listLive(ANA, NOW)).toEqual([]);
             expect(await store.purchases.listOf(ana.id)).toEqual([]);
             expect(await store.readings.find(ana.id, 'week')).toBeNull();
             expect(await store.friendships.listOf(ANA)).toEqual([]);
@@ -74,16 +74,21 @@ describe.each([
     describe('a code', () => {
         beforeEach(() => store.codes.save(CODE));
 
-        it('gives each parallel attempt its own number', async () => {
-            const codes = await inParallel(5, () => store.codes.countAttempt(ANA));
-            expect(codes.map((code) => code?.attempts).sort()).toEqual([1, 2, 3, 4, 5]);
+        it('is listed after a newer one of another client', async () => {
+            const newer = { ...CODE, clientHash: 'other', expiresAt: new Date('2028-01-01') };
+            await store.codes.save(newer);
+            expect(await store.codes.listLive(ANA, NOW)).toEqual([newer, CODE]);
+        });
+
+        it('is not listed once expired', async () => {
+            expect(await store.codes.listLive(ANA, LATER)).toEqual([]);
         });
 
         it('is used by only one caller', async () => {
             expect(countTrue(await inParallel(10, () => store.codes.use(CODE)))).toBe(1);
         });
 
-        it('cannot be used once a newer one is saved', async () => {
+        it('cannot be used once its client has a newer one', async () => {
             await store.codes.save({ ...CODE, codeHash: 'newer' });
             expect(await store.codes.use(CODE)).toBe(false);
         });

@@ -38,7 +38,7 @@ export function accountRepository(store: Store): AccountRepository {
                 removeWhere<{ accountId: string }>(table, ({ accountId }) => accountId === id);
             }
             removeWhere(store.friendships, (row) => row.inviter === email || row.invitee === email);
-            store.codes.delete(email);
+            removeWhere(store.codes, (code) => code.email === email);
         },
     };
 }

@@ -1,22 +1,22 @@
+import type { SignInCode } from '@phaseleaf/backend/src/entities/signIn';
 import type { CodeRepository } from '@phaseleaf/backend/src/repositories/repositories';
-import type { Store } from './store';
+import { rowsWhere, type Store } from './store';
+
+const idOf = ({ email, clientHash }: SignInCode) => `${email} ${clientHash}`;
 
 export function codeRepository({ codes }: Store): CodeRepository {
     return {
         async save(code) {
-            codes.set(code.email, code);
+            codes.set(idOf(code), code);
         },
 
-        async countAttempt(email) {
-            const code = codes.get(email);
-            if (!code) return null;
-            const counted = { ...code, attempts: code.attempts + 1 };
-            codes.set(email, counted);
-            return counted;
+        async listLive(email, now) {
+            const live = rowsWhere(codes, (code) => code.email === email && code.expiresAt > now);
+            return live.sort((a, b) => b.expiresAt.getTime() - a.expiresAt.getTime());
         },
 
-        async use({ email, codeHash }) {
-            return codes.get(email)?.codeHash === codeHash && codes.delete(email);
+        async use(code) {
+            return codes.get(idOf(code))?.codeHash === code.codeHash && codes.delete(idOf(code));
         },
     };
 }

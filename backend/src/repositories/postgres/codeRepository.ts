@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import type { CodeRepository } from '../repositories';
 import { codes } from './tables';
 import type { Database } from './transaction';
@@ -9,16 +9,15 @@ export function codeRepository(db: Database): CodeRepository {
             await db
                 .insert(codes)
                 .values(code)
-                .onConflictDoUpdate({ target: codes.email, set: code });
+                .onConflictDoUpdate({ target: [codes.email, codes.clientHash], set: code });
         },
 
-        async countAttempt(email) {
-            const [code] = await db
-                .update(codes)
-                .set({ attempts: sql`${codes.attempts} + 1` })
-                .where(eq(codes.email, email))
-                .returning();
-            return code ?? null;
+        async listLive(email, now) {
+            return db
+                .select()
+                .from(codes)
+                .where(and(eq(codes.email, email), gt(codes.expiresAt, now)))
+                .orderBy(desc(codes.expiresAt));
         },
 
         async use({ email, codeHash }) {

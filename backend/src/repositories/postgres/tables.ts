@@ -29,12 +29,16 @@ export const accounts = pgTable('accounts', {
     risingSign: text('rising_sign').$type<Sign>(),
 });
 
-export const codes = pgTable('codes', {
-    email: text().primaryKey(),
-    codeHash: text('code_hash').notNull(),
-    attempts: integer().notNull(),
-    expiresAt: moment('expires_at').notNull(),
-});
+export const codes = pgTable(
+    'codes',
+    {
+        email: text().notNull(),
+        clientHash: text('client_hash').notNull(),
+        codeHash: text('code_hash').notNull(),
+        expiresAt: moment('expires_at').notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.email, table.clientHash] })],
+);
 
 export const sessions = pgTable(
     'sessions',
