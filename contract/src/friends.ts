@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { emailField } from './fields';
 
+/** For this long, a declined inviter's new invites are not shown. */
+export const DECLINE_DAYS = 30;
+
 export const inviteRequestSchema = z.object({ email: emailField });
 
 export const friendParamsSchema = z.object({ id: z.uuid() });
@@ -21,6 +24,11 @@ const friendSchema = z.object({
     email: z.string(),
     /** `pending`: you invited them. `request`: they invited you. */
     status: z.enum(['pending', 'request', 'joined']),
+    /**
+     * Only with `pending`. `earlier`: no mail was sent, since one went for an earlier invite.
+     * `none`: the address has had no mail from you.
+     */
+    inviteMail: z.enum(['sent', 'earlier', 'none']).optional(),
     /** Null until joined. */
     match: matchSchema.nullable(),
 });

@@ -3,11 +3,19 @@ import type { Friend } from '@phaseleaf/contract';
 /** A removed friendship is kept, so that inviting again sends no second mail. */
 export type FriendshipStatus = 'pending' | 'declined' | 'joined' | 'removed';
 
+export type InviteMail = NonNullable<Friend['inviteMail']>;
+
 /** Both sides are e-mail addresses, so an invite finds its account whenever that is made. */
-export type Friendship = { id: string; inviter: string; invitee: string; status: FriendshipStatus };
+export type Friendship = {
+    id: string;
+    inviter: string;
+    invitee: string;
+    status: FriendshipStatus;
+    inviteMail: InviteMail;
+};
 
 export type InviteResult = {
-    outcome: 'created' | 'renewed' | 'joined' | 'already_invited' | 'already_friends';
+    outcome: 'placed' | 'joined' | 'already_invited' | 'already_friends';
     friendship: Friendship;
 };
 
@@ -19,9 +27,10 @@ export function settleInvite(invite: Friendship, earlier: Friendship[]): InviteR
     if (live) return { outcome: 'joined', friendship: { ...live, status: 'joined' } };
 
     const removed = earlier.find(({ inviter }) => inviter === invite.inviter);
-    return removed
-        ? { outcome: 'renewed', friendship: { ...removed, status: 'pending' } }
-        : { outcome: 'created', friendship: invite };
+    if (!removed) return { outcome: 'placed', friendship: invite };
+
+    const inviteMail = removed.inviteMail === 'none' ? invite.inviteMail : 'earlier';
+    return { outcome: 'placed', friendship: { ...invite, id: removed.id, inviteMail } };
 }
 
 /** Null hides it. The inviter never sees a decline, which would reveal an account. */

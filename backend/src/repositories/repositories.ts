@@ -40,6 +40,7 @@ export type CounterRepository = {
     decrement(counter: Counter): Promise<void>;
     /** The sum of the key's counts that have not expired. */
     total(key: CounterKey, now: Date): Promise<number>;
+    remove(key: CounterKey): Promise<void>;
     /** Moves each count whose subject holds an e-mail address to that subject's hash. */
     hashAddresses(hashOf: (subject: string) => string): Promise<void>;
 };
@@ -58,6 +59,7 @@ export type FriendshipRepository = {
     listOf(email: string): Promise<Friendship[]>;
     /** False if the status is no longer `from`. */
     changeStatus(id: string, from: FriendshipStatus, to: FriendshipStatus): Promise<boolean>;
+    markMailed(id: string): Promise<void>;
     /** Forgets an invite, unless it has been joined. */
     discard(id: string): Promise<void>;
 };

@@ -3,6 +3,7 @@ import type { Account } from '../entities/account';
 import { otherSide, statusSeenBy, type Friendship } from '../entities/friendship';
 import { matchCharts } from './astrology/match';
 import type { Dependencies } from './dependencies';
+import type { InviteHistoryService } from './inviteHistoryService';
 import type { PushService } from './pushService';
 import { Refusal } from './refusal';
 import { requireBirthData } from './requireBirthData';
@@ -13,6 +14,7 @@ export type FriendService = ReturnType<typeof createFriendService>;
 
 export function createFriendService(
     { repositories: { accounts, friendships } }: Dependencies,
+    history: InviteHistoryService,
     pushes: PushService,
 ) {
     async function matchesWith(account: Account, emails: string[]): Promise<Map<string, Match>> {
@@ -26,8 +28,14 @@ export function createFriendService(
     async function list(account: Account): Promise<Friend[]> {
         const friends = (await friendships.listOf(account.email)).flatMap((friendship) => {
             const status = statusSeenBy(account.email, friendship);
-            const email = otherSide(account.email, friendship);
-            return status ? { id: friendship.id, email, status } : [];
+            if (!status) return [];
+            const inviteMail = status === 'pending' ? friendship.inviteMail : undefined;
+            return {
+                id: friendship.id,
+                email: otherSide(account.email, friendship),
+                status,
+                inviteMail,
+            };
         });
         const joined = friends
             .filter(({ status }) => status === 'joined')
@@ -68,6 +76,7 @@ export function createFriendService(
     async function remove(account: Account, id: string): Promise<void> {
         const { friendship, seenAs } = await findVisible(account, id);
         const ending = seenAs === 'request' ? 'declined' : 'removed';
+        if (ending === 'declined') await history.record('invite declined', friendship);
         const ended = await friendships.changeStatus(id, friendship.status, ending);
         // The other side changed it in between, so decide again.
         if (!ended) await remove(account, id);

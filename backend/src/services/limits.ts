@@ -1,6 +1,6 @@
 // A client is a network address. A quota's name is stored, so renaming one resets its counts.
 import { DAY_MS, HOUR_MS } from '@phaseleaf/astro';
-import type { Quota } from './quotaService';
+import type { Allowance, Quota } from './quotaService';
 import { Refusal } from './refusal';
 
 const FROM_ONE_CLIENT = {
@@ -75,3 +75,6 @@ export const INVITES_MADE: Quota = {
     refusal: () =>
         new Refusal('invite_limit', 'You have used today’s invites. Try again in a day.'),
 };
+
+/** It has no refusal: the invite is still made, or strangers could stop a friend from inviting. */
+export const INVITE_MAILS_RECEIVED: Allowance = { name: 'invite mails', max: 3, periodMs: DAY_MS };

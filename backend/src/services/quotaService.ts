@@ -3,13 +3,14 @@ import type { Dependencies } from './dependencies';
 import { keyedHash } from './hashes';
 import type { Refusal } from './refusal';
 
-export type Quota = {
+export type Allowance = {
     name: string;
     max: number;
     /** Periods follow UTC: an hour starts on the hour, and a day at midnight. */
     periodMs: number;
-    refusal: (renewsAt: Date) => Refusal;
 };
+
+export type Quota = Allowance & { refusal: (renewsAt: Date) => Refusal };
 
 export type QuotaService = ReturnType<typeof createQuotaService>;
 
@@ -20,23 +21,32 @@ export function createQuotaService({
 }: Dependencies) {
     const hashOf = (subject: string) => keyedHash(authSecret, subject);
 
-    function currentCounter({ name, periodMs }: Quota, subject: string): Counter {
-        const period = Math.floor(clock().getTime() / periodMs);
-        return { name, subject: hashOf(subject), expiresAt: new Date((period + 1) * periodMs) };
+    function periodEnd({ periodMs }: Allowance): Date {
+        return new Date((Math.floor(clock().getTime() / periodMs) + 1) * periodMs);
+    }
+
+    function currentCounter(allowance: Allowance, subject: string): Counter {
+        return { name: allowance.name, subject: hashOf(subject), expiresAt: periodEnd(allowance) };
     }
 
     /** Throws the quota's refusal if it is used up. Counts nothing. */
     async function requireRoom(quota: Quota, subject: string): Promise<void> {
-        const counter = currentCounter(quota, subject);
-        const used = await counters.total(counter, clock());
-        if (used >= quota.max) throw quota.refusal(counter.expiresAt);
+        const used = await counters.total(currentCounter(quota, subject), clock());
+        if (used >= quota.max) throw quota.refusal(periodEnd(quota));
+    }
+
+    /** Counts one use, or gives null if none is left. */
+    async function tryTake(allowance: Allowance, subject: string) {
+        const counter = currentCounter(allowance, subject);
+        const wasTaken = await counters.increment(counter, allowance.max);
+        return wasTaken ? { giveBack: () => counters.decrement(counter) } : null;
     }
 
     /** Counts one use, or throws the quota's refusal. */
     async function take(quota: Quota, subject: string) {
-        const counter = currentCounter(quota, subject);
-        if (!(await counters.increment(counter, quota.max))) throw quota.refusal(counter.expiresAt);
-        return { giveBack: () => counters.decrement(counter) };
+        const use = await tryTake(quota, subject);
+        if (!use) throw quota.refusal(periodEnd(quota));
+        return use;
     }
 
     /** Counts first, so that parallel requests cannot overshoot. Work that fails costs nothing. */
@@ -56,5 +66,5 @@ export function createQuotaService({
      */
     const migrateCounters = () => counters.hashAddresses(hashOf);
 
-    return { requireRoom, take, spendOn, migrateCounters };
+    return { requireRoom, tryTake, take, spendOn, migrateCounters };
 }

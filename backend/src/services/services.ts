@@ -2,6 +2,7 @@ import { createAskService } from './askService';
 import { createCodeService } from './codeService';
 import type { Dependencies } from './dependencies';
 import { createFriendService } from './friendService';
+import { createInviteHistoryService } from './inviteHistoryService';
 import { createInviteService } from './inviteService';
 import { createMailService } from './mailService';
 import { createPlanService } from './planService';
@@ -14,17 +15,18 @@ import { createSessionService } from './sessionService';
 export type Services = ReturnType<typeof createServices>;
 
 export function createServices(dependencies: Dependencies) {
+    const inviteHistory = createInviteHistoryService(dependencies);
     const mail = createMailService(dependencies);
     const plans = createPlanService(dependencies);
     const pushes = createPushService(dependencies);
     const quotas = createQuotaService(dependencies);
-    const friends = createFriendService(dependencies, pushes);
+    const friends = createFriendService(dependencies, inviteHistory, pushes);
 
     return {
         asks: createAskService(dependencies, plans, quotas),
         codes: createCodeService(dependencies, quotas, mail),
         friends,
-        invites: createInviteService(dependencies, quotas, mail, pushes),
+        invites: createInviteService(dependencies, quotas, inviteHistory, mail, pushes),
         plans,
         profiles: createProfileService(dependencies, plans, friends),
         readings: createReadingService(dependencies, plans),

@@ -3,6 +3,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import released from '../fixtures/first-release/replies.json';
+import { ANA, CAI } from '../support/samples';
 import { createScratchDatabase, runSql, type ScratchDatabase } from '../support/scratchDatabase';
 import { createTestApi, refusal, type TestApi } from '../support/testApi';
 import { dumpTables } from '../support/testDatabase';
@@ -80,4 +81,13 @@ it('remembers that the day’s invites are used', async () => {
 
 it('keeps the counts without the addresses', async () => {
     expect((await dumpTables(database)).counters).not.toContain('@');
+});
+
+it('holds a decline from the day of the migration', async () => {
+    const today = await createTestApi(database, { authSecret, clock: () => new Date() });
+    const ana = await today.signIn(ANA);
+    const { id } = people.ana.friends.find(({ email }) => email === CAI)!;
+    await ana.delete(`/friends/${id}`);
+    await ana.invite(CAI);
+    expect(await (await today.signIn(CAI)).friends()).toEqual([]);
 });

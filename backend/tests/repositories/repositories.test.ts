@@ -34,7 +34,13 @@ describe.each([
     });
 
     const invite = (inviter: string, invitee: string) =>
-        store.friendships.invite({ id: randomUUID(), inviter, invitee, status: 'pending' });
+        store.friendships.invite({
+            id: randomUUID(),
+            inviter,
+            invitee,
+            status: 'pending',
+            inviteMail: 'none',
+        });
 
     describe('an account', () => {
         it('is made once by parallel sign-ins', async () => {
@@ -114,6 +120,12 @@ describe.each([
             expect(await store.counters.total(COUNTER, NOW)).toBe(3);
         });
 
+        it('is at zero once removed', async () => {
+            await countUpTo(3);
+            await store.counters.remove(COUNTER);
+            expect(await store.counters.total(COUNTER, NOW)).toBe(0);
+        });
+
         it('moves from an address to its hash once, however many instances start', async () => {
             const hashed = { ...COUNTER, subject: 'hash' };
             await countUpTo(3);
@@ -179,6 +191,14 @@ describe.each([
             await store.friendships.changeStatus(friendship.id, 'pending', 'removed');
             await invite(ANA, BEN);
             expect(await store.friendships.listOf(ANA)).toEqual([friendship]);
+        });
+
+        it('remembers its mail when it is renewed', async () => {
+            const { friendship } = await invite(ANA, BEN);
+            await store.friendships.markMailed(friendship.id);
+            await store.friendships.changeStatus(friendship.id, 'pending', 'removed');
+            await invite(ANA, BEN);
+            expect(await store.friendships.listOf(ANA)).toMatchObject([{ inviteMail: 'earlier' }]);
         });
 
         it('changes status for only one caller', async () => {

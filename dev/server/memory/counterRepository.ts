@@ -1,6 +1,6 @@
 import type { Counter, CounterKey } from '@phaseleaf/backend/src/entities/counter';
 import type { CounterRepository } from '@phaseleaf/backend/src/repositories/repositories';
-import { rowsWhere, updateRow, type Store } from './store';
+import { removeWhere, rowsWhere, updateRow, type Store } from './store';
 
 const idOf = ({ subject, name, expiresAt }: Counter) => `${subject} ${name} ${expiresAt.getTime()}`;
 
@@ -28,6 +28,10 @@ export function counterRepository({ counters }: Store): CounterRepository {
         async total(key, now) {
             const rows = rowsWhere(counters, (row) => hasKey(row, key) && row.expiresAt > now);
             return rows.reduce((total, { count }) => total + count, 0);
+        },
+
+        async remove(key) {
+            removeWhere(counters, (row) => hasKey(row, key));
         },
 
         async hashAddresses(hashOf) {

@@ -29,6 +29,10 @@ export function friendshipRepository({ friendships }: Store): FriendshipReposito
             return true;
         },
 
+        async markMailed(id) {
+            updateRow(friendships, id, { inviteMail: 'sent' });
+        },
+
         async discard(id) {
             if (friendships.get(id)?.status !== 'joined') friendships.delete(id);
         },

@@ -38,6 +38,10 @@ export function counterRepository(db: Database): CounterRepository {
             return Number(total ?? 0);
         },
 
+        async remove(key) {
+            await db.delete(counters).where(hasKey(key));
+        },
+
         async hashAddresses(hashOf) {
             await inTransaction(db, async (tx) => {
                 const rows = await tx

@@ -9,6 +9,7 @@ const columns = {
     inviter: friendships.inviter,
     invitee: friendships.invitee,
     status: friendships.status,
+    inviteMail: friendships.inviteMail,
 };
 
 export function friendshipRepository(db: Database): FriendshipRepository {
@@ -32,10 +33,7 @@ export function friendshipRepository(db: Database): FriendshipRepository {
                 await tx
                     .insert(friendships)
                     .values(friendship)
-                    .onConflictDoUpdate({
-                        target: friendships.id,
-                        set: { status: friendship.status },
-                    });
+                    .onConflictDoUpdate({ target: friendships.id, set: friendship });
                 return { outcome, friendship };
             });
         },
@@ -62,6 +60,10 @@ export function friendshipRepository(db: Database): FriendshipRepository {
                 .set({ status: to })
                 .where(and(eq(friendships.id, id), eq(friendships.status, from)));
             return rowCount === 1;
+        },
+
+        async markMailed(id) {
+            await db.update(friendships).set({ inviteMail: 'sent' }).where(eq(friendships.id, id));
         },
 
         async discard(id) {

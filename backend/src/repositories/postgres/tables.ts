@@ -12,7 +12,7 @@ import {
     uuid,
 } from 'drizzle-orm/pg-core';
 import type { BirthData } from '../../entities/account';
-import type { FriendshipStatus } from '../../entities/friendship';
+import type { FriendshipStatus, InviteMail } from '../../entities/friendship';
 
 const moment = (name: string) => timestamp(name, { withTimezone: true });
 
@@ -100,6 +100,7 @@ export const friendships = pgTable(
             .references(() => accounts.email, { onDelete: 'cascade' }),
         invitee: text().notNull(),
         status: text().$type<FriendshipStatus>().notNull(),
+        inviteMail: text('invite_mail').$type<InviteMail>().notNull().default('sent'),
         createdAt: moment('created_at').notNull().defaultNow(),
     },
     (table) => [unique().on(table.inviter, table.invitee), index().on(table.invitee)],
