@@ -13,7 +13,13 @@ const LATER = new Date(NOW.getTime() + HOUR_MS);
 const CODE = { email: ANA, clientHash: 'phone', codeHash: 'code', expiresAt: LATER };
 const COUNTER = { name: 'asks', subject: ANA, expiresAt: LATER };
 const PURCHASE: Purchase = { purchaseId: 'purchase', productId: 'monthly', expiresAt: LATER };
-const READING = { kind: 'week', inputHash: 'input', text: 'First', createdAt: NOW } as const;
+const READING = {
+    kind: 'week',
+    inputHash: 'input',
+    text: 'First',
+    days: [],
+    createdAt: NOW,
+} as const;
 
 const countTrue = (results: boolean[]) => results.filter(Boolean).length;
 

@@ -113,6 +113,10 @@ export const readings = pgTable(
         kind: text().$type<ReadingKind>().notNull(),
         inputHash: text('input_hash').notNull(),
         text: text().notNull(),
+        days: jsonb()
+            .$type<{ date: string; text: string; isGentle: boolean }[]>()
+            .notNull()
+            .default([]),
         createdAt: moment('created_at').notNull(),
     },
     (table) => [primaryKey({ columns: [table.accountId, table.kind] })],

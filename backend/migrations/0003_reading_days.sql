@@ -1,0 +1,1 @@
+ALTER TABLE "readings" ADD COLUMN "days" jsonb DEFAULT '[]'::jsonb NOT NULL;
