@@ -13,6 +13,7 @@ export const STATUS_BY_ERROR = {
     not_found: 404,
     birth_data_required: 409,
     duplicate_invite: 409,
+    friend_changed: 409,
     receipt_taken: 409,
     too_large: 413,
     self_harm: 422,

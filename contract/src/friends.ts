@@ -8,6 +8,12 @@ export const inviteRequestSchema = z.object({ email: emailField });
 
 export const friendParamsSchema = z.object({ id: z.uuid() });
 
+/** `pending`: you invited them. `request`: they invited you. */
+const statusSchema = z.enum(['pending', 'request', 'joined']);
+
+/** The status that the user saw, so that withdrawing or declining cannot end a friendship. */
+export const removeFriendQuerySchema = z.object({ status: statusSchema.optional() });
+
 const score = z.int().min(0).max(100);
 
 const matchSchema = z.object({
@@ -22,8 +28,7 @@ const friendSchema = z.object({
     id: z.uuid(),
     /** The other person's. */
     email: z.string(),
-    /** `pending`: you invited them. `request`: they invited you. */
-    status: z.enum(['pending', 'request', 'joined']),
+    status: statusSchema,
     /**
      * Only with `pending`. `earlier`: no mail was sent, since one went for an earlier invite.
      * `none`: the address has had no mail from you.

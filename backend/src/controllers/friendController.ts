@@ -1,4 +1,9 @@
-import { friendListSchema, friendParamsSchema, inviteRequestSchema } from '@phaseleaf/contract';
+import {
+    friendListSchema,
+    friendParamsSchema,
+    inviteRequestSchema,
+    removeFriendQuerySchema,
+} from '@phaseleaf/contract';
 import type { Controller } from './controller';
 import { clientOf } from './guards';
 
@@ -25,9 +30,9 @@ export const friendController: Controller = async (server, { friends, invites })
     });
 
     server.delete('/friends/:id', {
-        schema: { params: friendParamsSchema },
-        async handler({ caller, params }, reply) {
-            await friends.remove(caller.account, params.id);
+        schema: { params: friendParamsSchema, querystring: removeFriendQuerySchema },
+        async handler({ caller, params, query }, reply) {
+            await friends.remove(caller.account, params.id, query.status);
             return reply.code(204).send();
         },
     });

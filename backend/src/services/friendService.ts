@@ -73,13 +73,25 @@ export function createFriendService(
         }
     }
 
-    async function remove(account: Account, id: string): Promise<void> {
+    /** Withdraws an invite, declines a request or ends a friendship, whichever the row is. */
+    async function remove(
+        account: Account,
+        id: string,
+        expected?: Friend['status'],
+    ): Promise<void> {
         const { friendship, seenAs } = await findVisible(account, id);
+        if (expected && seenAs !== expected) {
+            throw new Refusal(
+                'friend_changed',
+                'That friend or invite has changed since you saw it.',
+            );
+        }
+
         const ending = seenAs === 'request' ? 'declined' : 'removed';
         if (ending === 'declined') await history.record('invite declined', friendship);
         const ended = await friendships.changeStatus(id, friendship.status, ending);
-        // The other side changed it in between, so decide again.
-        if (!ended) await remove(account, id);
+        // The other side acted in between. If they only declined, the withdrawal must still succeed.
+        if (!ended) await remove(account, id, seenAs);
     }
 
     return { list, accept, acceptWaiting, remove };

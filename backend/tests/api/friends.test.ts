@@ -53,6 +53,39 @@ describe('joined friends', () => {
     });
 });
 
+describe('acting on a stale list', () => {
+    const withdraw = () => ana.delete(`/friends/${id}?status=pending`);
+    const decline = () => ben.delete(`/friends/${id}?status=request`);
+
+    it.each([
+        ['withdrawing', withdraw],
+        ['declining', decline],
+    ])('does not end a friendship by %s', async (_, act) => {
+        await accept();
+        expect(await act()).toMatchObject(refusal(409, 'friend_changed'));
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+
+    it('does not end a friendship that begins during the withdrawal', async () => {
+        const { friendships } = database.repositories;
+        const { changeStatus } = friendships;
+        jest.spyOn(friendships, 'changeStatus').mockImplementationOnce(async (...change) => {
+            await accept();
+            return changeStatus(...change);
+        });
+        await withdraw();
+        expect(await ana.friends()).toMatchObject([{ status: 'joined' }]);
+    });
+
+    it('does not decline a new request by removing the old friendship', async () => {
+        await accept();
+        await ana.delete(`/friends/${id}`);
+        await ana.invite(BEN);
+        await ben.delete(`/friends/${id}?status=joined`);
+        expect(await ben.friends()).toMatchObject([{ status: 'request' }]);
+    });
+});
+
 describe('the "friend joined" push', () => {
     beforeEach(async () => {
         await ana.put('/push-token', { token: 'phone-a' });
