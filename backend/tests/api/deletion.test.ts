@@ -1,5 +1,12 @@
+import { removeOnlyFriend } from '../support/friends';
 import { ANA, BEN, CAI, inParallel } from '../support/samples';
-import { createTestApi, refusal, type TestApi, type TestUser } from '../support/testApi';
+import {
+    countStatus,
+    createTestApi,
+    refusal,
+    type TestApi,
+    type TestUser,
+} from '../support/testApi';
 import { dumpTables, setUpDatabase } from '../support/testDatabase';
 
 const database = setUpDatabase();
@@ -51,6 +58,42 @@ it('signs out every phone', async () => {
     const otherPhone = await api.signIn(ANA);
     await ana.delete('/account');
     expect((await otherPhone.get('/profile')).status).toBe(401);
+});
+
+describe('two people who have invited each other', () => {
+    const ROUNDS = 15;
+
+    /** They have a friendship in each direction: the first removed, the second pending. */
+    async function mutualInviters(round: number) {
+        const emails = [`first${round}@example.com`, `second${round}@example.com`];
+        const [first, second] = await Promise.all(emails.map((email) => api.signUp(email)));
+        await first.invite(emails[1]);
+        await removeOnlyFriend(first);
+        await second.invite(emails[0]);
+        return { first, second, emails };
+    }
+
+    it('can delete their accounts at the same moment', async () => {
+        const replies = [];
+        for (let round = 0; round < ROUNDS; round++) {
+            const { first, second } = await mutualInviters(round);
+            replies.push(
+                ...(await Promise.all([first.delete('/account'), second.delete('/account')])),
+            );
+        }
+        expect(countStatus(replies, 204)).toBe(2 * ROUNDS);
+    });
+
+    it('cause no server error when one deletes the account while inviting', async () => {
+        const replies = [];
+        for (let round = 0; round < ROUNDS; round++) {
+            const { first, emails } = await mutualInviters(round);
+            replies.push(
+                ...(await Promise.all([first.invite(emails[1]), first.delete('/account')])),
+            );
+        }
+        expect(countStatus(replies, 500)).toBe(0);
+    });
 });
 
 describe('signing up again', () => {

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, or } from 'drizzle-orm';
 import type { AccountRepository } from '../repositories';
 import { accounts, codes, friendships } from './tables';
 import { inTransaction, type Database } from './transaction';
@@ -26,6 +26,14 @@ export function accountRepository(db: Database): AccountRepository {
 
         async remove({ id, email }) {
             await inTransaction(db, async (tx) => {
+                // Whatever locks several friendships does so in the order of their ids. Otherwise two
+                // friends who leave together could each hold one row and wait for the other.
+                await tx
+                    .select({ id: friendships.id })
+                    .from(friendships)
+                    .where(or(eq(friendships.inviter, email), eq(friendships.invitee, email)))
+                    .orderBy(friendships.id)
+                    .for('update');
                 await tx.delete(accounts).where(eq(accounts.id, id));
                 // These can name an address that has no account, so no foreign key removes them.
                 await tx.delete(friendships).where(eq(friendships.invitee, email));

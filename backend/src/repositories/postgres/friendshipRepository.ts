@@ -27,6 +27,7 @@ export function friendshipRepository(db: Database): FriendshipRepository {
                     .where(
                         and(inArray(friendships.inviter, pair), inArray(friendships.invitee, pair)),
                     )
+                    .orderBy(friendships.id)
                     .for('update');
 
                 const { outcome, friendship } = settleInvite(invite, earlier);
