@@ -1,14 +1,9 @@
 import { STATUS_BY_ERROR } from '@phaseleaf/contract';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import type { ZodType } from 'zod';
-import { rootCause } from '../logging';
 import { Refusal } from '../services/refusal';
-import { signedOut } from '../services/sessionService';
 
 const UNREADABLE = 'We could not make sense of that request.';
-
-/** Every foreign key leads to an account or a session, so the caller's ended during the request. */
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Refuses with the contract's own message where it has one. Zod's are not fit to show. */
 export const validateInput: FastifySchemaCompiler<ZodType> =
@@ -21,7 +16,6 @@ export const validateInput: FastifySchemaCompiler<ZodType> =
 
 function refusalFor(error: FastifyError | Refusal): Refusal {
     if (error instanceof Refusal) return error;
-    if (rootCause(error).code === FOREIGN_KEY_VIOLATION) return signedOut();
     const { statusCode = 500 } = error;
     if (statusCode === 413) return new Refusal('too_large', 'That is too much to send at once.');
     if (statusCode < 500) return new Refusal('invalid_request', UNREADABLE);

@@ -1,8 +1,11 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { rootCause } from '../logging';
 import { Refusal } from '../services/refusal';
 import type { Services } from '../services/services';
 import type { Caller } from '../services/sessionService';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 declare module 'fastify' {
     interface FastifyRequest {
@@ -25,10 +28,19 @@ export async function limitFloods(server: FastifyInstance): Promise<void> {
 }
 
 export function requireSession(scope: FastifyInstance, sessions: Services['sessions']): void {
+    function authenticate({ headers }: FastifyRequest): Promise<Caller> {
+        return sessions.authenticate(headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '');
+    }
+
     scope.decorateRequest('caller');
     scope.addHook('onRequest', async (request) => {
-        const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-        request.caller = await sessions.authenticate(token ?? '');
+        request.caller = await authenticate(request);
+    });
+    scope.setErrorHandler(async (error, request) => {
+        // A write fails this way if the account or session went during the request. The second
+        // look-up then throws the 401. With the caller still there, the fault is ours.
+        if (rootCause(error).code === FOREIGN_KEY_VIOLATION) await authenticate(request);
+        throw error;
     });
 }
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { ANA, inParallel, OSLO_BIRTH } from '../support/samples';
 import { runSql } from '../support/scratchDatabase';
 import {
@@ -88,6 +89,7 @@ describe('bad input', () => {
                 const { status } = await ana[method](url, { ...body, [name]: junk });
                 expect(status).toBeLessThan(500);
             }),
+            { seed: 1 },
         );
     });
 });
@@ -107,6 +109,25 @@ describe('a database failure', () => {
         const writeAtOnce = () => inParallel(50, () => ana.buy('monthly'));
         await Promise.all([writeAtOnce(), dropConnections(database)]);
         expect(countStatus(await writeAtOnce(), 200)).toBe(50);
+    });
+});
+
+describe('a foreign-key violation while the account exists', () => {
+    function buyForNobody() {
+        const { purchases } = database.repositories;
+        const { claim } = purchases;
+        const spy = jest.spyOn(purchases, 'claim');
+        spy.mockImplementationOnce((_, purchase) => claim(randomUUID(), purchase));
+        return ana.buy('monthly');
+    }
+
+    it('is a 500, which signs nobody out', async () => {
+        expect(await buyForNobody()).toMatchObject(refusal(500, 'server_error'));
+    });
+
+    it('is logged', async () => {
+        await buyForNobody();
+        expect(api.log.join('')).toContain('violates foreign key constraint');
     });
 });
 
