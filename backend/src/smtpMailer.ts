@@ -14,8 +14,9 @@ export function smtpMailer(url: string, from: string): Mailer {
     });
 
     return {
-        async send(mail) {
-            await transport.sendMail({ from, ...mail });
+        async send({ to, subject, text }) {
+            // Given as a string, the address would be parsed as a list of names and addresses.
+            await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
         },
     };
 }

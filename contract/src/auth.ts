@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField } from './fields';
+import { emailField } from './email';
 
 export const CODE_MINUTES = 10;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField } from './fields';
+import { emailField } from './email';
 
 /** For this long, a declined inviter's new invites are not shown. */
 export const DECLINE_DAYS = 30;

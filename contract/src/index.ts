@@ -1,8 +1,8 @@
 export * from './ask';
 export * from './auth';
 export * from './birthRules';
+export * from './email';
 export * from './errors';
-export { emailField } from './fields';
 export * from './friends';
 export * from './harm';
 export * from './plans';

@@ -1,4 +1,5 @@
 import type { Mail, Mailer, Push, PushMessage } from '@phaseleaf/backend/src/services/dependencies';
+import { asciiAddress } from '@phaseleaf/backend/src/services/emailAddress';
 
 export type Print = (line: string) => void;
 
@@ -20,7 +21,7 @@ export function recordMails(print?: Print) {
     };
 
     function lastCode(email: string): string {
-        const code = lastCodes.get(email);
+        const code = lastCodes.get(asciiAddress(email));
         if (!code) throw new Error(`No code has been mailed to ${email}.`);
         return code;
     }

@@ -4,6 +4,7 @@ import {
     inviteRequestSchema,
     removeFriendQuerySchema,
 } from '@phaseleaf/contract';
+import { asciiAddress } from '../services/emailAddress';
 import type { Controller } from './controller';
 import { clientOf } from './guards';
 
@@ -16,7 +17,8 @@ export const friendController: Controller = async (server, { friends, invites })
     server.post('/friends/invite', {
         schema: { body: inviteRequestSchema },
         async handler(request, reply) {
-            await invites.send(request.caller.account, request.body.email, clientOf(request));
+            const invitee = asciiAddress(request.body.email);
+            await invites.send(request.caller.account, invitee, clientOf(request));
             return reply.code(204).send();
         },
     });

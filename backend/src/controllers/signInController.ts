@@ -1,4 +1,5 @@
 import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@phaseleaf/contract';
+import { asciiAddress } from '../services/emailAddress';
 import type { Controller } from './controller';
 import { clientOf } from './guards';
 
@@ -6,7 +7,7 @@ export const signInController: Controller = async (server, { codes, sessions }) 
     server.post('/auth/code', {
         schema: { body: codeRequestSchema },
         async handler(request, reply) {
-            await codes.send(request.body.email, clientOf(request));
+            await codes.send(asciiAddress(request.body.email), clientOf(request));
             return reply.code(204).send();
         },
     });
@@ -14,8 +15,8 @@ export const signInController: Controller = async (server, { codes, sessions }) 
     server.post('/auth/verify', {
         schema: { body: verifyRequestSchema, response: { 200: sessionSchema } },
         async handler(request) {
-            const { email, code } = request.body;
-            await codes.redeem(email, code, clientOf(request));
+            const email = asciiAddress(request.body.email);
+            await codes.redeem(email, request.body.code, clientOf(request));
             return sessions.start(email);
         },
     });

@@ -3,6 +3,7 @@ import type { Account } from '../entities/account';
 import { otherSide, statusSeenBy, type Friendship } from '../entities/friendship';
 import { matchCharts } from './astrology/match';
 import type { Dependencies } from './dependencies';
+import { readableAddress } from './emailAddress';
 import type { InviteHistoryService } from './inviteHistoryService';
 import type { PushService } from './pushService';
 import { Refusal } from './refusal';
@@ -41,7 +42,11 @@ export function createFriendService(
             .filter(({ status }) => status === 'joined')
             .map(({ email }) => email);
         const matches = await matchesWith(account, joined);
-        return friends.map((friend) => ({ ...friend, match: matches.get(friend.email) ?? null }));
+        return friends.map((friend) => ({
+            ...friend,
+            email: readableAddress(friend.email),
+            match: matches.get(friend.email) ?? null,
+        }));
     }
 
     async function findVisible(account: Account, id: string) {

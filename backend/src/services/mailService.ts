@@ -1,5 +1,6 @@
 import { CODE_MINUTES } from '@phaseleaf/contract';
 import type { Dependencies } from './dependencies';
+import { readableAddress } from './emailAddress';
 import { Refusal } from './refusal';
 
 export type MailService = ReturnType<typeof createMailService>;
@@ -26,7 +27,7 @@ export function createMailService({ mailer, logError }: Dependencies) {
 
         sendInvite: (to: string, inviter: string) =>
             send(to, 'A friend invited you to Phaseleaf', [
-                `${inviter} invited you to Phaseleaf, a tear-off moon calendar, to see how your birth charts match.`,
+                `${readableAddress(inviter)} invited you to Phaseleaf, a tear-off moon calendar, to see how your birth charts match.`,
                 'To answer, sign in to the Phaseleaf app with this address. You would both see the match, and neither would see the other’s birth details.',
                 'If you would rather not, there is nothing to do. We will send no reminder.',
             ]),

@@ -2,6 +2,7 @@ import { castChart } from '@phaseleaf/astro';
 import { birthProblem, type Profile, type ProfileUpdate } from '@phaseleaf/contract';
 import type { Account } from '../entities/account';
 import type { Dependencies } from './dependencies';
+import { readableAddress } from './emailAddress';
 import type { FriendService } from './friendService';
 import type { PlanService } from './planService';
 import { Refusal } from './refusal';
@@ -22,7 +23,7 @@ export function createProfileService(
         return {
             ...(account.birth ?? NO_BIRTH_DATA),
             userId: account.id,
-            email: account.email,
+            email: readableAddress(account.email),
             risingSign: account.risingSign,
             entitlement: await plans.entitlementOf(account),
         };

@@ -1,5 +1,6 @@
 import type { Friendship } from '../entities/friendship';
 import type { Dependencies } from './dependencies';
+import { readableAddress } from './emailAddress';
 
 export type PushService = ReturnType<typeof createPushService>;
 
@@ -13,7 +14,10 @@ export function createPushService({
 
     async function tell(email: string, friend: string): Promise<void> {
         if (!push) return;
-        const message = { title: 'A friend joined', body: `See how you and ${friend} match.` };
+        const message = {
+            title: 'A friend joined',
+            body: `See how you and ${readableAddress(friend)} match.`,
+        };
         for (const token of await sessions.pushTokensOf(email, clock())) {
             // Not awaited: a slow transport must not hold up the reply.
             push.send({ token, ...message }).catch(logFailure);

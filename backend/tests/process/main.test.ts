@@ -44,9 +44,12 @@ describe('the shipped server', () => {
 
     const profileOf = async (token: string) => (await call('/profile', { token })).json();
 
-    it('signs in with a code that went by SMTP', async () => {
-        expect(await profileOf(await signIn(ANA))).toMatchObject({ email: ANA });
-    });
+    it.each([ANA, 'r&d@x.example', "o'brien/{a|b}=c@x.example", 'post@müller.example'])(
+        'signs %s in with a code that went by SMTP',
+        async (email) => {
+            expect(await profileOf(await signIn(email))).toMatchObject({ email });
+        },
+    );
 
     it('reports an address that the mail server rejects', async () => {
         expect((await call('/auth/code', { body: { email: REJECTED_ADDRESS } })).status).toBe(424);
