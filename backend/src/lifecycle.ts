@@ -5,6 +5,32 @@ import type { Repositories } from './repositories/repositories';
 
 export type Storage = { repositories: Repositories; close(): Promise<void> };
 
+/** Docker kills a process ten seconds after it has asked it to stop. */
+const STOP_LIMIT_MS = 9000;
+
+function stopOnSignal(server: FastifyInstance): void {
+    let isStopping = false;
+
+    // Closing ends only the connections that are idle. A busy one would be kept alive for a minute.
+    server.addHook('onSend', async (_request, reply) => {
+        if (isStopping) reply.header('connection', 'close');
+    });
+
+    async function stop(): Promise<void> {
+        // Ctrl-C arrives twice: from the terminal, and passed on by npm.
+        if (isStopping) return;
+        isStopping = true;
+        setTimeout(() => {
+            server.log.warn('Stopped with requests still open');
+            process.exit();
+        }, STOP_LIMIT_MS).unref();
+        await server.close();
+    }
+
+    process.on('SIGINT', stop);
+    process.on('SIGTERM', stop);
+}
+
 /** Listens, and removes expired rows hourly. A stop signal lets the open requests finish. */
 export async function serve(
     server: FastifyInstance,
@@ -21,8 +47,7 @@ export async function serve(
         clearInterval(timer);
         await storage.close();
     });
-    process.once('SIGINT', () => server.close());
-    process.once('SIGTERM', () => server.close());
+    stopOnSignal(server);
 
     await server.listen(address);
     await removeExpired();

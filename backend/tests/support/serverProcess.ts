@@ -12,28 +12,30 @@ const SETTINGS = {
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-/** Runs the shipped entry point as `npm start` does. Rejects with its error output if it exits. */
+/** Runs `npm start`. Rejects with its error output if it exits. */
 export async function startServerProcess(settings: Record<string, string>) {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    const npm = spawn('npm', ['start', '--silent', '--no-update-notifier'], {
         cwd: join(__dirname, '../..'),
-        env: { NODE_ENV: 'production', ...SETTINGS, ...settings },
+        env: { PATH: process.env.PATH, NODE_ENV: 'production', ...SETTINGS, ...settings },
     });
-    const exit = once(child, 'exit');
+    const exit = once(npm, 'exit');
+    let log = '';
 
-    const url = await new Promise<string>((resolve, reject) => {
-        text(child.stderr).then((errors) => reject(new Error(errors)));
-        child.stdout.on('data', (log) => {
-            const address = String(log).match(/listening at (http:[^"]+)/)?.[1];
-            if (address) resolve(address);
+    const [, pid, url] = await new Promise<string[]>((resolve, reject) => {
+        text(npm.stderr).then((errors) => reject(new Error(errors)));
+        npm.stdout.on('data', (lines) => {
+            log += lines;
+            const listening = String(lines).match(/"pid":(\d+).*listening at (http:[^"]+)/);
+            if (listening) resolve(listening);
         });
     });
 
-    /** Gives the exit code. */
+    /** Signals npm, as a process manager would, and gives its exit code. */
     async function stop(): Promise<number | null> {
-        child.kill('SIGTERM');
+        npm.kill('SIGTERM');
         const [code] = await exit;
         return code;
     }
 
-    return { url, pid: child.pid, stop };
+    return { url, pid: Number(pid), log: () => log, stop };
 }
