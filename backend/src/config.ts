@@ -13,6 +13,7 @@ const settingsSchema = z.object({
         .transform(Number),
     HOST: z.string().default('0.0.0.0'),
     TRUST_PROXY: z.string().optional(),
+    APP_DOWNLOAD_URL: z.httpUrl('must be a web address, starting with https://').optional(),
 });
 
 /** Throws one error that names every missing or bad setting, and none of their values. */

@@ -14,6 +14,7 @@ async function main(): Promise<void> {
         mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),
         clock: () => new Date(),
         authSecret: config.AUTH_SECRET,
+        appDownloadUrl: config.APP_DOWNLOAD_URL,
         trustProxy: config.TRUST_PROXY,
         log: { level: 'info', stream: process.stdout },
     });

@@ -21,5 +21,7 @@ export type Dependencies = {
     purchaseVerifier?: PurchaseVerifier;
     clock: () => Date;
     authSecret: string;
+    /** Where an invited person can get the app. */
+    appDownloadUrl?: string;
     logError: (error: unknown, message: string) => void;
 };

@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 
 export type MailService = ReturnType<typeof createMailService>;
 
-export function createMailService({ mailer, logError }: Dependencies) {
+export function createMailService({ mailer, appDownloadUrl, logError }: Dependencies) {
     async function send(to: string, subject: string, paragraphs: string[]): Promise<void> {
         try {
             await mailer.send({ to, subject, text: paragraphs.join('\n\n') });
@@ -29,6 +29,7 @@ export function createMailService({ mailer, logError }: Dependencies) {
             send(to, 'A friend invited you to Phaseleaf', [
                 `${readableAddress(inviter)} invited you to Phaseleaf, a tear-off moon calendar, to see how your birth charts match.`,
                 'To answer, sign in to the Phaseleaf app with this address. You would both see the match, and neither would see the other’s birth details.',
+                ...(appDownloadUrl ? [`You can get the app here:\n${appDownloadUrl}`] : []),
                 'If you would rather not, there is nothing to do. We will send no reminder.',
             ]),
     };

@@ -23,6 +23,18 @@ it('goes to the address and names the inviter', async () => {
     expect(inviteMails(api)).toMatchObject([{ to: BEN, text: expect.stringContaining(ANA) }]);
 });
 
+it('says where to get the app', async () => {
+    const appDownloadUrl = 'https://example.com/get';
+    const withLink = await createTestApi(database, { appDownloadUrl });
+    await withLink.withToken(ana.token).invite(BEN);
+    expect(inviteMails(withLink)[0].text).toContain(appDownloadUrl);
+});
+
+it('offers no link where none is set', async () => {
+    await ana.invite(BEN);
+    expect(inviteMails(api)[0].text).not.toContain('get the app');
+});
+
 it('goes once for the same invite made many times at once', async () => {
     await inParallel(10, () => ana.invite(BEN));
     expect(inviteMails(api)).toHaveLength(1);
