@@ -1,6 +1,8 @@
 import type { FullProfile, Profile } from '@phaseleaf/contract';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { createOutbox, type Outbox } from '@/services/account/outbox';
+import { createQueryClient } from '@/services/api/queryClient';
 import { useAccount } from './AccountContext';
 import { onForeground } from './appState';
 import { useRequired } from './required';
@@ -27,6 +29,9 @@ export function ProfileProvider({ profile, children }: Props) {
     const services = useServices();
     const account = useAccount();
     const [outbox] = useState(() => createOutbox(services, account, profile.userId));
+    const [queryClient] = useState(() => createQueryClient(services.logError));
+
+    useEffect(() => onForeground(() => queryClient.invalidateQueries()), [queryClient]);
 
     useEffect(() => {
         outbox.catchUp();
@@ -34,8 +39,10 @@ export function ProfileProvider({ profile, children }: Props) {
     }, [outbox]);
 
     return (
-        <OutboxContext value={outbox}>
-            <ProfileContext value={profile}>{children}</ProfileContext>
-        </OutboxContext>
+        <QueryClientProvider client={queryClient}>
+            <OutboxContext value={outbox}>
+                <ProfileContext value={profile}>{children}</ProfileContext>
+            </OutboxContext>
+        </QueryClientProvider>
     );
 }

@@ -16,5 +16,5 @@ export function useTask<Args extends unknown[]>(task: (...args: Args) => Promise
         setBusy(false);
     }
 
-    return { run, busy, error };
+    return { run, busy, error, clearError: () => setError(null) };
 }

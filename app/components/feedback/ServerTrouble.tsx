@@ -1,8 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ErrorText, Icon, Loading, Message } from '@/components/ui';
-import type { Remote } from '@/hooks/useRemote';
 import { Offline, Refusal } from '@/services/api/request';
 import { space } from '@/theme';
 
@@ -14,20 +14,20 @@ function useTroubleText() {
     };
 }
 
-type LoadedProps<T> = { remote: Remote<T>; children: (data: T) => ReactNode };
+type LoadedProps<T> = { query: UseQueryResult<T>; children: (data: T) => ReactNode };
 
 /** The loading, offline and error states of something that comes from the server. */
-export function Loaded<T>({ remote: { state, reload }, children }: LoadedProps<T>) {
+export function Loaded<T>({ query, children }: LoadedProps<T>) {
     const { t } = useTranslation();
     const troubleText = useTroubleText();
 
-    if (state.status === 'ready') return children(state.data);
-    if (state.status === 'loading') return <Loading label={t('common.loading')} />;
+    if (query.isSuccess) return children(query.data);
+    if (query.isPending || query.isFetching) return <Loading label={t('common.loading')} />;
     return (
         <Message
-            icon={state.error instanceof Offline ? 'wifi-off' : 'alert-circle'}
-            text={troubleText(state.error)}
-            action={{ label: t('common.retry'), onPress: reload }}
+            icon={query.error instanceof Offline ? 'wifi-off' : 'alert-circle'}
+            text={troubleText(query.error)}
+            action={{ label: t('common.retry'), onPress: () => query.refetch() }}
         />
     );
 }

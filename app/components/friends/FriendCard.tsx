@@ -6,17 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useTask } from '@/hooks/useTask';
+import { useServerChange } from '@/hooks/useServerChange';
 import { space } from '@/theme';
 import { Initial } from './Initial';
 
-type Props = { friend: Friend; onChanged: () => void };
+type Props = { friend: Friend };
 
-export function FriendCard({ friend, onChanged }: Props) {
+export function FriendCard({ friend }: Props) {
     const { t } = useTranslation();
     const { api } = useAccount();
-    const accepting = useTask(() => api.acceptFriend(friend.id).then(onChanged));
-    const removing = useTask(() => api.removeFriend(friend.id).then(onChanged));
+    const accepting = useServerChange(() => api.acceptFriend(friend.id));
+    const removing = useServerChange(() => api.removeFriend(friend.id));
 
     if (friend.match) {
         return (

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,36 +8,36 @@ import { Masthead } from '@/components/navigation/Masthead';
 import { Intro, Message, Screen, Section } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useRemote } from '@/hooks/useRemote';
+import { useFriends } from '@/hooks/useFriends';
 import { FriendCard } from './FriendCard';
 
 export function FriendsScreen() {
     const { t } = useTranslation();
     const { push } = useServices();
     const { api } = useAccount();
-    const remote = useRemote(api.friends);
-    const { reload } = remote;
+    const query = useFriends();
+    const { refetch } = query;
+    const inviting = useMutation({ mutationFn: api.invite });
 
-    useEffect(() => push.onReceive(reload), [push, reload]);
+    useEffect(() => push.onReceive(() => refetch()), [push, refetch]);
 
     async function invite(email: string) {
-        await api.invite(email);
+        await inviting.mutateAsync(email);
         Keyboard.dismiss();
-        reload();
     }
 
     return (
         <Screen header={<Masthead />}>
             <Intro title={t('friends.title')} text={t('friends.text')} />
             <EmailForm label={t('friends.email')} buttonLabel={t('friends.invite')} send={invite} />
-            <Loaded remote={remote}>
+            <Loaded query={query}>
                 {(friends) =>
                     friends.length === 0 ? (
                         <Message icon="users" text={t('friends.empty')} />
                     ) : (
                         <Section title={t('friends.yours')}>
                             {friends.map((friend) => (
-                                <FriendCard key={friend.id} friend={friend} onChanged={reload} />
+                                <FriendCard key={friend.id} friend={friend} />
                             ))}
                         </Section>
                     )

@@ -7,9 +7,9 @@ import { Button, Card, Message, Meter, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useFriends } from '@/hooks/useFriends';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRemote } from '@/hooks/useRemote';
-import { useTask } from '@/hooks/useTask';
+import { useServerChange } from '@/hooks/useServerChange';
 import { colors, space } from '@/theme';
 import { Initial } from './Initial';
 import { ScoreRing } from './ScoreRing';
@@ -20,15 +20,15 @@ type Props = { id: string };
 
 export function MatchScreen({ id }: Props) {
     const { t } = useTranslation();
-    const { api } = useAccount();
     const goBack = useGoBack();
-    const remote = useRemote(async () => (await api.friends()).find((friend) => friend.id === id));
+    const query = useFriends();
 
     return (
         <Screen header={<StackBar title={t('match.title')} />}>
-            <Loaded remote={remote}>
-                {(friend) =>
-                    friend?.match ? (
+            <Loaded query={query}>
+                {(friends) => {
+                    const friend = friends.find((other) => other.id === id);
+                    return friend?.match ? (
                         <>
                             <MatchScores email={friend.email} match={friend.match} />
                             <RemoveFriend friend={friend} />
@@ -39,8 +39,8 @@ export function MatchScreen({ id }: Props) {
                             text={t('match.gone')}
                             action={{ label: t('common.close'), onPress: goBack }}
                         />
-                    )
-                }
+                    );
+                }}
             </Loaded>
         </Screen>
     );
@@ -86,7 +86,7 @@ function RemoveFriend({ friend }: { friend: Friend }) {
     const { confirm } = useServices();
     const { api } = useAccount();
     const goBack = useGoBack();
-    const removing = useTask(() => api.removeFriend(friend.id).then(goBack));
+    const removing = useServerChange(() => api.removeFriend(friend.id).then(goBack));
 
     async function askFirst() {
         if (await confirm(t('match.confirmRemove', { returnObjects: true }))) removing.run();

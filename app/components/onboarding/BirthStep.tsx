@@ -5,18 +5,17 @@ import { BirthForm } from '@/components/birth/BirthForm';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useRemote } from '@/hooks/useRemote';
+import { useFriends } from '@/hooks/useFriends';
 import { STEPS } from './steps';
 
 export function BirthStep() {
     const { t } = useTranslation();
     const account = useAccount();
-    const { state } = useRemote(account.api.friends);
+    const { data: friends = [] } = useFriends();
     const [unticked, setUnticked] = useState<Record<string, boolean>>({});
 
     // Only invites that were named here are joined. Any other waits in Friends as a request.
-    const invites =
-        state.status === 'ready' ? state.data.filter(({ status }) => status === 'request') : [];
+    const invites = friends.filter(({ status }) => status === 'request');
     const joinInvites = invites.map(({ id }) => id).filter((id) => !unticked[id]);
 
     return (

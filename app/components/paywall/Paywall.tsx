@@ -5,7 +5,7 @@ import { Loaded } from '@/components/feedback/ServerTrouble';
 import { Intro, Row, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useRemote } from '@/hooks/useRemote';
+import { useServerQuery } from '@/hooks/useServerQuery';
 import { Checkout } from './Checkout';
 
 type Props = { suggested?: ProductId; onGranted?: () => void };
@@ -16,10 +16,10 @@ export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
     const { billing } = useServices();
     const account = useAccount();
     // Nothing is offered unless our server is there to take the receipt.
-    const remote = useRemote(() => account.refresh().then(billing.getOffers));
+    const query = useServerQuery(['offers'], () => account.refresh().then(billing.getOffers));
 
     return (
-        <Loaded remote={remote}>
+        <Loaded query={query}>
             {(offers) => (
                 <>
                     <Intro title={t('paywall.title')} />
@@ -41,7 +41,7 @@ export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
                         offers={offers}
                         suggested={suggested}
                         onGranted={onGranted}
-                        reloadOffers={remote.reload}
+                        reloadOffers={() => query.refetch()}
                     />
                     <Text variant="small" color="muted" centered>
                         {t('paywall.alwaysFree')}

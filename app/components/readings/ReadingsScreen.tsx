@@ -9,7 +9,7 @@ import { Paywall } from '@/components/paywall/Paywall';
 import { Card, Chips, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClock } from '@/contexts/ClockContext';
-import { useRemote } from '@/hooks/useRemote';
+import { useServerQuery } from '@/hooks/useServerQuery';
 import { useUnlocked } from '@/hooks/useUnlocked';
 import { space } from '@/theme';
 
@@ -42,10 +42,10 @@ function Reading({ kind }: { kind: ReadingKind }) {
     const { t } = useTranslation();
     const { api } = useAccount();
     const { zone, format } = useClock();
-    const remote = useRemote(() => api.reading(kind, zone));
+    const query = useServerQuery(['reading', kind, zone], () => api.reading(kind, zone));
 
     return (
-        <Loaded remote={remote}>
+        <Loaded query={query}>
             {({ periodStart, periodEnd, text, createdAt }) => (
                 <Card style={styles.reading}>
                     <Text role="heading" variant="heading" color="gold">

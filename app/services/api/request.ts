@@ -24,6 +24,11 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refus
     return error instanceof Refusal && codes.some((code) => code === error.code);
 }
 
+/** Being offline or refused is part of ordinary use. Anything else belongs in the error log. */
+export function isUnexpected(error: unknown): boolean {
+    return !(error instanceof Offline || error instanceof Refusal);
+}
+
 export async function request(server: Server, call: Call, token: string | null): Promise<unknown> {
     const { ok, text } = await exchange(server, call, token);
     const reply = parseJson(text);

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 import { systemCalendar } from './fakeExpoCalendar';
 
@@ -24,6 +25,9 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 
 setUpTests();
+
+// Queries tell their screens through a timer, and the tests' clock stands still.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(() => {
     jest.clearAllMocks();
