@@ -14,6 +14,8 @@ const settingsSchema = z.object({
     HOST: z.string().default('0.0.0.0'),
     TRUST_PROXY: z.string().optional(),
     APP_DOWNLOAD_URL: z.httpUrl('must be a web address, starting with https://').optional(),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_EMAIL: z.string().includes('@', 'must be an e-mail address').optional(),
 });
 
 /** Throws one error that names every missing or bad setting, and none of their values. */

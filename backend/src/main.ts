@@ -15,6 +15,7 @@ async function main(): Promise<void> {
         clock: () => new Date(),
         authSecret: config.AUTH_SECRET,
         appDownloadUrl: config.APP_DOWNLOAD_URL,
+        operator: { name: config.OPERATOR_NAME, email: config.OPERATOR_EMAIL },
         trustProxy: config.TRUST_PROXY,
         log: { level: 'info', stream: process.stdout },
     });

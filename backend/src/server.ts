@@ -1,14 +1,18 @@
 import helmet from '@fastify/helmet';
+import type { Operator } from '@phaseleaf/contract';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { sendError, sendNotFound, validateInput } from './controllers/errors';
 import { limitFloods } from './controllers/guards';
+import { pageController } from './controllers/pageController';
 import { routes } from './controllers/routes';
 import { logSerializers } from './logging';
 import type { Dependencies } from './services/dependencies';
 import { createServices } from './services/services';
 
 export type ServerOptions = Omit<Dependencies, 'logError'> & {
+    /** Named on the public pages. */
+    operator?: Operator;
     /** The proxies whose X-Forwarded-For is believed. None, if left out. */
     trustProxy?: string;
     /** `info` logs every request, and `warn` only failures. Silent, if left out. */
@@ -18,7 +22,7 @@ export type ServerOptions = Omit<Dependencies, 'logError'> & {
 };
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
-    const { trustProxy, log, beforeRoutes, ...dependencies } = options;
+    const { operator = {}, trustProxy, log, beforeRoutes, ...dependencies } = options;
     const server = fastify({
         trustProxy,
         logger: log ? { ...log, serializers: logSerializers } : false,
@@ -39,6 +43,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     beforeRoutes?.(server);
     await server.register(helmet);
     await limitFloods(server);
+    await server.register(pageController, { operator });
     await server.register(routes, services);
     return server;
 }

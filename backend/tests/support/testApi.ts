@@ -82,6 +82,7 @@ export async function createTestApi(
 
     return {
         ...guest,
+        server,
         send,
         requestCode,
         verify,
