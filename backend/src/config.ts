@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
     DATABASE_URL: z
         .string('is not set')
         .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -18,9 +19,15 @@ const settingsSchema = z.object({
     OPERATOR_EMAIL: z.string().includes('@', 'must be an e-mail address').optional(),
 });
 
-/** Throws one error that names every missing or bad setting, and none of their values. */
-export function readConfig(env: Record<string, string | undefined>) {
-    const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+/**
+ * Reads the environment, and `.env` for what that lacks. Throws one error that names every missing
+ * or bad setting, and none of their values.
+ */
+export function readConfig() {
+    if (existsSync('.env')) process.loadEnvFile('.env');
+    const given = Object.fromEntries(
+        Object.entries(process.env).filter(([, value]) => value !== ''),
+    );
     const { data, error } = settingsSchema.safeParse(given);
     if (!error) return data;
     throw new Error(

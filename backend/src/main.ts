@@ -5,7 +5,7 @@ import { buildServer } from './server';
 import { smtpMailer } from './smtpMailer';
 
 async function main(): Promise<void> {
-    const config = readConfig(process.env);
+    const config = readConfig();
     const database = await openDatabase(config.DATABASE_URL).catch((error) =>
         failToStart('Cannot open the database at DATABASE_URL.', error),
     );
