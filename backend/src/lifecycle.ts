@@ -53,7 +53,7 @@ export async function serve(
     await removeExpired();
 }
 
-export function failToStart(reason: string, error: unknown): never {
+export function exitWithError(reason: string, error: unknown): never {
     // A refused connection to a host with two addresses has a code and no message.
     const { message, code } = rootCause(error);
     console.error(`${reason}\n${message || code}`);

@@ -1,5 +1,5 @@
 import { readConfig } from './config';
-import { failToStart, serve } from './lifecycle';
+import { exitWithError, serve } from './lifecycle';
 import { openDatabase } from './repositories/postgres/database';
 import { buildServer } from './server';
 import { smtpMailer } from './smtpMailer';
@@ -7,7 +7,7 @@ import { smtpMailer } from './smtpMailer';
 async function main(): Promise<void> {
     const config = readConfig();
     const database = await openDatabase(config.DATABASE_URL).catch((error) =>
-        failToStart('Cannot open the database at DATABASE_URL.', error),
+        exitWithError('Cannot open the database at DATABASE_URL.', error),
     );
     const server = await buildServer({
         repositories: database.repositories,
@@ -22,4 +22,4 @@ async function main(): Promise<void> {
     await serve(server, database, { host: config.HOST, port: config.PORT });
 }
 
-main().catch((error) => failToStart('The server cannot start.', error));
+main().catch((error) => exitWithError('The server cannot start.', error));

@@ -1,4 +1,4 @@
-import { failToStart, serve, type Storage } from '@phaseleaf/backend/src/lifecycle';
+import { exitWithError, serve, type Storage } from '@phaseleaf/backend/src/lifecycle';
 import { openDatabase } from '@phaseleaf/backend/src/repositories/postgres/database';
 import { createDevServer } from './devServer';
 import { memoryRepositories } from './memory/memoryRepositories';
@@ -12,7 +12,7 @@ async function openStorage(url: string | undefined): Promise<Storage> {
         return { repositories: memoryRepositories(), close: async () => {} };
     }
     return openDatabase(url).catch((error) =>
-        failToStart(
+        exitWithError(
             'Cannot open the database at DATABASE_URL. Start PostgreSQL, or unset DATABASE_URL to run in memory.',
             error,
         ),
@@ -33,4 +33,4 @@ async function main(): Promise<void> {
     console.log(`Test logins: ${TEST_LOGINS.map(({ email }) => email).join(', ')}`);
 }
 
-main().catch((error) => failToStart('The dev server cannot start.', error));
+main().catch((error) => exitWithError('The dev server cannot start.', error));

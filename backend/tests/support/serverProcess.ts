@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
 const SETTINGS = {
     MAIL_FROM: 'Phaseleaf <hello@phaseleaf.test>',
@@ -10,14 +11,23 @@ const SETTINGS = {
     PORT: '0',
 };
 
+const QUIET = ['--silent', '--no-update-notifier'];
+
+const inBackend = (settings: Record<string, string>) => ({
+    cwd: join(__dirname, '../..'),
+    env: { PATH: process.env.PATH, NODE_ENV: 'production' as const, ...SETTINGS, ...settings },
+});
+
+/** Runs one of the backend's npm scripts to its end. Rejects if it fails. */
+export function runScript(name: string, args: string[], settings: Record<string, string>) {
+    return promisify(execFile)('npm', ['run', name, ...QUIET, '--', ...args], inBackend(settings));
+}
+
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs `npm start`. Rejects with its error output if it exits. */
 export async function startServerProcess(settings: Record<string, string>) {
-    const npm = spawn('npm', ['start', '--silent', '--no-update-notifier'], {
-        cwd: join(__dirname, '../..'),
-        env: { PATH: process.env.PATH, NODE_ENV: 'production', ...SETTINGS, ...settings },
-    });
+    const npm = spawn('npm', ['start', ...QUIET], inBackend(settings));
     const exit = once(npm, 'exit');
     let log = '';
 
