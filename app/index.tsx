@@ -10,4 +10,4 @@ if (!serverUrl)
 const services = createPhoneServices(serverUrl);
 
 registerRootComponent(() => <App services={services} />);
-registerWidgetTask();
+registerWidgetTask(services.logError);

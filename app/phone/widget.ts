@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import type { LogError } from '@/services/ports/logError';
 import type { Widget } from '@/services/ports/widget';
 import { androidWidget, drawOnRequest } from './widgetAndroid';
 import { iosWidget } from './widgetIos';
@@ -7,6 +8,9 @@ import { iosWidget } from './widgetIos';
 export const widget: Widget = Platform.OS === 'ios' ? iosWidget : androidWidget;
 
 /** Call at the top level of an entry point: Android runs the task without mounting the app. */
-export function registerWidgetTask(): void {
-    if (Platform.OS === 'android') registerWidgetTaskHandler(drawOnRequest);
+export function registerWidgetTask(logError: LogError): void {
+    if (Platform.OS !== 'android') return;
+    registerWidgetTaskHandler((request) =>
+        drawOnRequest(request).catch((error) => logError(error, 'Could not draw the widget')),
+    );
 }

@@ -20,4 +20,4 @@ const services = {
 };
 
 registerRootComponent(() => <App services={services} />);
-registerWidgetTask();
+registerWidgetTask(services.logError);

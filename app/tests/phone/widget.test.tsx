@@ -4,6 +4,7 @@ import { readRegion } from '@/phone/region';
 import { registerWidgetTask, widget } from '@/phone/widget';
 import { createMoonCache } from '@/services/moon/moonCache';
 import { sheetNow } from '@/services/widget/widgetSheets';
+import { allowLogged, logError, loggedErrors } from '../support/errorLog';
 
 const mockUpdateTimeline = jest.fn();
 
@@ -50,7 +51,7 @@ async function refreshWith(...widgets: object[]) {
 async function runTask(widgetAction: string, moment: string, region = LONDON) {
     jest.useFakeTimers({ now: new Date(moment) });
     jest.mocked(readRegion).mockReturnValue(region);
-    registerWidgetTask();
+    registerWidgetTask(logError);
     const [[, provideTask]] = registerTask.mock.calls;
     await provideTask()({ widgetAction, ...WIDE });
 }
@@ -69,7 +70,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('registers no task', () => {
-        registerWidgetTask();
+        registerWidgetTask(logError);
 
         expect(registerTask).not.toHaveBeenCalled();
     });
@@ -148,6 +149,17 @@ if (Platform.OS === 'android') {
             await runTask('WIDGET_UPDATE', '2027-03-18T15:00Z', sydney);
 
             expect(drawn('text')).toContain('19');
+        });
+
+        it('logs a sheet that it cannot draw', async () => {
+            allowLogged(/Could not draw the widget/);
+            drawWidgetById.mockImplementationOnce(() => {
+                throw new Error('Exception in HostFunction');
+            });
+
+            await runTask('WIDGET_UPDATE', '2027-03-18T09:00Z');
+
+            expect(loggedErrors()).toHaveLength(1);
         });
 
         it('draws nothing for a widget that was removed', async () => {
