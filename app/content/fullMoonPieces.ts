@@ -2,19 +2,20 @@ import type { Sign } from '@phaseleaf/astro';
 
 import type { Piece } from './piece';
 
+/** Each looks back to the new moon, without assuming that the reader wrote anything then. */
 export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Aries: [
         {
             title: 'It was never about the spoon',
-            text: 'If you have lately lost your temper with a spoon, the spoon may be innocent. Annoyance that is kept waiting tends to leave by the nearest exit. At this full moon, blunt Aries faces a sun in well-mannered Libra, much as what you felt faces what you said. Follow the irritation back to where it came in. There is usually one plain sentence sitting there, and it can be spoken at ordinary volume.',
+            text: 'If you have lost your temper with a spoon in the past two weeks, the spoon may be innocent. Annoyance builds as the moon does, a sliver a night, until one evening it comes up over the roofs enormous and orange.\n\nCount back to when it was thin. There is usually one plain sentence sitting there, and it can still be said at ordinary volume.',
             questions: [
-                'What were you really cross about?',
+                'What has really been annoying you?',
                 'How would you put it if you were neither shouting nor being nice?',
             ],
         },
         {
             title: 'Credit for nerve',
-            text: 'Courage is hard to recognise from inside, where it mostly feels like a dry mouth. That makes your own easy to miss. Aries, the ram, cares far more about the leap than the landing, and its full moon is a good light for going back over the month on those terms. You asked, or objected, or walked in alone. Count every attempt, including the one that still makes you wince. Count that one twice.',
+            text: 'Courage is hard to recognise from inside, where it mostly feels like a dry mouth. But on one of these last days you asked, or objected, or walked in alone. Count every attempt, including the one that still makes you wince. Count that one twice.\n\nThen go and see the moon, which two weeks ago would not show its face.',
             questions: [
                 'When were you braver than anyone could tell?',
                 'Which attempt are you glad you made, however it turned out?',
@@ -24,25 +25,25 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Taurus: [
         {
             title: 'The bull lies down',
-            text: 'The bull of Taurus spends much of its day lying in a field, going over what it has already eaten. There are worse ways to spend a full moon, when the disc itself has nothing left to add. Something you once wanted badly is now so familiar that you walk past it: a door key, a decent pillow, a voice on the phone. Before you get up to fetch anything more, enjoy it a second time.',
+            text: 'A meal that somebody took trouble over. Ten minutes of sun on a wall. The night you slept well, the voice on the phone, the clean shirt. Things like these have been arriving since the new moon, and most were swallowed whole.\n\nThe bull of Taurus lies down in the field and has everything a second time. Tonight the moon has nothing left to add, and neither need you.',
             questions: [
-                'What do you have now that you once longed for?',
+                'What was good lately that you hurried past?',
                 'How can you tell when you have had enough of a good thing?',
             ],
         },
         {
             title: 'Heels in the ground',
-            text: 'Holding on has served you well. It is how the old friendships lasted and why that coat is still going. The trouble is that a treasure and a stale opinion feel much the same in a closed fist. Open yours under this full moon and look at a position you have long defended. If the reason for it has gone, take the whole waning fortnight to climb down. Even stubborn Taurus will move, provided nobody is pushing.',
+            text: 'Think back over where you have stood firm since the new moon. Some of it was loyalty. Some was only that you had stood there so long, and people were watching.\n\nNow find the full moon and line it up with a roof or a branch. Keep your feet still. It looks like the most settled thing in the sky, and in a little over two minutes it will have shifted by its own width. So it can be done, with dignity, and without anyone seeing you move.',
             questions: [
-                'Where are you standing firm mostly because you have stood there so long?',
-                'What has proved worth every year you have kept it?',
+                'Where have you been standing firm out of habit?',
+                'What has proved worth holding on to?',
             ],
         },
     ],
     Gemini: [
         {
             title: 'A face, or a hare',
-            text: 'Some people look at the full moon and see a face. Others, raised on different stories, see a hare, and the grey patches oblige them both. Gemini, being twins, keeps two versions of everything. Take a recent episode that you have told often enough to polish, and tell it again as the other person might, using all the same facts. You can keep your hare afterwards. It is just hard to stop seeing the face.',
+            text: 'Some people look at the full moon and see a face. Others, raised on different stories, see a hare, and the grey patches oblige them both. Go out and look for whichever one you were not given.\n\nThen take an episode from the past two weeks that you have told often enough to polish, and tell it again as the other person might, using all the same facts. You can keep your hare afterwards. It is just hard to stop seeing the face.',
             questions: [
                 'Which detail do you leave out when you tell your side?',
                 'How might the story begin if someone else were telling it?',
@@ -50,9 +51,9 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'After all that talk',
-            text: 'Gemini pockets every word it meets, and by full moon the pockets are bulging. Think how many have come your way in a fortnight: messages, headlines, half a stranger’s phone call. Now, without looking anything up, write down the two or three remarks you can still remember, and who made them. They may have seemed like nothing at the time. Your memory has been editing all along, and it has its reasons.',
+            text: 'Thousands of sentences have come your way since the new moon: messages, news, half a stranger’s phone call. Without looking anything up, write down the two or three that you can still remember, and who said them. They may have seemed like nothing at the time.\n\nWrite them large, then take the page outside. A full moon gives just enough light for headlines and none for small print, which is about as much of two weeks as anyone needs to keep.',
             questions: [
-                'Which sentence from the past two weeks has stayed with you?',
+                'Whose words have stayed with you these two weeks?',
                 'What could you stop listening to and never miss?',
             ],
         },
@@ -60,33 +61,33 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Cancer: [
         {
             title: 'The high-water mark',
-            text: 'On most coasts the tide runs higher around full moon, and can leave things that have been at sea for years. Memory can do likewise. A smell on a staircase, and you are nine again. Walk the line and see what has washed in. Some of it is worth taking home, and some only needs turning over once before the water has it back. Anything too tender to face can be approached as Cancer the crab would, sideways.',
+            text: 'The tide runs higher around full moon, and leaves things on the sand that have been at sea for years. A smell on a staircase, and you are nine again.\n\nWalk back along these two weeks and see what has washed in. Some of it is worth taking home. Some only needs turning over once before the water has it back.',
             questions: [
-                'Which memory has come back lately without being sent for?',
-                'What from the place you grew up do you want to keep alive?',
+                'Which memory has come back without being sent for?',
+                'Who would you like to tell it to?',
             ],
         },
         {
             title: 'Your turn to be fed',
-            text: 'Perhaps you know just how several people take their tea. It is the sort of knowledge Cancer prizes, as the sign that shows love by looking after. Yet the moon gets this full purely by receiving, and nobody thinks less of it. The next time someone offers to carry, cook or listen, catch the ‘I’m fine’ before it gets out. Sit down. Let them do it their way, even if they use the wrong pan.',
+            text: '‘Can I carry that?’ I’m fine. ‘Shall I cook?’ No, no, sit down. ‘Do you want to talk about it?’ It’s nothing, and how are you? If that is a fair record of your last two weeks, you have been looking after everyone, and nobody else has been allowed a turn.\n\nThe moon makes no light of its own. It got this full purely by receiving, and all over the world tonight people are stopping to say how well it looks.',
             questions: [
-                'What kind of care do you give easily and find hard to accept?',
+                'When did you last let someone look after you?',
                 'Who would be pleased to be asked for help?',
             ],
         },
     ],
     Leo: [
         {
-            title: 'Take the bow',
-            text: 'The moon’s surface is about as dark as a worn road, and look what it does with a little attention. In Leo, the sign of the performer, it makes no apology for the effect. Compare your handling of the last compliment you were paid. If you argued, or passed the credit on like a hot plate, go back and accept it in private. Write it out word for word. Consider that they may simply have been right.',
+            title: 'A little attention',
+            text: 'The moon’s surface is about as dark as a worn road, and look what it does with a little attention. Tonight it has the sun full in its face, and it does not say that it was nothing, or that anyone could have done it.\n\nIf some light has fallen on you these two weeks, and you argued, or passed it on like a hot plate, go back and accept it in private. Write the compliment out word for word. Consider that they may simply have been right.',
             questions: [
-                'What praise did you wave away that you would like to keep?',
-                'Which recent effort of yours deserved a round of applause?',
+                'What praise did you wave away?',
+                'When, since the new moon, did you deserve applause?',
             ],
         },
         {
             title: 'Turn the spotlight round',
-            text: 'A full moon flatters everything it lands on, even the bins. Leo at its best has the same gift: for all the talk of vanity, this is the big-hearted sign, first on its feet when a friend takes the stage. Someone you know has been doing something well for so long that people have stopped remarking on it. Make a fuss. Be specific, go slightly too far, and if possible do it in front of others.',
+            text: 'Go out tonight and stand with your back to the moon. See what it is doing for everyone else: the roofs, the parked cars, somebody’s laundry, all in silver.\n\nSomeone made your last two weeks better and went unnoticed. Shine on them like that. Be specific, and go slightly too far.',
             questions: [
                 'Whom do you admire without ever having said so?',
                 'Who first made you feel worth watching, and how?',
@@ -96,15 +97,15 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Virgo: [
         {
             title: 'From across the room',
-            text: 'Whoever knitted the jumper can always find the dropped stitch. Everyone else sees a jumper. The full moon itself is scarred from edge to edge, and owes its reputation entirely to distance. So prop up the thing you keep correcting and walk to the far wall. Virgo’s eye for detail is what made it good, and can now be given the evening off. You may have been finished since last week.',
+            text: 'Whoever knitted the sweater can always find the dropped stitch. Everyone else sees a sweater. You have had your nose against the past two weeks in just that way, and could list their faults in order.\n\nBefore you do, go to the window. That is a ball of grey rubble, scarred from edge to edge and not even perfectly round. It owes its whole reputation to being seen from a sensible distance, and nobody looking at the moon tonight thinks that it needs more work.',
             questions: [
                 'Which flaw is visible only to you?',
-                'What would you call finished if a friend had made it?',
+                'How would these two weeks look if a friend had lived them?',
             ],
         },
         {
             title: 'What did not go wrong',
-            text: 'Upkeep leaves very little evidence. The plant is still alive, the towels are clean, the form went in on time, and at the end of it you wonder where the days went. Virgo is the patron of such chores, so use its full moon to take an inventory. List everything you kept running these past two weeks, down to the smallest errand. Then read it through like a good editor, and strike out one that need never be done again.',
+            text: 'The plant is still alive. The towels are clean. The form went in, the keys were found, and there was something for breakfast fourteen times. Overhead, with as little fuss, the moon was filled.\n\nOnly one of these jobs gets admired tonight, so write down the others: everything you have kept running since the new moon, down to the smallest errand. Tomorrow the sky starts taking things off its list. Strike one from yours.',
             questions: [
                 'What runs smoothly because you see to it?',
                 'Which chore has outlived its purpose?',
@@ -114,7 +115,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Libra: [
         {
             title: 'What the scales already know',
-            text: 'Two weeks of small yeses have added up, and tonight there is enough light to count them. Libra is the sign of give and take, so this moon tends to show where you have been carrying the heavier end. Nothing needs settling tonight. Notice the weight, and who might share it.',
+            text: 'Two weeks of small yeses have added up, and tonight there is enough light to count them. Libra is the sign of give and take, so this moon tends to show where you have been carrying the heavier end.\n\nNothing needs settling tonight. Notice the weight, and who might share it.',
             questions: [
                 'Where did you keep the peace at your own cost?',
                 'What would a fair share look like this week?',
@@ -122,9 +123,9 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Two good answers',
-            text: 'A full moon rises at about the time the sun sets, and for a few minutes the two hang level, like pans on a balance. Libra, which can see the merit in both sides of anything, would love to stay there. The sky tips anyway. If you have been weighing a choice until the columns match, you may simply have two good answers and a dislike of disappointing either. Pay the runner-up a handsome compliment, and see it to the door.',
+            text: 'Be somewhere open at sunset, if you can. At about the time the sun goes down on one side, the full moon comes up on the other, like the pans of a balance with you as the pivot. Then the sky tips.\n\nIf you have spent two weeks weighing a choice, look at what you did meanwhile: which answer you talked about, which one you made room for. You may have tipped already. Thank the other, and let it set.',
             questions: [
-                'What would you be sorriest to give up by choosing?',
+                'Where have you already decided without saying so?',
                 'Whose approval have you been adding to the scales?',
             ],
         },
@@ -132,7 +133,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Scorpio: [
         {
             title: 'A shade of green',
-            text: 'Moonlight drains the colour from most things, but you may still make out a little green. Somebody’s good news arrived, you said the right words, and something underneath went tight. Scorpio is the sign that turns such stones over, and it is never shocked by what lives there. While the moon is full, get a proper look. You would hardly swap for their whole life, relatives and all. Envy is usually after one detail, and nobody else need know which.',
+            text: 'Perhaps somebody’s good news has arrived since the new moon, and you said the right words while something underneath went tight. You would hardly swap for their whole life, relatives and all. Envy is usually after one detail.\n\nTake it for a walk tonight. Even a full moon is too dim to show much colour: the grass goes grey, and so does everything else that was green. What is left is the plain shape of something you want, and nobody else is out there to see it.',
             questions: [
                 'Whose good news was hardest to hear?',
                 'Which part of it, exactly, did you wish were yours?',
@@ -140,27 +141,27 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'An old sting',
-            text: 'Scorpio never throws a feeling away, and its grudges are beautifully preserved. Most of us own at least one of museum quality. Years on, you still have the exact words, the room, what everyone was wearing. Bring it up from the cellar into the light of the full moon, and check whether it still hurts or you only remember that it did. Forgiving is a separate matter, and optional. You could just stop dusting it.',
+            text: 'The dark patches on the moon are where it was struck, a very long time ago. They filled, and cooled, and became the face we know. Tonight they are all in plain view, and none is still happening.\n\nIf an old hurt has been near you these two weeks, look at it in that light. Forgiving is a separate matter, and can wait.',
             questions: [
                 'Which old argument are you still winning in your head?',
-                'What has that hurt been protecting?',
+                'How would a day go without it?',
             ],
         },
     ],
     Sagittarius: [
         {
             title: 'The size of a fingertip',
-            text: 'Low on the horizon, a full moon looks enormous. Hold out your arm, though, and the tip of your little finger covers it. Sagittarius enjoys both halves of this, being the sign of tall tales as well as the long view. If something has been looming over your rooftops, try telling it as you might in five years, to strangers, on a night train a long way from here. Note where they laugh.',
+            text: 'Catch the moon as it rises this evening, when it looks too big for the street. Then hold out your arm. The tip of your little finger covers it, with room to spare.\n\nWhatever has been looming over your own rooftops since the new moon can be held at the same distance. Tell it as you might in five years, to strangers, on a night train a long way from here. Note where they laugh.',
             questions: [
-                'What has grown larger in your mind than it is in your life?',
-                'Which part of this month might make a good story one day?',
+                'What has been looking bigger than it is?',
+                'How will you tell the story of these two weeks one day?',
             ],
         },
         {
             title: 'Corrections to the map',
-            text: 'For more than a century, European maps showed California as an island. Someone walked there, and the maps went on being printed. A good theory is hard to give up. Full moon is the halfway mark of the month’s round trip, a place to sit and compare what you expected with what you found. If a coastline needs redrawing, do it as cheerfully as Sagittarius, who loves being right but loves travelling more. The correction is proof that you went.',
+            text: 'For centuries, scholars in Europe taught that the moon was perfectly smooth, and when it is full you can see why. Then Galileo watched it through a telescope, night after night as it grew, and saw the shadows of mountains. He drew what was there.\n\nYou have two weeks of observations yourself. Set what you expected beside what you found, and where a person or a plan has turned out to have mountains, redraw the map cheerfully. The correction is proof that you looked.',
             questions: [
-                'What were you sure of a year ago that you doubt today?',
+                'Where have you been proved wrong, and been glad of it?',
                 'Which belief have you only ever had second-hand?',
             ],
         },
@@ -168,17 +169,17 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Capricorn: [
         {
             title: 'The view from the ledge',
-            text: 'On a climb, all you can see is the next bit of rock. Capricorn, the goat, can go on like that for years, renaming each summit a foothill as soon as it gets there. With the whole slope lit by a full moon, turn round for once. Far below is something that used to frighten you and that you now do without thinking. Stay long enough to eat a sandwich. The mountain will keep.',
+            text: 'Day one: set out in the dark, no moon. Day four: rock. Day eight: half a moon, more rock. Day eleven: thought that was the top. Day fifteen: whole slope lit from end to end. Turned round for the first time. Had no idea.\n\nYour own log of these two weeks may be mostly rock as well. Read it from the ledge, and stay long enough to eat a sandwich. The mountain will keep.',
             questions: [
-                'What is easy now that once seemed beyond you?',
+                'How far have you come since the new moon?',
                 'Which milestone did you pass without stopping?',
             ],
         },
         {
             title: 'Closing time',
-            text: 'Capricorn runs the kind of shop that opens on the dot, and people forget that it shuts on the dot too. Limits are how it has stayed reliable for so long. If you are known for coping, you may have been serving latecomers for years, and none of them is going to suggest that you stop. Even the moon, having reached full, does a little less each night. Decide on your hours, and turn the card on the door.',
+            text: 'The moon has stayed out later every night for two weeks, and tonight it works from dusk until dawn. If you are known for coping, your own hours may have crept the same way. None of your customers is going to suggest that you stop.\n\nFrom tomorrow, the moon does a little less. Turn the card on the door.',
             questions: [
-                'Which favour has turned into a permanent duty?',
+                'When did a favour turn into a permanent duty?',
                 'How would you spend an evening when nobody could call on you?',
             ],
         },
@@ -186,36 +187,36 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Aquarius: [
         {
             title: 'Light to get home by',
-            text: 'In the 1770s, a circle of friends in the middle of England took to meeting at full moon, so as to have light for the ride home. A potter, a doctor and an engine builder sat arguing over dinner about nearly everything. It was very Aquarius, the sign of friendship built on ideas. Think about who sits at your own table, however scattered or small it is, and which of your best thoughts began as one of theirs.',
+            text: 'In the 1770s, a circle of friends in the middle of England took to meeting at full moon, so as to have light for the ride home. A potter, a doctor and an engine builder sat arguing over dinner about nearly everything.\n\nCall your own meeting tonight, if only on paper. Seat everyone who has given you something to think about in the past two weeks, including the stranger and the author. Notice which of your ideas began as theirs. There is light enough to see them all home.',
             questions: [
-                'Who leaves you thinking for days after you have talked?',
-                'What do you bring to a group that it would otherwise lack?',
+                'Who has left you thinking for days?',
+                'What do you bring to the table that it would otherwise lack?',
             ],
         },
         {
             title: 'The other way up',
-            text: 'The moon is full for everyone at once, but the far north and the far south see it opposite ways up. Each could say the other has it wrong. Aquarius, the zodiac’s friendly outsider, is at ease with this arrangement. Tilting your head to see a thing the way your circle does is good manners for a minute and tiring for a year. Straighten up and report what it looks like from where you stand.',
+            text: 'The moon is full for everyone at once, but the far north and the far south see it opposite ways up. Each could say that the other has it wrong. Go out and tip your head over as far as it goes, and you will get some idea of their moon, and a stiff neck.\n\nYou may have spent part of the past two weeks at that angle, seeing things the way your circle does. Straighten up, and report how it looks from where you stand.',
             questions: [
                 'Where do you disagree with the people you like best?',
-                'Which oddity of yours have you finished apologising for?',
+                'When did you last nod along, and what would you say now?',
             ],
         },
     ],
     Pisces: [
         {
             title: 'Seas without water',
-            text: 'Early astronomers took the moon’s dark plains for water and named them accordingly: the Sea of Clouds, the Sea of Nectar, the Bay of Rainbows. All are on show at full moon, and all are dry rock. Pisces, the sign of imagination, would keep the names regardless. If something has turned out plainer than you dreamed it, be gentle with the dreamer. What you pictured there is an accurate record of what you were thirsty for.',
+            text: 'Early astronomers took the moon’s dark plains for water and named them accordingly: the Sea of Clouds, the Sea of Nectar, the Bay of Rainbows. All are on show tonight, and all are dry rock. We have kept the names regardless.\n\nIf something since the new moon has turned out plainer than you dreamed it, be gentle with the dreamer. What you pictured there is an accurate record of what you were thirsty for.',
             questions: [
-                'What turned out differently from the way you had imagined it?',
+                'What turned out plainer than you had imagined?',
                 'Where else might the thing you hoped for be found?',
             ],
         },
         {
-            title: 'Other people’s weather',
-            text: 'You can walk into a room cheerful and come out carrying someone else’s bad afternoon. Pisces, the fish, is never quite sure where it stops and the water starts, and by full moon there has been a fortnight of soaking. Go through what you are feeling as you would the coats after a party, handing each back to its owner with affection. Then put on some music, and sit a while with whichever one is left.',
+            title: 'A moon in every puddle',
+            text: 'Tonight there is a moon in every pond, gutter and bucket, and none of them has to keep it. By morning they are plain water again.\n\nYou have been reflecting people for two weeks: one person’s hurry, another’s bad afternoon. Name them fondly, and let them set.',
             questions: [
-                'Whose mood have you been wearing?',
-                'What do you feel once everyone else has gone home?',
+                'Whose mood have you been carrying?',
+                'How do you feel once everyone else has gone home?',
             ],
         },
     ],

@@ -2,11 +2,12 @@ import type { Sign } from '@phaseleaf/astro';
 
 import type { Piece } from './piece';
 
+/** Each leads to something to begin, or to carry until the full moon. */
 export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Aries: [
         {
             title: 'Head first',
-            text: 'Some things take longer to dread than to do. A two-minute phone call can use up a week. Aries comes first in the zodiac and has never once read the instructions, which makes its new moon a fine excuse for starting badly. Set a timer for ten minutes and charge. When it rings you are free to stop, and by then there is something to come back to.',
+            text: 'The moon starts today with nothing. Its first attempt, an evening or two from now, will be a scratch of light that hardly anyone sees.\n\nStart like that. Ten minutes, done badly, before you feel ready. You have until the full moon to make it rounder.',
             questions: [
                 'What have you spent long enough getting ready for?',
                 'How would the first ten minutes go?',
@@ -14,7 +15,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'The window seat, please',
-            text: '‘I don’t mind’ is a useful phrase, until you lose track of whether you do. The moon starts over in Aries, the sign that speaks in the first person, so practise having a preference while the stakes are low. The window seat. The earlier train. That film, actually. Answer before you have checked the other faces in the room. People can still disagree, but now they have something to go on.',
+            text: '‘I don’t mind’ is a useful phrase, until you lose track of whether you do. The new moon is going along so closely with the sun that nobody can make it out. It becomes visible by moving a little apart.\n\nAries speaks in the first person, so state one preference a day while the stakes are low. The window seat. The earlier train. That film, actually. By the time the moon is full, people may be able to see your outline.',
             questions: [
                 'When did you last say you didn’t mind, and mind?',
                 'What do you want, in five words or fewer?',
@@ -24,33 +25,33 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Taurus: [
         {
             title: 'A bean on wet paper',
-            text: 'For its first few days, a sprouting bean looks exactly like a bean. Then it sends down a root, and only afterwards bothers with a leaf. A new moon has just as little to show. Choose something small enough to do daily, by the same window or on the same stretch of pavement, and go a whole fortnight without digging it up to check. Other signs have quicker methods. Taurus has beans.',
+            text: 'For its first few days, a sprouting bean looks exactly like a bean. Then it sends down a root, and only afterwards bothers with a leaf. A new moon has just as little to show, and is just as busy.\n\nChoose something small enough to do daily, and do not dig it up to check until the moon is full. Other signs have quicker methods. Taurus has beans.',
             questions: [
-                'What would you happily do every day, even with nothing to show for it?',
                 'Where have you mistaken slow for stuck?',
+                'What would you happily do every day, even with nothing to show for it?',
             ],
         },
         {
             title: 'Use the good cup',
-            text: 'Taurus believes that good soap is for washing with. It trusts what it can touch, taste and smell, and is baffled by your shelf of things too nice to use: the blank notebook, the unlit candle, the cup that comes out for visitors. They are all waiting for an occasion that nobody has scheduled. A new moon will do. Take one down, and let this be the month it starts to look like yours.',
+            text: 'The blank notebook, the unlit candle, the cup that comes out for visitors: all too nice to use. Meanwhile the sky has used up the whole of the last moon, down to the rim, and today it starts on another.\n\nTake one thing off the shelf. Use it every day while this moon fills, until it looks like yours.',
             questions: [
-                'What are you keeping for best?',
-                'Which dull part of your day could be made lovely with things you already have?',
+                'What are you saving for a special occasion?',
+                'Where in your day would something lovely do the most good?',
             ],
         },
     ],
     Gemini: [
         {
             title: 'The question you nodded past',
-            text: 'There is probably a word you have been nodding along to for years. Most of us keep a few, along with a hazy idea of how the fridge works. While the moon is a blank, own up to one of yours. Find somebody who knows the subject and watch their face, because it may be ages since anyone asked. Then ask why, and why again, like a four-year-old. Gemini, the curious sign, never grew out of it.',
+            text: 'Why is a new moon dark? Many people would say that the Earth’s shadow is on it. In fact it stands between us and the sun, with its lit side facing away. You can live under the moon for fifty years and never quite like to ask.\n\nMost of us keep a few blanks like that, and nod along. Choose one of yours and have it filled in by the time the moon is. Find somebody who knows, and watch their face. It may be ages since anyone asked.',
             questions: [
                 'What have you been pretending to understand?',
-                'Who knows about something you would love to have explained?',
+                'Who could you ask before the moon is full?',
             ],
         },
         {
             title: 'Two lines would do',
-            text: 'The longer a reply is owed, the better it seems to have to be. After a month it needs an apology, and after a year it has to be literature. Gemini looks after messages and passing chat, and prefers them light enough to throw. Treat its new moon as an amnesty. Send two lines, or a picture of something odd you saw in the street, and skip the paragraph about how busy you have been.',
+            text: 'Notice of amnesty. The old moon having run out, all replies owed under it cease to be late. This includes the one that has waited a month and needs an apology, and the one that has waited a year and has to be literature.\n\nThe terms are as follows. Send two lines, or a picture of something odd you saw in the street. Omit the paragraph about how busy you have been. The offer is made in Gemini, the sign of messages, and closes at the full moon.',
             questions: [
                 'Whose name keeps coming to mind at odd moments?',
                 'What would you tell them if you had last spoken yesterday?',
@@ -60,7 +61,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Cancer: [
         {
             title: 'Between shells',
-            text: 'To grow, a crab has to back out of its own shell. For some days afterwards it is soft all over, and sensibly stays under a rock. Cancer is the crab’s sign, and at new moon even the moon is keeping out of sight. If some change in you is still tender, you are allowed to leave it unannounced. Tell one person who handles things gently, or tell this page, and give the edges time to harden.',
+            text: 'To grow, a crab has to back out of its shell. For some days afterwards it is soft all over, and stays under a rock. The moon, too, makes its new start out of sight.\n\nIf some change in you is still tender, leave it unannounced. Tell this page. Carry it quietly, and let it show no faster than the moon does.',
             questions: [
                 'What is still too new in you for other people’s opinions?',
                 'Where do you go when you need no armour?',
@@ -68,7 +69,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Just inside the door',
-            text: 'Home is often a matter of about five small things. A particular lamp, shoes off, the sound of water coming to the boil. You could carry them to another address and be half settled by evening. Astrologers call Cancer the moon’s own home, so this cycle begins, as it were, in its slippers. Pay attention to your first minutes after coming in, and arrange them as you would for a guest you were fond of.',
+            text: 'Go out after dark tonight, leaving one lamp on, and walk just far enough to look back. There is no moon to compete with it. On nights like this, for most of history, a small yellow square was how people found their way in.\n\nAstrologers call Cancer the moon’s own home, and this time it sets out from there. Come back in slowly, noticing the first minute: the shoes, the switch, the smell. Choose one thing that would make it a better welcome, and do it every evening.',
             questions: [
                 'Which small things tell you that you are home?',
                 'How would you like to be welcomed at the end of a day?',
@@ -78,15 +79,15 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Leo: [
         {
             title: 'Rehearsal in an empty house',
-            text: 'Leo loves an audience, and its new moon arrives with the lights off and every seat empty. That leaves you the run of the theatre. Sing the part that is out of your range. Draw the horse, though horses are impossible. Plenty of pleasures get dropped on the day somebody else turns out to be better at them, and most are still lying where they fell. Pick one up while the critics are away.',
+            text: 'Leo loves an audience, and its new moon arrives with the lights off and every seat empty. That leaves you the run of the theatre. Sing the part that is out of your range. Draw the horse, though horses are impossible.\n\nPlenty of pleasures get dropped on the day somebody else turns out to be better at them, and most are still lying where they fell. Pick one up. The lights take two weeks to come on, and until then it is only a rehearsal.',
             questions: [
-                'What did you love doing before you wondered if you were any good?',
+                'What did you love doing before anyone was judging?',
                 'How would you spend an hour that nobody would ever review?',
             ],
         },
         {
-            title: 'Sign it',
-            text: 'You can hide quite well behind the word ‘just’. It’s just a hobby, just an idea, just something you threw together. As the moon edges back into view, try coming out with it. Say ‘I made this’ or ‘I care about this’, then get through the next two seconds without adding a joke. You may notice a glow, part pride and part alarm. Astrologers file that feeling under Leo, and it improves with practice.',
+            title: 'Just a sliver',
+            text: 'It’s just a hobby. It’s just an idea. It’s just something I threw together.\n\nIn an evening or two the moon will bring out the thinnest thing it ever makes, and in many countries people will climb to the rooftops to look for it, and call the neighbours when they do. Nobody says that it is just a sliver. Bring out your own small beginning in that spirit, and see if you can get from here to the full moon without the word.',
             questions: [
                 'What matters more to you than you let on?',
                 'How would you describe it with every apology taken out?',
@@ -96,53 +97,53 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Virgo: [
         {
             title: 'The drawer that sticks',
-            text: 'You have learned to lift that drawer slightly as you pull. You know which ring on the cooker sulks and which key needs a wiggle. Such knacks pile up until half the day is spent stepping round things. Imagine lending your morning to a stranger, and fix the first thing you would have to warn them about. Some people mark a new moon with a candle. In Virgo, the proper instrument is a screwdriver.',
+            text: 'On a night with no moon you cross your home by memory, and find out how much you have memorised. Lift that drawer as you pull. Wiggle that key. Step over the box that was only going to be there for a day.\n\nList three such things, and have them right by the time there is moonlight to see them by. Some people mark a new moon with a candle. In Virgo, the proper instrument is a screwdriver.',
             questions: [
                 'Which daily nuisance have you stopped seeing?',
-                'What would an easy morning look like, step by step?',
+                'How would an easy morning go, step by step?',
             ],
         },
         {
-            title: 'Small enough to tick',
-            text: 'New moons attract grand resolutions, and Virgo would like to see the details. This is the sign that hears ‘read more’ and asks which book, in what chair, and where your phone will be at the time. The fussing is a kind of affection: it wants the thing to happen. Take your vaguest hope and keep whittling until it would fit into an ordinary Tuesday. Then put the book on the chair.',
+            title: 'Divide by fourteen',
+            text: '‘I am going to read more.’ Which book? ‘The long one.’ In what chair? ‘That one, I suppose.’ And where will your phone be? Virgo’s fussing is a kind of affection: it wants the thing to happen.\n\nThe new moon has a large plan too, to get from nothing to full, and goes about it in fourteen or so small helpings. Divide yours by fourteen. Then put the book on the chair.',
             questions: [
                 'Which of your hopes is still too vague to act on?',
-                'What could you lay out this evening to give it a chance tomorrow?',
+                'How big is one day’s share of it?',
             ],
         },
     ],
     Libra: [
         {
             title: 'Both pans empty',
-            text: 'Before weighing anything, a careful cook sets the scales to zero. Between people this hardly ever gets done. Who rings, who travels and who picks the place were settled once by accident, and have been the rule ever since. A new moon in Libra, the sign of fair dealing, is a chance to empty both pans. Ask someone whether your usual arrangement still suits them. Have your own answer ready, in case they return the question.',
+            text: 'Before weighing anything, you set the scales to zero. The moon does it every month, and today it reads exactly nothing. Between people this hardly ever gets done. Who calls, who travels and who picks the place were settled once by accident, and have been the rule ever since.\n\nAsk someone whether your usual arrangement still suits them, and have your own answer ready. Then try it another way until the full moon, when there will be something to weigh.',
             questions: [
-                'Which of your arrangements did nobody ever actually agree to?',
+                'Where are you keeping to a deal that nobody made?',
                 'What would you propose if the two of you were starting today?',
             ],
         },
         {
             title: 'Room around the picture',
-            text: 'A gallery gives one small painting a whole wall, and suddenly you can see it. The same goes for a friend, who is different company when you are not due somewhere else at four. At new moon the month is still waiting to be hung. Borrow Libra’s eye for proportion, and its fondness for a table for two. Put one long conversation at eye level, and leave the hours on either side of it bare.',
+            text: 'A friend is different company when you are not due somewhere else at four. The coming weeks are still a bare wall, so hang one long conversation at eye level, and leave the hours on either side of it empty.\n\nTo see how it is done, look low in the west after sunset, two or three evenings from now. The young moon will be there, the smallest picture in the gallery, with the whole sky to itself.',
             questions: [
-                'What would you take out of the coming weeks to give the rest more room?',
-                'Whose company have you been squeezing in between other things?',
+                'Whose company have you been squeezing in?',
+                'What could come down to give them more room?',
             ],
         },
     ],
     Scorpio: [
         {
             title: 'Let your eyes adjust',
-            text: 'On a moonless night, your eyes need about twenty minutes to find the fainter stars. Most people go indoors after five. The same thing happens on paper, so try staying out. Write down why you want what you want, then wait, and write the reason underneath that one. The third answer is often shorter and less presentable. Scorpio, which has no patience with surfaces, would say that it is the only one worth the ink.',
+            text: 'With no moon, these are the darkest nights of the month. Go out in one, turn your back on the lamps, and wait. Your eyes need about twenty minutes to find the fainter stars. Most people go in after five.\n\nThen try staying out that long on paper. Write down why you want what you want, and wait, and write the reason underneath that one. The third answer is often shorter and less presentable. Keep that one by you as the light comes back.',
             questions: [
-                'What do you want that you usually give a respectable reason for?',
-                'Which thought do you tend to leave just as it gets interesting?',
+                'What do you want, underneath the respectable reason?',
+                'How would the next two weeks change if you admitted it?',
             ],
         },
         {
             title: 'The spare key',
-            text: 'Handing over a spare key takes a second, and deciding who gets it can take years. Scorpio understands the delay. It is a private sign, slow to trust and wholehearted once it does, and its dark moon suits things said in a low voice. Think of someone who has been careful with the small matters you have told them. You might let them one room further in. The rest of the house can stay locked.',
+            text: 'Handing over a spare key takes a second, and deciding who gets it can take years. Think of someone who has been careful with the small things you told them, and who has kept coming back. In the days ahead, you might let them one room further in.\n\nNobody can see the moon tonight, and nobody doubts it. It has returned so many times that we print the date in advance. Trust has never been made of anything else.',
             questions: [
-                'Who has earned more of your trust than you have given them?',
+                'Who has earned more trust than you have given them?',
                 'What would be a relief to have one other person know?',
             ],
         },
@@ -150,43 +151,43 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Sagittarius: [
         {
             title: 'One stop further',
-            text: 'Sagittarius would like to leave tomorrow, for anywhere, with one bag. If that is inconvenient, trace your usual week on a map and see how small a shape it makes: a triangle, perhaps, with a spur for groceries. As the moon sets out on another lap, add a line. Stay on the bus past your stop, or borrow a novel from a country you could not place. Abroad starts surprisingly close by.',
+            text: 'Leave home as usual. Take the usual bus, or the usual street. At the place where you always get off or turn, do nothing. Continue until you cannot name the next corner, then go in wherever is open. Abroad starts surprisingly close by.\n\nThe moon leaves today as well. Each evening at dusk it will be one stop further from the sun, and when it is full it will have reached the other side of the sky. Have something to tell it.',
             questions: [
                 'Where have you always gone past and never gone in?',
-                'Which part of the world, or of what is known, is a blank on your map?',
+                'When could you go, and with whom?',
             ],
         },
         {
             title: 'Too big to settle',
-            text: 'Perhaps you once stayed up until three over whether luck exists, or what a life is for. Nobody settled these matters. People just had to get home. Sagittarius is the zodiac’s philosopher as well as its traveller, happiest with a subject it cannot see the end of. The dark nights around a new moon are good for looking a long way off. Reopen one enormous question, and find out how it is answered in another part of the world.',
+            text: 'Astronomers call the nights around a new moon ‘dark time’, and save them for the faintest and most distant things. Whatever is near and bright can be studied any night.\n\nPerhaps you once stayed up until three over whether luck exists, or what a life is for. Nobody settled it. People just had to get home. If the sky is clear, go and stand under it and take the question up again. Keep it open until the moon is too bright to see that far.',
             questions: [
                 'Which big question did you put down unanswered?',
-                'What have you seen since that changes your best guess?',
+                'How has your best guess changed since then?',
             ],
         },
     ],
     Capricorn: [
         {
             title: 'The stones nobody sees',
-            text: 'A dry-stone wall begins in a trench, with the biggest stones laid where no one will admire them. Capricorn thinks in decades and finds this deeply satisfying. Its new moon belongs to the buried part of any undertaking: the scales before the sonata, the verbs before the conversation. Think of something you would like to have standing ten years from now. This month’s share of it is one dull, heavy, well-placed stone.',
+            text: 'Think of something you would like to have standing in ten years. Its share of the next two weeks is one dull, heavy, well-placed stone, laid in a trench where nobody will admire it.\n\nEvery full moon you ever stopped to look at began on a night like this one, with nothing to see.',
             questions: [
-                'Ten years on, what would you be glad to have started now?',
-                'Which piece of groundwork are you tempted to skip?',
+                'Ten years on, what will you be glad you started?',
+                'Where are you tempted to skip the groundwork?',
             ],
         },
         {
             title: 'An appointment with yourself',
-            text: 'You would hardly leave a friend waiting outside a café three times running. Promises made to yourself are easier to move, since the injured party is so understanding. In Capricorn, where a word given is a word kept, the moon opens a clean page of the diary. Make a single commitment, modest enough to survive a bad week, and give it a day and an hour. If anyone asks, you are busy then.',
+            text: 'In early Rome, a priest watched for the new moon and called it out to the people. That day was the Kalends. Debts fell due on it, and we still hang the word on our walls.\n\nCall out a date of your own. Promises to yourself are the easiest to move, since the injured party is so understanding, so give this one a day and an hour before the moon is full. If anyone asks, you are busy then.',
             questions: [
-                'Which promise to yourself has been rescheduled most often?',
-                'What are you prepared to turn down in order to keep it?',
+                'Which promise to yourself keeps being postponed?',
+                'When exactly will you keep it, and instead of what?',
             ],
         },
     ],
     Aquarius: [
         {
             title: 'A fortnight’s experiment',
-            text: 'Somebody decided that soup is not for breakfast, and Aquarius would like to know who. Much of the world disagrees, after all. A great deal of life runs on rules of this quality, and the way to test one is to remove it and see whether anything falls down. From new moon to full is about two weeks, a handy length for a trial. Change a single custom, take notes, and keep the right to change it straight back.',
+            text: 'Somebody decided that soup is not for breakfast, and Aquarius would like to know who. A great deal of life runs on rules of this quality, and the way to test one is to remove it and see whether anything falls down.\n\nA trial needs a timer, and one has just been set overhead. It shows empty today, half in a week and full in two. Change a single custom until the moon is round, take notes, and keep the right to change it straight back.',
             questions: [
                 'Which rule do you follow without knowing whose it is?',
                 'What would you try if it only had to last two weeks?',
@@ -194,17 +195,17 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Others like you',
-            text: 'Whatever your oddest interest is, it almost certainly has a newsletter. Somewhere people are putting out folding chairs to discuss moss, or trams, or what should be done about the empty plot on the corner. Since the moon is new, you might be new somewhere too. Go once, sit near the back and help clear up. It can seem strange that Aquarius stands for both misfits and communities, until you have been in such a room.',
+            text: 'Whatever you have been caring about alone, somewhere people are putting out folding chairs to discuss it: moss, or trams, or the empty ground on the corner. Find them before this moon is full. Go once, sit near the back and help to clear up.\n\nToday the sun and the moon are lined up on the same side of us, and for a few days the tides will run higher around the world. Neither has become any stronger. They are only pulling the same way.',
             questions: [
                 'Which enthusiasm have you been keeping up alone?',
-                'What could five people change near you that one cannot?',
+                'Where near you could five people do what one cannot?',
             ],
         },
     ],
     Pisces: [
         {
             title: 'Look slightly to one side',
-            text: 'Stargazers have a trick for moonless nights: to see something faint, look just beside it. Stare straight on and it vanishes. Some wishes behave the same way, and Pisces, the daydreamer of the twelve signs, knows better than to interrogate them. If you have no clear intention for this month, leave the line blank. Wash up, ride a bus, watch the rain or the traffic, and keep a pencil near for whatever turns up at the edge.',
+            text: 'Stargazers have a trick for moonless nights like this one: to see something faint, look just beside it. Stare straight on and it vanishes. Go out and try it on the dimmest star you can find.\n\nSome wishes behave the same way. If you have no clear one for this moon, carry a pencil instead. Wash the dishes, ride a bus, watch the rain or the traffic, and write down whatever turns up at the edge. Do it soon, before the nights get bright.',
             questions: [
                 'Where does your mind drift when nothing is asked of it?',
                 'What can you half picture but not yet explain?',
@@ -212,9 +213,9 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Where the river turns salt',
-            text: 'No line on the water marks where a river becomes the sea. For a long stretch it is both, and all sorts of fish grow up there. A new moon in Pisces is that kind of place, a beginning set in the last sign of the zodiac. You too may be partly finished with one thing and barely started on the next. When people ask how it is going, you can tell them that it depends on the tide.',
+            text: 'The old moon thinned until it was gone. The new one has not appeared. For a little while the sky is like that stretch of a river which is already salt, and not yet sea.\n\nYou may be partly finished with one thing and barely started on the next. Choose what to bring with you from upstream. The rest can arrive with the light.',
             questions: [
-                'What is ending so gradually that you have not said goodbye?',
+                'Where in your life are you between two things?',
                 'How could you make the meantime a good place to live?',
             ],
         },

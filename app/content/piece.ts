@@ -1,2 +1,8 @@
-/** What Moon shows for one new or full moon: a short text and two open questions. */
-export type Piece = { title: string; text: string; questions: readonly [string, string] };
+/** What Moon shows for one new or full moon. */
+export type Piece = {
+    title: string;
+    /** Two paragraphs, parted by a blank line. */
+    text: string;
+    /** The day's sheet shows the first question without the text, so it must stand alone. */
+    questions: readonly [string, string];
+};

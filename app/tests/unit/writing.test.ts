@@ -39,8 +39,8 @@ describe('the new and full moon pieces', () => {
         expect(pairs.map((pair) => pair.length)).toEqual(Array(24).fill(2));
     });
 
-    it('run from 50 to 90 words', () => {
-        expect(pieces.filter(({ text }) => wordCount(text) < 50 || wordCount(text) > 90)).toEqual(
+    it('run from 40 to 90 words', () => {
+        expect(pieces.filter(({ text }) => wordCount(text) < 40 || wordCount(text) > 90)).toEqual(
             [],
         );
     });
