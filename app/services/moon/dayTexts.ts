@@ -9,8 +9,9 @@ import {
 import { FULL_MOON_PIECES } from '@/content/fullMoonPieces';
 import { NEW_MOON_PIECES } from '@/content/newMoonPieces';
 import type { Piece } from '@/content/piece';
-import { SIGN_NOTES } from '@/content/signNotes';
 import { THOUGHTS } from '@/content/thoughts';
+import { WANING_NOTES } from '@/content/waningNotes';
+import { WAXING_NOTES } from '@/content/waxingNotes';
 
 const NOTES_COUNTED_FROM = '1970-01-01';
 
@@ -25,9 +26,14 @@ export function pieceFor(lunation: Lunation): Piece {
     return pieces[lunation.sign][turnInSign(lunation)];
 }
 
-/** A sign's three notes take turns by date, and the moon spends at most three noons in a sign. */
+/**
+ * A sign's 15 notes go round by date, so two days share a note only if they are a multiple of 15
+ * days apart with the moon in the same sign. The moon comes back to a sign every 27.3 days and stays
+ * about two and a half, and the first multiple to fit that is 135 days. A longer list is not always
+ * safer: one of 16 would repeat after 80 days.
+ */
 export function signNoteFor(day: MoonDay): string {
-    const notes = SIGN_NOTES[day.moonSign][day.waxing ? 'waxing' : 'waning'];
+    const notes = (day.waxing ? WAXING_NOTES : WANING_NOTES)[day.moonSign];
     const dayNumber = Math.abs(daysBetween(NOTES_COUNTED_FROM, day.date));
     const note = notes[dayNumber % notes.length];
     if (!note) throw new RangeError(`No sign note for ${day.date}`);

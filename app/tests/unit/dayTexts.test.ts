@@ -11,10 +11,11 @@ import {
 
 import { FULL_MOON_PIECES } from '@/content/fullMoonPieces';
 import { NEW_MOON_PIECES } from '@/content/newMoonPieces';
-import { SIGN_NOTES } from '@/content/signNotes';
+import { WANING_NOTES } from '@/content/waningNotes';
+import { WAXING_NOTES } from '@/content/waxingNotes';
 import { pieceFor, signNoteFor, thoughtFor } from '@/services/moon/dayTexts';
 
-const events = moonEventsBetween(new Date('2026-12-01'), new Date('2029-03-01'));
+const events = moonEventsBetween(new Date('2026-12-01'), new Date('2032-03-01'));
 
 function datesFrom(first: CalendarDate, count: number): CalendarDate[] {
     return Array.from({ length: count }, (_, index) => addDays(first, index));
@@ -70,30 +71,51 @@ describe('pieceFor', () => {
 });
 
 describe('signNoteFor', () => {
+    const DAYS_2027_TO_2031 = 1826;
+
+    /** Null on a new or full moon day, whose sheet shows its piece instead. */
+    function dailyNotesIn(zone: string): (string | null)[] {
+        return datesFrom('2027-01-01', DAYS_2027_TO_2031)
+            .map((date) => moonDay(date, zone, events))
+            .map((day) => (day.lunation ? null : signNoteFor(day)));
+    }
+
     it('takes a waxing note while the moon grows', () => {
         const day = moonDay('2027-03-15', 'Europe/London', events);
 
-        expect(SIGN_NOTES.Gemini.waxing).toContain(signNoteFor(day));
+        expect(WAXING_NOTES.Gemini).toContain(signNoteFor(day));
     });
 
     it('takes a waning note after the full moon', () => {
         const day = moonDay('2027-02-21', 'Europe/London', events);
 
-        expect(SIGN_NOTES.Virgo.waning).toContain(signNoteFor(day));
+        expect(WANING_NOTES.Virgo).toContain(signNoteFor(day));
     });
 
-    it.each(['Europe/London', 'America/Los_Angeles', 'Australia/Sydney'])(
-        'never gives two days in a row the same note in %s',
-        (zone) => {
-            const days = datesFrom('2027-01-01', 733).map((date) => moonDay(date, zone, events));
+    it.each([
+        'Etc/GMT+12',
+        'Pacific/Pago_Pago',
+        'America/Los_Angeles',
+        'America/St_Johns',
+        'Europe/London',
+        'Antarctica/Troll',
+        'Asia/Kathmandu',
+        'Australia/Lord_Howe',
+        'Pacific/Chatham',
+        'Pacific/Kiritimati',
+    ])('brings no note back within 120 days in %s, over five years', (zone) => {
+        const notes = dailyNotesIn(zone);
 
-            expect(repeatsInARow(days.map(signNoteFor))).toEqual([]);
-        },
-    );
+        const backTooSoon = notes.filter(
+            (note, day) => note && notes.slice(day + 1, day + 1 + 120).includes(note),
+        );
 
-    it('uses all 72 notes within a year', () => {
-        const days = datesFrom('2027-01-01', 365).map((date) => moonDay(date, 'UTC', events));
+        expect(backTooSoon).toEqual([]);
+    });
 
-        expect(new Set(days.map(signNoteFor)).size).toBe(72);
+    it('uses all 360 notes within five years', () => {
+        const notes = dailyNotesIn('Europe/London').filter((note) => note !== null);
+
+        expect(new Set(notes).size).toBe(360);
     });
 });
