@@ -25,7 +25,7 @@ export {
     newMoonIdBefore,
     type Lunation,
 } from './lunations';
-export { turnInSign } from './lunationTurns';
+export { lunationVariant } from './lunationVariants';
 export { MOON_DAY_REACH, moonDay, type MoonDay, type PhaseName } from './moonDay';
 export { moonEventsBetween, type MoonEvent, type QuarterName } from './moonEvents';
 export { isRetrograde, longitudeOf, PLANETS, type Planet } from './planets';

@@ -1,6 +1,6 @@
 import {
     daysBetween,
-    turnInSign,
+    lunationVariant,
     type CalendarDate,
     type Lunation,
     type MoonDay,
@@ -23,7 +23,7 @@ export function thoughtFor(date: CalendarDate): string {
 
 export function pieceFor(lunation: Lunation): Piece {
     const pieces = lunation.kind === 'new' ? NEW_MOON_PIECES : FULL_MOON_PIECES;
-    return pieces[lunation.sign][turnInSign(lunation)];
+    return pieces[lunation.sign][lunationVariant(lunation)];
 }
 
 /**
