@@ -1,4 +1,4 @@
-import { ArticleScreen } from '@/components/settings/ArticleScreen';
+import { ArticleScreen } from '@/components/legal/ArticleScreen';
 import { CREDITS } from '@/content/articles';
 
 export default function CreditsRoute() {

@@ -1,4 +1,4 @@
-import { ArticleScreen } from '@/components/settings/ArticleScreen';
+import { ArticleScreen } from '@/components/legal/ArticleScreen';
 import { PRIVACY } from '@/content/articles';
 
 export default function PrivacyRoute() {

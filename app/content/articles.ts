@@ -1,30 +1,14 @@
-export type Article = { title: string; sections: { heading: string; text: string }[] };
+import { privacyArticle, termsArticle, type Article, type Operator } from '@phaseleaf/contract';
 
-export const PRIVACY: Article = {
-    title: 'Privacy',
-    sections: [
-        {
-            heading: 'What stays with you',
-            text: 'Your notes, appointments, reflections and test answers are kept on this phone. Phaseleaf never sends them, or your other calendar events, to our server. It has no adverts and no tracking.',
-        },
-        {
-            heading: 'Your backup and calendar',
-            text: 'If your phone makes backups, your writing is part of them. On Android it goes into a cloud backup only when that is encrypted. Appointments in your phone’s calendar go wherever that calendar syncs, with their details.',
-        },
-        {
-            heading: 'What our server holds',
-            text: 'Your e-mail address, birth data, rising sign and purchases. Your sign-ins, with each phone’s notification token. Your friends and invites, past ones included. Your latest readings, and for 30 days your questions to Ask with their answers. Deleting your account removes all of it. To limit abuse we also count requests by a scrambled form of your network address, for a few hours.',
-        },
-        {
-            heading: 'What friends see',
-            text: 'Your e-mail address and the match that you share. We never show them your birth date, time or place, but someone determined could estimate when you were born from the match, so join only people you know.',
-        },
-        {
-            heading: 'When you speak',
-            text: 'The microphone in Ask uses your phone’s own speech recognition, which may send the audio to the phone’s maker. We receive only the text.',
-        },
-    ],
+/** Set when the app is built. */
+const OPERATOR: Operator = {
+    name: process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    email: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
 };
+
+export const PRIVACY = privacyArticle(OPERATOR);
+
+export const TERMS = termsArticle(OPERATOR);
 
 export const CREDITS: Article = {
     title: 'Credits',

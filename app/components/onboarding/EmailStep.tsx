@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmailForm } from '@/components/forms/EmailForm';
 import { StepHead } from '@/components/forms/StepHead';
-import { Button } from '@/components/ui';
+import { LegalLinks } from '@/components/legal/LegalLinks';
+import { Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { STEPS } from './steps';
 
@@ -22,11 +23,12 @@ export function EmailStep({ initial, onSent }: Props) {
                 buttonLabel={t('signIn.sendCode')}
                 send={(email) => api.sendCode(email).then(() => onSent(email))}
             />
-            <Button
-                variant="plain"
-                label={t('settings.privacy')}
-                onPress={() => router.navigate('/privacy')}
-            />
+            <View>
+                <Text variant="small" color="muted" centered>
+                    {t('legal.agreement')}
+                </Text>
+                <LegalLinks />
+            </View>
         </>
     );
 }

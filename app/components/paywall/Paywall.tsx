@@ -2,6 +2,7 @@ import type { ProductId } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/feedback/ServerTrouble';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Intro, Row, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -46,6 +47,7 @@ export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
                     <Text variant="small" color="muted" centered>
                         {t('paywall.alwaysFree')}
                     </Text>
+                    <LegalLinks />
                 </>
             )}
         </Loaded>

@@ -43,6 +43,11 @@ export function SettingsScreen() {
                         }
                     />
                     <Row
+                        icon="file-text"
+                        title={t('settings.terms')}
+                        onPress={() => router.navigate('/terms')}
+                    />
+                    <Row
                         icon="shield"
                         title={t('settings.privacy')}
                         onPress={() => router.navigate('/privacy')}

@@ -6,6 +6,7 @@ import common from './common.json';
 import entries from './entries.json';
 import errorLog from './errorLog.json';
 import friends from './friends.json';
+import legal from './legal.json';
 import month from './month.json';
 import moon from './moon.json';
 import pad from './pad.json';
@@ -23,6 +24,7 @@ export const en = {
     ...entries,
     ...errorLog,
     ...friends,
+    ...legal,
     ...month,
     ...moon,
     ...pad,

@@ -1,6 +1,6 @@
+import type { Article } from '@phaseleaf/contract';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Screen, Text } from '@/components/ui';
-import type { Article } from '@/content/articles';
 
 type Props = { article: Article };
 
@@ -12,7 +12,9 @@ export function ArticleScreen({ article }: Props) {
                     <Text role="heading" variant="heading">
                         {heading}
                     </Text>
-                    <Text color="muted">{text}</Text>
+                    <Text selectable color="muted">
+                        {text}
+                    </Text>
                 </Card>
             ))}
         </Screen>
