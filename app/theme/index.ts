@@ -44,6 +44,8 @@ export const textStyles = {
     title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 32 },
     heading: { fontFamily: fonts.serif, fontSize: 19, lineHeight: 26 },
     thought: { fontFamily: fonts.serifItalic, fontSize: 18, lineHeight: 26 },
+    note: { fontFamily: fonts.serif, fontSize: 16, lineHeight: 24 },
+    noteTitle: { fontFamily: fonts.serifBold, fontSize: 16, lineHeight: 24 },
     prose: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 24 },
     body: { fontFamily: fonts.sans, fontSize: 15, lineHeight: 21 },
     strong: { fontFamily: fonts.sansBold, fontSize: 15, lineHeight: 21 },

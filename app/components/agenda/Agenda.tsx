@@ -9,7 +9,8 @@ import { agendaOn, type AgendaItem } from '@/services/agenda/agenda';
 import { space } from '@/theme';
 import { AppointmentRow, PhoneEventRow } from './AppointmentRow';
 import { DraftRows } from './DraftRows';
-import { NoteRow } from './TodoRow';
+import { NoteRow } from './NoteRow';
+import { TodoRow } from './TodoRow';
 
 type Props = { date: CalendarDate };
 
@@ -24,6 +25,7 @@ export function Agenda({ date }: Props) {
         if (item.source === 'phone')
             return <PhoneEventRow key={index} event={item.event} date={date} />;
         const { entry, removedFromCalendar } = item;
+        if (entry.type === 'todo') return <TodoRow key={entry.id} todo={entry} />;
         if (entry.type === 'note') return <NoteRow key={entry.id} note={entry} />;
         return (
             <AppointmentRow

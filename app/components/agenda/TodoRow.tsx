@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Tappable } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useReportUnsaved } from '@/hooks/useReportUnsaved';
-import type { Note } from '@/services/entries/entry';
-import { toggleDone } from '@/services/entries/entryStore';
+import type { Todo } from '@/services/entries/entry';
+import { toggleDone } from '@/services/entries/todos';
 import { openEntry } from '../entries/openEntry';
 import { AgendaLine, useMarginWidth } from './AgendaLine';
 
-type Props = { note: Note };
+type Props = { todo: Todo };
 
-export function NoteRow({ note }: Props) {
+export function TodoRow({ todo }: Props) {
     const { t } = useTranslation();
     const { entries } = useDiary();
     const reportUnsaved = useReportUnsaved();
@@ -20,22 +20,22 @@ export function NoteRow({ note }: Props) {
         <View style={styles.row}>
             <Tappable
                 role="checkbox"
-                aria-label={t('agenda.tick', { title: note.title })}
-                aria-checked={note.done}
-                onPress={() => toggleDone(entries, note.id).catch(reportUnsaved)}
+                aria-label={t('agenda.tick', { title: todo.title })}
+                aria-checked={todo.done}
+                onPress={() => toggleDone(entries, todo.id).catch(reportUnsaved)}
                 style={[styles.box, { width }]}
             >
                 <Icon
-                    name={note.done ? 'check-circle' : 'circle'}
-                    color={note.done ? 'gold' : 'muted'}
+                    name={todo.done ? 'check-circle' : 'circle'}
+                    color={todo.done ? 'gold' : 'muted'}
                     size={22}
                 />
             </Tappable>
             <AgendaLine
-                title={note.title}
-                detail={note.body.trim()}
-                isDone={note.done}
-                onPress={() => openEntry(note.id)}
+                title={todo.title}
+                detail={todo.body.trim()}
+                isDone={todo.done}
+                onPress={() => openEntry(todo.id)}
             />
         </View>
     );

@@ -44,8 +44,9 @@ export function EntryForm({ initial }: Props) {
         <Screen header={header}>
             <Chips
                 options={[
-                    { value: 'note', label: t('editor.note'), icon: 'edit-3' },
-                    { value: 'appointment', label: t('editor.appointment'), icon: 'clock' },
+                    { value: 'todo', label: t('editor.todo') },
+                    { value: 'note', label: t('editor.note') },
+                    { value: 'appointment', label: t('editor.appointment') },
                 ]}
                 chosen={draft.type}
                 onChoose={(type) => edit({ ...draft, type })}

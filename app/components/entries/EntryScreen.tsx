@@ -12,9 +12,12 @@ import { useObservable } from '@/hooks/useObservable';
 import { blankDraft, draftOf, type Draft } from '@/services/entries/draft';
 import { EntryForm } from './EntryForm';
 
-export function NewEntryScreen({ date }: { date?: CalendarDate }) {
+export function NewEntryScreen({ date, title = '' }: { date?: CalendarDate; title?: string }) {
     const { zone, today } = useClock();
-    const [draft] = useState(() => blankDraft(randomUUID(), date ?? today, zone, new Date()));
+    const [draft] = useState(() => ({
+        ...blankDraft(randomUUID(), date ?? today, zone, new Date()),
+        title,
+    }));
     return <EntryForm initial={draft} />;
 }
 

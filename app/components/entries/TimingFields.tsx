@@ -31,7 +31,7 @@ export function TimingFields({ draft, problem, onChange }: Props) {
     const endOn = (date: string) => ({ ...draft, endDate: date });
     const endAt = (time: string) => moveEndTime(draft, time);
 
-    if (draft.type === 'note') {
+    if (draft.type !== 'appointment') {
         return (
             <Card variant="rows">
                 <Row icon="calendar" title={t('editor.date')}>

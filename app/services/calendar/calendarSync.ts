@@ -90,7 +90,7 @@ export function createCalendarSync({ calendar, entries, links, zone }: Options) 
     /** Past appointments are not copied, and events over a year old are no longer read back. */
     function needsSync(entry: Entry, presentZone: string): boolean {
         const link = links.get().byId(entry.id);
-        if (entry.type === 'note') return link !== undefined;
+        if (entry.type !== 'appointment') return link !== undefined;
         const age = Date.now() - momentsOf(entry.span, presentZone).to.getTime();
         if (!link) return age < 0;
         const isWritten =

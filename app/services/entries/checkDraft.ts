@@ -27,7 +27,7 @@ function bodyProblem({ body, original }: Draft): DraftProblems['body'] {
 }
 
 function timingProblem(draft: Draft): DraftProblems['timing'] {
-    if (draft.type === 'note') return;
+    if (draft.type !== 'appointment') return;
     if (draft.original && keepsTimingOf(draft, draft.original)) return;
     if (!isCovered(draft.endDate)) return 'endsTooLate';
     if (draft.allDay) return draft.endDate < draft.startDate ? 'endsTooSoon' : undefined;

@@ -14,7 +14,14 @@ import type { Format } from '../storage/format';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
 import { draftToVersion2 } from '../storage/upgrades/draftToVersion2';
-import { entrySchema, spanOf, storedTextSchema, type Entry } from './entry';
+import {
+    entrySchema,
+    frequencySchema,
+    reminderSchema,
+    spanOf,
+    storedTextSchema,
+    type Entry,
+} from './entry';
 import { timedSpan, type Span } from './span';
 
 const USUAL_START = '09:00';
@@ -28,6 +35,8 @@ const timingSchema = z.object({
     endTime: z.iso.time({ precision: -1 }),
 });
 
+const repeatSchema = z.object({ frequency: frequencySchema, until: z.iso.date().nullable() });
+
 const draftSchema = timingSchema.extend({
     /** The id that the entry has, or will have. */
     id: z.uuid(),
@@ -35,9 +44,15 @@ const draftSchema = timingSchema.extend({
     original: entrySchema.nullable(),
     /** The zone whose clocks the times are read on. */
     zone: z.string(),
-    type: z.enum(['note', 'appointment']),
+    type: z.enum(['todo', 'note', 'appointment']),
     title: storedTextSchema,
     body: storedTextSchema,
+    reminder: reminderSchema,
+    repeat: repeatSchema.nullable(),
+    /** How the entry repeated when the editor opened. */
+    originalRepeat: repeatSchema.nullable(),
+    /** What the user has picked of the end: nothing, only its time, or its date. */
+    chosenEnd: z.enum(['time', 'date']).nullable(),
 });
 
 type Timing = z.infer<typeof timingSchema>;
@@ -58,12 +73,36 @@ export function blankDraft(id: string, date: CalendarDate, zone: string, now: Da
     const startTime = isLaterToday ? `${localTime(inAnHour, zone).slice(0, 2)}:00` : USUAL_START;
     const start = momentAt(date, startTime, zone);
     const timing = timingOf(timedSpan(start, new Date(start.getTime() + HOUR_MS)), zone);
-    return { id, original: null, zone, type: 'note', title: '', body: '', ...timing };
+    return {
+        id,
+        original: null,
+        zone,
+        type: 'todo',
+        title: '',
+        body: '',
+        reminder: 'asInSettings',
+        repeat: null,
+        originalRepeat: null,
+        chosenEnd: null,
+        ...timing,
+    };
 }
 
 export function draftOf(entry: Entry, zone: string): Draft {
-    const { id, type, title, body } = entry;
-    return { id, original: entry, zone, type, title, body, ...timingOf(spanOf(entry), zone) };
+    const { id, type, title, body, reminder } = entry;
+    return {
+        id,
+        original: entry,
+        zone,
+        type,
+        title,
+        body,
+        reminder,
+        repeat: null,
+        originalRepeat: null,
+        chosenEnd: null,
+        ...timingOf(spanOf(entry), zone),
+    };
 }
 
 function timingOf(span: Span, zone: string): Timing {

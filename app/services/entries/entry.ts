@@ -19,21 +19,62 @@ export type KeptWords = z.infer<typeof keptWordsSchema>;
 
 export type Words = Pick<KeptWords, 'title' | 'body'>;
 
+export const leadTimeSchema = z.enum([
+    'never',
+    'atTime',
+    'quarterHourBefore',
+    'hourBefore',
+    'dayBefore',
+]);
+
+/** When an entry's reminder comes. */
+export type LeadTime = z.infer<typeof leadTimeSchema>;
+
+/** `asInSettings`: none was chosen for this entry, so the default for appointments applies. */
+export const reminderSchema = z.enum([...leadTimeSchema.options, 'asInSettings']);
+
+export const frequencySchema = z.enum([
+    'day',
+    'week',
+    'twoWeeks',
+    'month',
+    'year',
+    'newMoon',
+    'fullMoon',
+]);
+
+export type Frequency = z.infer<typeof frequencySchema>;
+
+const seriesLinkSchema = z.object({
+    id: z.uuid(),
+    /** The date that the series gave this occurrence. It stays the same when the entry is moved. */
+    date: dateSchema,
+    frequency: frequencySchema,
+    /** The changes to the series that have reached this occurrence, each named by its time. */
+    appliedChanges: z.array(z.string()),
+});
+
+export type SeriesLink = z.infer<typeof seriesLinkSchema>;
+
 const common = {
     id: z.uuid(),
     title: storedTextSchema,
     body: storedTextSchema,
+    reminder: reminderSchema,
+    series: seriesLinkSchema.nullable(),
     keptWords: z.array(keptWordsSchema),
     createdAt: momentSchema,
     updatedAt: momentSchema,
 };
 
 export const entrySchema = z.discriminatedUnion('type', [
-    z.object({ ...common, type: z.literal('note'), date: dateSchema, done: z.boolean() }),
+    z.object({ ...common, type: z.literal('todo'), date: dateSchema, done: z.boolean() }),
+    z.object({ ...common, type: z.literal('note'), date: dateSchema }),
     z.object({ ...common, type: z.literal('appointment'), span: spanSchema }),
 ]);
 
 export type Entry = z.infer<typeof entrySchema>;
+export type Todo = Extract<Entry, { type: 'todo' }>;
 export type Note = Extract<Entry, { type: 'note' }>;
 export type Appointment = Extract<Entry, { type: 'appointment' }>;
 
@@ -49,7 +90,7 @@ export const contentSchema = z.object({
 export type Content = z.infer<typeof contentSchema>;
 
 export function spanOf(entry: Entry): Span {
-    return entry.type === 'note' ? wholeDay(entry.date) : entry.span;
+    return entry.type === 'appointment' ? entry.span : wholeDay(entry.date);
 }
 
 export function contentOf(entry: Entry): Content {

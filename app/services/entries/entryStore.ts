@@ -26,11 +26,3 @@ export function entriesOn(entries: Records<Entry>, date: CalendarDate, zone: str
     const nearby = [-1, 0, 1].flatMap((days) => entries.inGroup(addDays(date, days)));
     return [...new Set(nearby)].filter((entry) => touchesDate(spanOf(entry)));
 }
-
-export function toggleDone(store: EntryStore, id: string): Promise<void> {
-    return store.update(id, (entry) =>
-        entry?.type === 'note'
-            ? { ...entry, done: !entry.done, updatedAt: new Date().toISOString() }
-            : entry,
-    );
-}

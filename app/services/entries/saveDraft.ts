@@ -17,18 +17,25 @@ export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
 
 function entryOf(draft: Draft, current: Entry | undefined): Entry {
     const now = new Date().toISOString();
-    const done = current?.type === 'note' && current.done;
+    const done = current?.type === 'todo' && current.done;
     const common = {
         id: draft.id,
         title: draft.title.trim(),
         body: draft.body,
+        reminder: draft.reminder,
+        series: current?.series ?? null,
         keptWords: current?.keptWords.filter((words) => !covers(draft, words)) ?? [],
         createdAt: current?.createdAt ?? now,
         updatedAt: now,
     };
-    return draft.type === 'note'
-        ? { ...common, type: 'note', date: draft.startDate, done }
-        : { ...common, type: 'appointment', span: spanOfDraft(draft) };
+    switch (draft.type) {
+        case 'todo':
+            return { ...common, type: 'todo', date: draft.startDate, done };
+        case 'note':
+            return { ...common, type: 'note', date: draft.startDate };
+        case 'appointment':
+            return { ...common, type: 'appointment', span: spanOfDraft(draft) };
+    }
 }
 
 function spanOfDraft(draft: Draft): Span {

@@ -3,12 +3,12 @@ import { allowLogged } from '../support/errorLog';
 import { openApp } from '../support/phone';
 import {
     addAppointment,
-    addNote,
+    addTodo,
     pick,
     settle,
     sheetFor,
     startAppointment,
-    startNote,
+    startTodo,
     swipe,
     tap,
     textsMatching,
@@ -19,7 +19,7 @@ import {
 describe('planning a day', () => {
     it('keeps an entry across a restart, emoji and script intact', async () => {
         const phone = await openApp();
-        await addNote('お月見 👩🏽‍🚀 قمر');
+        await addTodo('お月見 👩🏽‍🚀 قمر');
 
         await phone.restart();
 
@@ -30,7 +30,7 @@ describe('planning a day', () => {
         await openApp();
         await swipe('left');
 
-        await addNote('Bins');
+        await addTodo('Bins');
 
         expect(sheetFor('Friday 19 March')).toBeOnTheScreen();
         expect(screen.getByText('Bins')).toBeOnTheScreen();
@@ -38,7 +38,7 @@ describe('planning a day', () => {
 
     it('edits an entry that is tapped', async () => {
         await openApp();
-        await addNote('Bins');
+        await addTodo('Bins');
 
         await tap('Bins');
         await type('Title', 'Bins and glass');
@@ -49,7 +49,7 @@ describe('planning a day', () => {
 
     it('lists all-day items, then timed ones in order, then notes', async () => {
         await openApp();
-        await addNote('Plan A');
+        await addTodo('Plan A');
         await addAppointment('Plan B', '15:00');
         await addAppointment('Plan C', '09:30');
         await startAppointment('Plan D', '12:00');
@@ -61,9 +61,9 @@ describe('planning a day', () => {
 
     it('keeps notes in the order they were added, also after a tick', async () => {
         await openApp();
-        await addNote('Plan Z');
+        await addTodo('Plan Z');
         await wait(1000);
-        await addNote('Plan A');
+        await addTodo('Plan A');
         await wait(1000);
 
         await tap(/Plan Z/, 'checkbox');
@@ -73,7 +73,7 @@ describe('planning a day', () => {
 
     it('ticks a note off', async () => {
         await openApp();
-        await addNote('Bins');
+        await addTodo('Bins');
 
         await tap(/Bins/, 'checkbox');
 
@@ -82,7 +82,7 @@ describe('planning a day', () => {
 
     it('follows an entry that is moved to another date', async () => {
         await openApp();
-        await addNote('Bins');
+        await addTodo('Bins');
 
         await tap('Bins');
         await pick('Date', '2027-04-02');
@@ -97,7 +97,7 @@ describe('planning a day', () => {
         [false, 1],
     ])('when deleting is confirmed: %s, leaves %i entries', async (answer, count) => {
         const phone = await openApp();
-        await addNote('Bins');
+        await addTodo('Bins');
         phone.confirm.mockResolvedValue(answer);
 
         await tap('Bins');
@@ -150,7 +150,7 @@ describe('bad input', () => {
         ['Details', 'x'.repeat(2001), 'There is room for 2,000 characters, and this has 2,001.'],
     ])('in %s gets a message and stays in the field (%#)', async (field, text, message) => {
         await openApp();
-        await startNote('Bins');
+        await startTodo('Bins');
 
         await type(field, text);
         await tap('Save');
@@ -163,7 +163,7 @@ describe('bad input', () => {
 describe('nothing typed is lost', () => {
     it('stays in the editor when discarding is declined', async () => {
         const phone = await openApp();
-        await startNote('Half a thought');
+        await startTodo('Half a thought');
         phone.confirm.mockResolvedValue(false);
 
         await tap('Close');
@@ -173,7 +173,7 @@ describe('nothing typed is lost', () => {
 
     it('leaves no draft when discarding is confirmed', async () => {
         await openApp();
-        await startNote('Half a thought');
+        await startTodo('Half a thought');
 
         await tap('Close');
 
@@ -193,7 +193,7 @@ describe('nothing typed is lost', () => {
 
     it('has the draft after the system ends the app', async () => {
         const phone = await openApp();
-        await startNote('Half a thought');
+        await startTodo('Half a thought');
         await type('Details', 'and the other half');
 
         await phone.restart();
@@ -204,7 +204,7 @@ describe('nothing typed is lost', () => {
 
     it('says that a save failed and keeps the editor open', async () => {
         const phone = await openApp();
-        await startNote('Bins');
+        await startTodo('Bins');
         phone.fillStorage();
 
         await tap('Save');
@@ -215,7 +215,7 @@ describe('nothing typed is lost', () => {
 
     it('saves once on a double tap', async () => {
         await openApp();
-        await startNote('Bins');
+        await startTodo('Bins');
 
         const save = screen.getByRole('button', { name: 'Save' });
         fireEvent.press(save);
@@ -227,7 +227,7 @@ describe('nothing typed is lost', () => {
 
     it('offers a retry when storage cannot be read', async () => {
         const phone = await openApp();
-        await addNote('Bins');
+        await addTodo('Bins');
         allowLogged(/could not be listed/);
         const failure = jest
             .spyOn(phone.storage, 'getAllKeys')

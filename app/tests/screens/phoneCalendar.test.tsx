@@ -65,11 +65,11 @@ describe('with calendar permission', () => {
         expect(systemCalendar.events()).toMatchObject([{ title: 'Hygienist', ...added }]);
     });
 
-    it('removes the event when an appointment becomes a note', async () => {
+    it('removes the event when an appointment becomes a to-do', async () => {
         await openWithDentist();
 
         await tap(/Dentist/);
-        await tap('Note', 'radio');
+        await tap('To-do', 'radio');
         await tap('Save');
 
         expect(screen.getByRole('checkbox', { name: /Dentist/ })).toBeOnTheScreen();

@@ -4,6 +4,8 @@ import { timedSpan } from '@/services/entries/span';
 const common = () => ({
     id: randomUUID(),
     body: '',
+    reminder: 'never' as const,
+    series: null,
     keptWords: [],
     createdAt: '2027-03-01T12:00:00.000Z',
     updatedAt: '2027-03-01T12:00:00.000Z',
@@ -11,15 +13,20 @@ const common = () => ({
 
 export const between = (start: string, end: string) => timedSpan(new Date(start), new Date(end));
 
-export function aNote(fields = {}) {
+export function aTodo(fields = {}) {
     return {
         ...common(),
-        type: 'note' as const,
+        type: 'todo' as const,
         title: 'Repot the basil',
         date: '2027-03-18',
         done: false,
         ...fields,
     };
+}
+
+export function aNote(fields = {}) {
+    const words = { title: '', body: 'Walked home by the canal.' };
+    return { ...common(), type: 'note' as const, date: '2027-03-18', ...words, ...fields };
 }
 
 export function anAppointment(fields = {}) {

@@ -47,21 +47,23 @@ export async function swipe(direction: 'left' | 'right') {
     await settle();
 }
 
-export async function startNote(title: string) {
+export async function startTodo(title: string) {
     await tap('Add an entry');
     await type('Title', title);
 }
 
 export async function startAppointment(title: string, time: string) {
-    await startNote(title);
+    await startTodo(title);
     await tap('Appointment', 'radio');
     await pick('Start time', time);
 }
 
-export async function addNote(title: string) {
-    await startNote(title);
+export async function addTodo(title: string) {
+    await startTodo(title);
     await tap('Save');
 }
+
+export const [startNote, addNote] = [startTodo, addTodo];
 
 export async function addAppointment(title: string, time: string) {
     await startAppointment(title, time);

@@ -1,12 +1,12 @@
 import { readBackup, writeBackup } from '@/services/backup/backupFile';
 import { refusalMessage } from '@/services/backup/backupWording';
 import { draftOf } from '@/services/entries/draft';
-import { anAppointment, aNote, aReflection, fileOf } from '../support/records';
+import { anAppointment, aTodo, aReflection, fileOf } from '../support/records';
 
 const writing = {
-    entries: [aNote({ title: 'Café ☕ 月' }), anAppointment()],
+    entries: [aTodo({ title: 'Café ☕ 月' }), anAppointment()],
     reflections: [aReflection()],
-    drafts: [{ ...draftOf(aNote(), 'UTC'), body: 'Half a thought' }],
+    drafts: [{ ...draftOf(aTodo(), 'UTC'), body: 'Half a thought' }],
 };
 const exported = writeBackup(writing);
 
@@ -47,7 +47,7 @@ it('refuses a file over 50 MB without reading it', async () => {
 });
 
 it('writes no file that is too large to import', () => {
-    const entries = Array(170).fill(aNote({ body: '月'.repeat(100_000) }));
+    const entries = Array(170).fill(aTodo({ body: '月'.repeat(100_000) }));
 
     expect(() => writeBackup({ ...writing, entries })).toThrow('tooLargeToExport');
 });

@@ -3,13 +3,13 @@ import { importSummary } from '@/services/backup/backupWording';
 import { joinTexts } from '@/services/backup/joinTexts';
 import { collectWriting, mergeWriting } from '@/services/backup/transfer';
 import { draftOf } from '@/services/entries/draft';
-import { aNote, aReflection } from '../support/records';
+import { aTodo, aReflection } from '../support/records';
 import { createSyncedDiary } from '../support/syncedDiary';
 
 const LATER = '2027-04-01T00:00:00.000Z';
 const EARLIER = '2027-01-01T00:00:00.000Z';
 
-const note = aNote({ title: 'Call Sam' });
+const todo = aTodo({ title: 'Call Sam' });
 
 let diary;
 
@@ -21,12 +21,12 @@ const nothing = () => createSyncedDiary().then((empty) => collectWriting(empty.d
 const importing = async (lists) =>
     importSummary(await mergeWriting(diary, { ...(await nothing()), ...lists }));
 
-const entry = () => diary.entries.get().byId(note.id);
+const entry = () => diary.entries.get().byId(todo.id);
 const reflection = () => diary.reflections.get().byId('full-336');
 
 it('says how much it added and changed', async () => {
-    await diary.entries.save(note);
-    const entries = [aNote(), aNote(), { ...note, title: 'Call Sam back', updatedAt: LATER }];
+    await diary.entries.save(todo);
+    const entries = [aTodo(), aTodo(), { ...todo, title: 'Call Sam back', updatedAt: LATER }];
 
     expect(await importing({ entries, reflections: [aReflection()] })).toBe(
         'Added 2 entries, 1 reflection. Changed 1 entry, keeping the earlier words.',
@@ -34,10 +34,10 @@ it('says how much it added and changed', async () => {
 });
 
 describe('two copies of an entry', () => {
-    beforeEach(() => diary.entries.save(note));
+    beforeEach(() => diary.entries.save(todo));
 
     it('keeps the words that a newer copy replaces', async () => {
-        await importing({ entries: [{ ...note, title: 'Write to Sam', updatedAt: LATER }] });
+        await importing({ entries: [{ ...todo, title: 'Write to Sam', updatedAt: LATER }] });
 
         expect(entry()).toMatchObject({
             title: 'Write to Sam',
@@ -46,7 +46,7 @@ describe('two copies of an entry', () => {
     });
 
     it('keeps the words of an older copy', async () => {
-        await importing({ entries: [{ ...note, title: 'Write to Sam', updatedAt: EARLIER }] });
+        await importing({ entries: [{ ...todo, title: 'Write to Sam', updatedAt: EARLIER }] });
 
         expect(entry()).toMatchObject({
             title: 'Call Sam',
@@ -55,13 +55,13 @@ describe('two copies of an entry', () => {
     });
 
     it('keeps no words where only a tick differs', async () => {
-        await importing({ entries: [{ ...note, done: true, updatedAt: LATER }] });
+        await importing({ entries: [{ ...todo, done: true, updatedAt: LATER }] });
 
         expect(entry()).toMatchObject({ done: true, keptWords: [] });
     });
 
     it('keeps both wordings of an entry that one file holds twice', async () => {
-        const entries = ['One', 'Two'].map((title) => ({ ...note, title }));
+        const entries = ['One', 'Two'].map((title) => ({ ...todo, title }));
 
         await importing({ entries });
 
@@ -69,7 +69,7 @@ describe('two copies of an entry', () => {
     });
 
     it.each([EARLIER, LATER])('changes nothing on a second import from %s', async (updatedAt) => {
-        const entries = [{ ...note, title: 'Write to Sam', updatedAt }];
+        const entries = [{ ...todo, title: 'Write to Sam', updatedAt }];
         await importing({ entries });
 
         expect(await importing({ entries })).toBe('Everything in that file is already here.');
@@ -104,18 +104,18 @@ describe('two reflections for one moon', () => {
 });
 
 describe('a draft in the file', () => {
-    const draft = { ...draftOf(note, 'UTC'), body: 'About April' };
+    const draft = { ...draftOf(todo, 'UTC'), body: 'About April' };
 
     it('joins a different draft of the same entry', async () => {
         await diary.drafts.save({ ...draft, body: 'About the keys' });
 
-        await importing({ entries: [note], drafts: [draft] });
+        await importing({ entries: [todo], drafts: [draft] });
 
-        expect(diary.drafts.get().byId(note.id).body).toBe('About the keys\n\nAbout April');
+        expect(diary.drafts.get().byId(todo.id).body).toBe('About the keys\n\nAbout April');
     });
 
     it('stays away once it has been saved', async () => {
-        await diary.entries.save({ ...note, body: 'About April', updatedAt: LATER });
+        await diary.entries.save({ ...todo, body: 'About April', updatedAt: LATER });
 
         await importing({ drafts: [draft] });
 

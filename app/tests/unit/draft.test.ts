@@ -4,7 +4,7 @@ import { blankDraft, draftOf, moveEndTime, moveStart, setAllDay } from '@/servic
 import { createEntryStore } from '@/services/entries/entryStore';
 import { saveDraft } from '@/services/entries/saveDraft';
 import { logError } from '../support/errorLog';
-import { anAppointment, aNote, between } from '../support/records';
+import { anAppointment, aTodo, between } from '../support/records';
 
 const LOS_ANGELES = 'America/Los_Angeles';
 
@@ -66,7 +66,7 @@ it('counts an emoji as one character of the title', () => {
 });
 
 it('lets overlong text from the phone’s calendar stay as it is', () => {
-    expect(checkDraft(draftOf(aNote({ body: 'x'.repeat(3000) }), 'UTC')).body).toBeUndefined();
+    expect(checkDraft(draftOf(aTodo({ body: 'x'.repeat(3000) }), 'UTC')).body).toBeUndefined();
 });
 
 it('leaves an appointment in the second 01:15 of the night when only its title changes', async () => {
@@ -89,7 +89,7 @@ it('keeps an edit that was read back while the editor was open', async () => {
 });
 
 it('keeps a note ticked when it is edited', async () => {
-    const note = aNote({ done: true });
+    const note = aTodo({ done: true });
 
     expect((await savedOver(note, { ...draftOf(note, 'UTC'), title: 'Basil' })).done).toBe(true);
 });

@@ -2,9 +2,9 @@ import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { createEntryStore } from '@/services/entries/entryStore';
 import { NotRead } from '@/services/storage/recordStore';
 import { allowLogged, logError } from '../support/errorLog';
-import { aNote } from '../support/records';
+import { aTodo } from '../support/records';
 
-const [good, bad] = [aNote(), aNote()];
+const [good, bad] = [aTodo(), aTodo()];
 const badKey = `user:ana:entry:${bad.id}`;
 
 let storage;
@@ -85,7 +85,7 @@ describe('a record whose read fails', () => {
     });
 
     it('does not stop new writing', async () => {
-        const added = aNote();
+        const added = aTodo();
 
         await store.save(added);
 
@@ -123,7 +123,7 @@ it('keeps a group the same array while other groups change', async () => {
     const store = await reopen();
     const before = store.get().inGroup(good.date);
 
-    await store.save(aNote({ date: '2027-06-01' }));
+    await store.save(aTodo({ date: '2027-06-01' }));
 
     expect(store.get().inGroup(good.date)).toBe(before);
 });
