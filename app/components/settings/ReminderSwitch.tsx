@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorText, SwitchRow } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useReminderSwitch, type ReminderKind } from '@/hooks/useReminderSwitch';
-import { LEAD_MINUTES, MOON_REMINDER_TIME } from '@/services/reminders/planReminders';
+import { MOON_REMINDER_TIME } from '@/services/reminders/moonReminders';
+import { LEAD_MINUTES } from '@/services/reminders/planReminders';
 
 type Props = { kind: ReminderKind };
 
