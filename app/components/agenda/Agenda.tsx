@@ -1,13 +1,14 @@
 import { firstOfMonth, type CalendarDate } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PhoneEventRow } from '@/components/calendar/PhoneEventRow';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useAgendaSources } from '@/hooks/useAgendaSources';
 import { agendaOn, type AgendaItem } from '@/services/agenda/agenda';
 import { space } from '@/theme';
-import { AppointmentRow, PhoneEventRow } from './AppointmentRow';
+import { AppointmentRow } from './AppointmentRow';
 import { DraftRows } from './DraftRows';
 import { NoteRow } from './NoteRow';
 import { TodoRow } from './TodoRow';
