@@ -6,68 +6,95 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
+import { useRemoveFriend } from '@/hooks/useRemoveFriend';
 import { useServerChange } from '@/hooks/useServerChange';
 import { space } from '@/theme';
 import { Initial } from './Initial';
 
 type Props = { friend: Friend };
 
+/** Each status has a component of its own, so a message goes with the status that it was about. */
 export function FriendCard({ friend }: Props) {
-    const { t } = useTranslation();
-    const { api } = useAccount();
-    const accepting = useServerChange(() => api.acceptFriend(friend.id));
-    const removing = useServerChange(() => api.removeFriend(friend.id));
+    switch (friend.status) {
+        case 'joined':
+            return <JoinedCard friend={friend} />;
+        case 'pending':
+            return <PendingCard friend={friend} />;
+        case 'request':
+            return <RequestCard friend={friend} />;
+    }
+}
 
-    if (friend.match) {
-        return (
-            <Card onPress={() => router.navigate(`/match/${friend.id}`)}>
-                <FriendLine friend={friend}>
+function JoinedCard({ friend }: Props) {
+    const { t } = useTranslation();
+
+    return (
+        <Card onPress={() => router.navigate(`/match/${friend.id}`)}>
+            <FriendLine friend={friend}>
+                {friend.match && (
                     <Text variant="title" color="gold" aria-label={t('match.outOf', friend.match)}>
                         {friend.match.score}
                     </Text>
-                    <Icon name="chevron-right" />
-                </FriendLine>
-            </Card>
-        );
-    }
-
-    return (
-        <Card>
-            <FriendLine friend={friend}>
-                {friend.status === 'pending' && (
-                    <Button
-                        variant="round"
-                        icon="x"
-                        label={t('friends.withdraw', friend)}
-                        busy={removing.busy}
-                        onPress={removing.run}
-                    />
                 )}
+                <Icon name="chevron-right" />
             </FriendLine>
-            {friend.status === 'request' && (
-                <View style={styles.answers}>
-                    <Button
-                        variant="soft"
-                        color="gold"
-                        label={t('friends.accept')}
-                        busy={accepting.busy}
-                        onPress={accepting.run}
-                    />
-                    <Button
-                        variant="plain"
-                        label={t('friends.decline')}
-                        busy={removing.busy}
-                        onPress={removing.run}
-                    />
-                </View>
-            )}
-            <ActionTrouble error={accepting.error} onRetry={accepting.run} />
-            <ActionTrouble error={removing.error} onRetry={removing.run} />
         </Card>
     );
 }
 
-function FriendLine({ friend, children }: { friend: Friend; children: ReactNode }) {
+function PendingCard({ friend }: Props) {
+    const { t } = useTranslation();
+    const withdrawing = useRemoveFriend(friend);
+
+    return (
+        <Card>
+            <FriendLine friend={friend}>
+                <Button
+                    variant="round"
+                    icon="x"
+                    label={t('friends.withdraw', { email: friend.email })}
+                    busy={withdrawing.busy}
+                    onPress={withdrawing.ask}
+                />
+            </FriendLine>
+            <ActionTrouble error={withdrawing.error} onRetry={withdrawing.retry} />
+        </Card>
+    );
+}
+
+function RequestCard({ friend }: Props) {
+    const { t } = useTranslation();
+    const { api } = useAccount();
+    const accepting = useServerChange(() => api.acceptFriend(friend.id));
+    const declining = useRemoveFriend(friend);
+
+    return (
+        <Card>
+            <FriendLine friend={friend} />
+            <View style={styles.answers}>
+                <Button
+                    variant="soft"
+                    color="gold"
+                    label={t('friends.accept')}
+                    busy={accepting.busy}
+                    disabled={declining.busy}
+                    onPress={accepting.run}
+                />
+                <Button
+                    variant="plain"
+                    label={t('friends.decline')}
+                    busy={declining.busy}
+                    disabled={accepting.busy}
+                    onPress={declining.ask}
+                />
+            </View>
+            <ActionTrouble error={accepting.error} onRetry={accepting.run} />
+            <ActionTrouble error={declining.error} onRetry={declining.retry} />
+        </Card>
+    );
+}
+
+function FriendLine({ friend, children }: Props & { children?: ReactNode }) {
     const { t } = useTranslation();
 
     return (

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTrouble, Loaded } from '@/components/feedback/ServerTrouble';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Message, Meter, Screen, Text } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
 import { useProfile } from '@/contexts/ProfileContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useFriends } from '@/hooks/useFriends';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useServerChange } from '@/hooks/useServerChange';
+import { useRemoveFriend } from '@/hooks/useRemoveFriend';
 import { colors, space } from '@/theme';
 import { Initial } from './Initial';
 import { ScoreRing } from './ScoreRing';
@@ -83,24 +81,17 @@ function MatchScores({ email, match }: { email: string; match: Match }) {
 
 function RemoveFriend({ friend }: { friend: Friend }) {
     const { t } = useTranslation();
-    const { confirm } = useServices();
-    const { api } = useAccount();
-    const goBack = useGoBack();
-    const removing = useServerChange(() => api.removeFriend(friend.id).then(goBack));
-
-    async function askFirst() {
-        if (await confirm(t('match.confirmRemove', { returnObjects: true }))) removing.run();
-    }
+    const removing = useRemoveFriend(friend, useGoBack());
 
     return (
         <>
-            <ActionTrouble error={removing.error} onRetry={removing.run} />
+            <ActionTrouble error={removing.error} onRetry={removing.retry} />
             <Button
                 variant="plain"
                 color="error"
                 label={t('match.remove')}
                 busy={removing.busy}
-                onPress={askFirst}
+                onPress={removing.ask}
             />
         </>
     );

@@ -5,6 +5,7 @@ import {
     readingSchema,
     sessionSchema,
     type AskRequest,
+    type Friend,
     type ProfileUpdate,
     type ReadingKind,
 } from '@phaseleaf/contract';
@@ -34,6 +35,6 @@ export function createApi(send: (call: Call) => Promise<unknown>) {
         friends: async () => friendListSchema.parse(await call('GET', '/friends')).friends,
         invite: (email: string) => call('POST', '/friends/invite', { email }),
         acceptFriend: (id: string) => call('POST', `/friends/${id}/accept`),
-        removeFriend: (id: string) => call('DELETE', `/friends/${id}`),
+        removeFriend: ({ id, status }: Friend) => call('DELETE', `/friends/${id}?status=${status}`),
     };
 }
