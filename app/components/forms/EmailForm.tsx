@@ -2,6 +2,7 @@ import { emailField } from '@phaseleaf/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field } from '@/components/ui';
+import { useOnChange } from '@/hooks/useOnChange';
 import { useTask } from '@/hooks/useTask';
 import { ActionTrouble } from '../feedback/ServerTrouble';
 
@@ -11,10 +12,19 @@ type Props = {
     initial?: string;
     /** Lets the phone suggest the user's own address. */
     isOwn?: boolean;
+    /** When this changes, the last attempt's error is out of date and is cleared. */
+    errorResetKey?: string;
     send: (email: string) => Promise<unknown>;
 };
 
-export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Props) {
+export function EmailForm({
+    label,
+    buttonLabel,
+    initial = '',
+    isOwn,
+    errorResetKey = '',
+    send,
+}: Props) {
     const { t } = useTranslation();
     const [text, setText] = useState(initial);
     const [problem, setProblem] = useState<string>();
@@ -26,6 +36,13 @@ export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Pro
         await send(email.data);
         setText('');
     });
+    useOnChange(errorResetKey, sending.clearError);
+
+    function edit(newText: string) {
+        setText(newText);
+        setProblem(undefined);
+        sending.clearError();
+    }
 
     return (
         <>
@@ -39,7 +56,7 @@ export function EmailForm({ label, buttonLabel, initial = '', isOwn, send }: Pro
                     autoComplete={isOwn ? 'email' : 'off'}
                     returnKeyType="send"
                     value={text}
-                    onChangeText={setText}
+                    onChangeText={edit}
                     onSubmitEditing={() => sending.run()}
                     error={problem}
                 />

@@ -57,6 +57,11 @@ function PendingCard({ friend }: Props) {
                     onPress={withdrawing.ask}
                 />
             </FriendLine>
+            {friend.inviteMail && friend.inviteMail !== 'sent' && (
+                <Text variant="small" color="muted">
+                    {t(`friends.notMailed.${friend.inviteMail}`)}
+                </Text>
+            )}
             <ActionTrouble error={withdrawing.error} onRetry={withdrawing.retry} />
         </Card>
     );

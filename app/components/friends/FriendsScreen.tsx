@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,30 +5,41 @@ import { Loaded } from '@/components/feedback/ServerTrouble';
 import { EmailForm } from '@/components/forms/EmailForm';
 import { Masthead } from '@/components/navigation/Masthead';
 import { Intro, Message, Screen, Section } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
+import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useFriends } from '@/hooks/useFriends';
+import { useInvite } from '@/hooks/useInvite';
 import { FriendCard } from './FriendCard';
 
 export function FriendsScreen() {
     const { t } = useTranslation();
     const { push } = useServices();
-    const { api } = useAccount();
+    const showNotice = useShowNotice();
     const query = useFriends();
     const { refetch } = query;
-    const inviting = useMutation({ mutationFn: api.invite });
+    const inviting = useInvite();
+    const lastInvited = query.data?.find(({ email }) => email === inviting.lastEmail);
 
     useEffect(() => push.onReceive(() => refetch()), [push, refetch]);
 
     async function invite(email: string) {
-        await inviting.mutateAsync(email);
+        const friend = await inviting.send(email);
         Keyboard.dismiss();
+        // Its row says so too, but can be far down the list.
+        if (friend?.inviteMail && friend.inviteMail !== 'sent') {
+            showNotice(t(`friends.notMailed.${friend.inviteMail}`));
+        }
     }
 
     return (
         <Screen header={<Masthead />}>
             <Intro title={t('friends.title')} text={t('friends.text')} />
-            <EmailForm label={t('friends.email')} buttonLabel={t('friends.invite')} send={invite} />
+            <EmailForm
+                label={t('friends.email')}
+                buttonLabel={t('friends.invite')}
+                errorResetKey={lastInvited?.status}
+                send={invite}
+            />
             <Loaded query={query}>
                 {(friends) =>
                     friends.length === 0 ? (

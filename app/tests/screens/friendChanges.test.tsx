@@ -116,3 +116,86 @@ describe('a request', () => {
         expect(screen.getByText('Joined')).toBeOnTheScreen();
     });
 });
+
+describe('an invite’s mail', () => {
+    it('is not mentioned when it was sent', async () => {
+        await invite(BEN);
+
+        expect(screen.queryByText(/We sent no/)).toBeNull();
+    });
+
+    it('is said not to go twice, in a notice and on the row', async () => {
+        await invite(BEN);
+        await withdraw(BEN);
+
+        await invite(BEN);
+
+        expect(screen.getAllByText(/We sent no new e-mail/)).toHaveLength(2);
+    });
+
+    it('is still said not to have gone after a restart, if the address had three that day', async () => {
+        for (const tag of ['a', 'b', 'c']) await ben.invite(`dov+${tag}@example.com`);
+        await invite('dov@example.com');
+
+        await phone.restart('/friends');
+
+        expect(screen.getByText(/We sent no e-mail, so tell them yourself/)).toBeOnTheScreen();
+    });
+});
+
+describe('an invite whose reply is lost', () => {
+    function loseNextReply(afterwards = () => {}) {
+        const reach = phone.network.fetch.getMockImplementation();
+        phone.network.fetch.mockImplementationOnce(async (...request) => {
+            await reach(...request);
+            afterwards();
+            throw new TypeError('Network request failed');
+        });
+    }
+
+    it('shows as Pending, with no message, if the list can be loaded', async () => {
+        loseNextReply();
+
+        await invite(BEN);
+
+        expect(screen.getByText('Pending')).toBeOnTheScreen();
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    it('counts as sent when it is tried again', async () => {
+        loseNextReply(phone.network.goOffline);
+        await invite(BEN);
+        phone.network.goOnline();
+
+        await tap('Invite');
+
+        expect(screen.getByText('Pending')).toBeOnTheScreen();
+        expect(screen.queryByRole('alert')).toBeNull();
+        expect(screen.getByLabelText('Friend’s e-mail')).toHaveDisplayValue('');
+    });
+});
+
+describe('the refusal of a duplicate', () => {
+    beforeEach(async () => {
+        await invite(BEN);
+        await invite('dov@example.com');
+        await withdraw('dov@example.com');
+        await invite(BEN);
+    });
+
+    it('is shown', () => {
+        expect(screen.getByRole('alert')).toHaveTextContent(/already invited/);
+    });
+
+    it('goes when that invite is withdrawn', async () => {
+        await withdraw(BEN);
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    it('goes when another address is typed', async () => {
+        await type('Friend’s e-mail', CAI);
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+});
