@@ -15,9 +15,15 @@ export function birthProblem(birth: ProfileUpdate, now: Date): BirthProblem | nu
     if ((birthTime === null) !== (birthTimeSource === 'none')) {
         return { field: 'birthTime', message: 'Choose your birth time, or mark it as unknown.' };
     }
-    if (birthTime !== null && birthMoments(birthDate, birthTime, birthPlace.tz).length === 0) {
+    if (birthTime === null) return null;
+
+    const [first, second = first] = birthMoments(birthDate, birthTime, birthPlace.tz);
+    if (!first) {
         const message = `The clocks there skipped ${birthTime} on that date. Check the time on your record.`;
         return { field: 'birthTime', message };
+    }
+    if ((birth.birthTimeOccurrence === 'second' ? second : first) > now) {
+        return { field: 'birthTime', message: 'That time has not come yet at your birthplace.' };
     }
     return null;
 }

@@ -58,6 +58,7 @@ describe('the profile', () => {
     it.each([
         ['a date before 1900', { birthDate: '1899-12-31' }, /between 1900 and today/],
         ['tomorrow', { birthDate: '2027-03-11' }, /between 1900 and today/],
+        ['later today', { birthDate: '2027-03-10', birthTime: '13:01' }, /has not come yet/],
         ['a skipped time', { ...PARIS_BIRTH, birthDate: '1998-03-29' }, /skipped 02:30/],
         ['a known time that is missing', { birthTime: null }, /Choose your birth time/],
     ])('refuses %s and says why', async (_, changes, message) => {
@@ -65,6 +66,13 @@ describe('the profile', () => {
             status: 400,
             body: { message: expect.stringMatching(message) },
         });
+    });
+
+    it.each([
+        ['this very minute', { birthTime: '13:00' }],
+        ['at an unknown time', NO_TIME],
+    ])('accepts a birth today, %s', async (_, time) => {
+        expect((await save({ birthDate: '2027-03-10', ...time })).status).toBe(200);
     });
 
     it('refuses a time from the test while that is locked', async () => {
