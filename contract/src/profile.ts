@@ -31,6 +31,17 @@ export const profileUpdateSchema = birthSchema.extend({
 
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
+/** Only what the user changed, so that a stale or late request undoes nothing else. */
+export const birthChangeSchema = birthSchema
+    .extend({ risingSign: z.enum(SIGNS) })
+    .partial()
+    .refine(
+        ({ birthTime, birthTimeSource }) => Boolean(birthTime) === (birthTimeSource === 'known'),
+        'A birth time and the source "known" are sent together.',
+    );
+
+export type BirthChange = z.infer<typeof birthChangeSchema>;
+
 const accountFields = {
     userId: z.string(),
     email: z.string(),

@@ -31,7 +31,8 @@ export async function createDevServer({
         clock: () => new Date(),
         authSecret: randomBytes(32).toString('hex'),
         log: print && { level: 'warn', stream: { write: print } },
-        beforeRoutes: (root) => root.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] }),
+        beforeRoutes: (root) =>
+            root.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] }),
     });
 
     return { server, mails, pushes, lastCode };

@@ -43,7 +43,8 @@ export async function seedTestLogins({ accounts, purchases }: Repositories): Pro
         const account = await accounts.findOrCreate(email);
         if (account.birth === null) {
             const chart = castChart(birth);
-            await accounts.update({ ...account, birth, chart, risingSign: chart.risingSign });
+            const { risingSign } = chart;
+            await accounts.update(account.id, () => ({ ...account, birth, chart, risingSign }));
         }
         if (plan) {
             await purchases.claim(account.id, {

@@ -1,4 +1,9 @@
-import { profileSchema, profileUpdateSchema, purchaseRequestSchema } from '@phaseleaf/contract';
+import {
+    birthChangeSchema,
+    profileSchema,
+    profileUpdateSchema,
+    purchaseRequestSchema,
+} from '@phaseleaf/contract';
 import type { Controller } from './controller';
 
 const response = { 200: profileSchema };
@@ -12,6 +17,11 @@ export const accountController: Controller = async (server, { plans, profiles })
     server.put('/profile', {
         schema: { body: profileUpdateSchema, response },
         handler: ({ caller, body }) => profiles.save(caller.account, body),
+    });
+
+    server.patch('/profile', {
+        schema: { body: birthChangeSchema, response },
+        handler: ({ caller, body }) => profiles.changeBirth(caller.account, body),
     });
 
     server.post('/purchases', {

@@ -10,7 +10,8 @@ import type { SignInCode, StoredSession } from '../entities/signIn';
 export type AccountRepository = {
     findOrCreate(email: string): Promise<Account>;
     findByEmails(emails: string[]): Promise<Account[]>;
-    update(account: Account): Promise<void>;
+    /** Stores what `change` makes of the account, one change at a time. Null if it is gone. */
+    update(id: string, change: (current: Account) => Account): Promise<Account | null>;
     /** Also removes everything else that names the account or its address. */
     remove(account: Account): Promise<void>;
 };

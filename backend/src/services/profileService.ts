@@ -1,11 +1,18 @@
 import { castChart } from '@phaseleaf/astro';
-import { birthProblem, type Profile, type ProfileUpdate } from '@phaseleaf/contract';
-import type { Account } from '../entities/account';
+import {
+    birthProblem,
+    type BirthChange,
+    type Profile,
+    type ProfileUpdate,
+} from '@phaseleaf/contract';
+import { withChange, type Account, type TestedBirth } from '../entities/account';
 import type { Dependencies } from './dependencies';
 import { readableAddress } from './emailAddress';
 import type { FriendService } from './friendService';
 import type { PlanService } from './planService';
 import { Refusal } from './refusal';
+import { requireBirthData } from './requireBirthData';
+import { signedOut } from './sessionService';
 
 const NO_BIRTH_DATA = {
     birthDate: null,
@@ -29,20 +36,40 @@ export function createProfileService(
         };
     }
 
-    async function save(account: Account, update: ProfileUpdate): Promise<Profile> {
-        const { risingSign: testedSign, joinInvites, ...birth } = update;
+    function withBirth(account: Account, { risingSign, ...birth }: TestedBirth): Account {
         const problem = birthProblem(birth, clock());
         if (problem) throw new Refusal('invalid_request', problem.message);
-        if (birth.birthTimeSource === 'test') await plans.requireFeature(account, 'birthTime');
 
         const chart = castChart(birth);
-        const risingSign = chart.risingSign ?? testedSign ?? null;
-        const saved = { ...account, birth, chart, risingSign };
-        await accounts.update(saved);
+        return { ...account, birth, chart, risingSign: chart.risingSign ?? risingSign ?? null };
+    }
+
+    async function save(account: Account, update: ProfileUpdate): Promise<Profile> {
+        const { joinInvites, ...birth } = update;
+        if (birth.birthTimeSource === 'test') await plans.requireFeature(account, 'birthTime');
+
+        const saved = await accounts.update(account.id, (latest) => withBirth(latest, birth));
+        if (!saved) throw signedOut();
         // A first save that is sent again finds the birth data stored, but still lists its invites.
         if (account.birth === null || joinInvites) await friends.acceptWaiting(saved, joinInvites);
         return get(saved);
     }
 
-    return { get, save, deleteAccount: (account: Account) => accounts.remove(account) };
+    async function changeBirth(account: Account, change: BirthChange): Promise<Profile> {
+        if (change.birthTimeSource === 'test') await plans.requireFeature(account, 'birthTime');
+
+        const saved = await accounts.update(account.id, (latest) => {
+            const current = { ...requireBirthData(latest).birth, risingSign: latest.risingSign };
+            return withBirth(latest, withChange(current, change));
+        });
+        if (!saved) throw signedOut();
+        return get(saved);
+    }
+
+    return {
+        get,
+        save,
+        changeBirth,
+        deleteAccount: (account: Account) => accounts.remove(account),
+    };
 }

@@ -10,6 +10,8 @@ const IDLE_LIMIT_MS = 90 * DAY_MS;
 
 export type Caller = { account: Account; tokenHash: string };
 
+export const signedOut = () => new Refusal('unauthorized', 'Please sign in again.');
+
 export function createSessionService({
     repositories: { accounts, sessions },
     clock,
@@ -31,9 +33,7 @@ export function createSessionService({
         async authenticate(token: string): Promise<Caller> {
             const tokenHash = hash(token);
             const session = await sessions.find(tokenHash);
-            if (!session || session.expiresAt <= clock()) {
-                throw new Refusal('unauthorized', 'Please sign in again.');
-            }
+            if (!session || session.expiresAt <= clock()) throw signedOut();
 
             // Extending at most hourly spares most requests a write.
             const expiresAt = newExpiry();

@@ -56,13 +56,13 @@ describe.each([
 
         it('comes back as it was updated', async () => {
             const updated = { ...ana, birth: OSLO_BIRTH, chart: castChart(OSLO_BIRTH) };
-            await store.accounts.update(updated);
+            await store.accounts.update(ana.id, () => updated);
             expect(await store.accounts.findByEmails([ANA, CAI])).toEqual([updated]);
         });
 
         it('is not brought back by an update after its removal', async () => {
             await store.accounts.remove(ana);
-            await store.accounts.update(ana);
+            await store.accounts.update(ana.id, () => ana);
             expect(await store.accounts.findByEmails([ANA])).toEqual([]);
         });
 

@@ -1,6 +1,6 @@
 import type { AccountRepository } from '@phaseleaf/backend/src/repositories/repositories';
 import { hash } from '@phaseleaf/backend/src/services/hashes';
-import { removeWhere, rowsWhere, updateRow, type Store } from './store';
+import { removeWhere, rowsWhere, type Store } from './store';
 
 /** The same after a restart, because the app files a person's writing under their id. */
 function idFor(email: string): string {
@@ -28,8 +28,10 @@ export function accountRepository(store: Store): AccountRepository {
             return rowsWhere(accounts, ({ email }) => emails.includes(email));
         },
 
-        async update(account) {
-            updateRow(accounts, account.id, account);
+        async update(id, change) {
+            const current = accounts.get(id);
+            if (current) accounts.set(id, change(current));
+            return accounts.get(id) ?? null;
         },
 
         async remove({ id, email }) {

@@ -20,8 +20,20 @@ export function accountRepository(db: Database): AccountRepository {
             return db.select().from(accounts).where(inArray(accounts.email, emails));
         },
 
-        async update({ id, birth, chart, risingSign }) {
-            await db.update(accounts).set({ birth, chart, risingSign }).where(eq(accounts.id, id));
+        update(id, change) {
+            return inTransaction(db, async (tx) => {
+                const hasId = eq(accounts.id, id);
+                const [current] = await tx
+                    .select()
+                    .from(accounts)
+                    .where(hasId)
+                    .for('no key update');
+                if (!current) return null;
+
+                const { birth, chart, risingSign } = change(current);
+                await tx.update(accounts).set({ birth, chart, risingSign }).where(hasId);
+                return { ...current, birth, chart, risingSign };
+            });
         },
 
         async remove({ id, email }) {
