@@ -17,4 +17,8 @@ export const sessionSchema = z.object({ token: z.string(), userId: z.string() })
 
 export type Session = z.infer<typeof sessionSchema>;
 
+export const accountParamsSchema = z.object({ userId: z.uuid() });
+
+export const accountStatusSchema = z.object({ exists: z.boolean() });
+
 export const pushTokenRequestSchema = z.object({ token: z.string().regex(/^[!-~]{1,1024}$/) });

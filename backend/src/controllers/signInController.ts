@@ -1,9 +1,15 @@
-import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@phaseleaf/contract';
+import {
+    accountParamsSchema,
+    accountStatusSchema,
+    codeRequestSchema,
+    sessionSchema,
+    verifyRequestSchema,
+} from '@phaseleaf/contract';
 import { asciiAddress } from '../services/emailAddress';
 import type { Controller } from './controller';
 import { clientOf } from './guards';
 
-export const signInController: Controller = async (server, { codes, sessions }) => {
+export const signInController: Controller = async (server, { codes, profiles, sessions }) => {
     server.post('/auth/code', {
         schema: { body: codeRequestSchema },
         async handler(request, reply) {
@@ -19,5 +25,11 @@ export const signInController: Controller = async (server, { codes, sessions }) 
             await codes.redeem(email, request.body.code, clientOf(request));
             return sessions.start(email);
         },
+    });
+
+    // A deleted account has no session to ask with. Its id is random, and only its owner is told it.
+    server.get('/accounts/:userId', {
+        schema: { params: accountParamsSchema, response: { 200: accountStatusSchema } },
+        handler: async ({ params }) => ({ exists: await profiles.exists(params.userId) }),
     });
 };

@@ -9,6 +9,7 @@ import type { SignInCode, StoredSession } from '../entities/signIn';
 
 export type AccountRepository = {
     findOrCreate(email: string): Promise<Account>;
+    exists(id: string): Promise<boolean>;
     findByEmails(emails: string[]): Promise<Account[]>;
     /** Stores what `change` makes of the account, one change at a time. Null if it is gone. */
     update(id: string, change: (current: Account) => Account): Promise<Account | null>;

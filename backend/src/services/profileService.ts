@@ -70,6 +70,7 @@ export function createProfileService(
         get,
         save,
         changeBirth,
+        exists: (id: string) => accounts.exists(id),
         deleteAccount: (account: Account) => accounts.remove(account),
     };
 }

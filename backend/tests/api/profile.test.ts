@@ -97,3 +97,22 @@ describe('the profile', () => {
         expect((await ana.get('/profile')).body.birthPlace.name).toBe('Oslo');
     });
 });
+
+describe('whether an account exists', () => {
+    const ask = (id: string) => api.get(`/accounts/${id}`);
+
+    it('is yes when only its session has ended', async () => {
+        await ana.post('/auth/sign-out');
+        expect((await ask(ana.userId)).body).toEqual({ exists: true });
+    });
+
+    it('is no after its deletion, even when the address has signed up again', async () => {
+        await ana.delete('/account');
+        await api.signIn(ANA);
+        expect((await ask(ana.userId)).body).toEqual({ exists: false });
+    });
+
+    it('cannot be asked by address', async () => {
+        expect(await ask(ANA)).toMatchObject(refusal(400, 'invalid_request'));
+    });
+});

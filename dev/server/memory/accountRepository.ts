@@ -1,27 +1,26 @@
 import type { AccountRepository } from '@phaseleaf/backend/src/repositories/repositories';
-import { hash } from '@phaseleaf/backend/src/services/hashes';
+import { randomUUID } from 'node:crypto';
 import { removeWhere, rowsWhere, type Store } from './store';
-
-/** The same after a restart, because the app files a person's writing under their id. */
-function idFor(email: string): string {
-    return hash(email).slice(0, 32);
-}
 
 export function accountRepository(store: Store): AccountRepository {
     const { accounts } = store;
 
     return {
         async findOrCreate(email) {
-            const id = idFor(email);
-            const account = accounts.get(id) ?? {
-                id,
+            const [found] = rowsWhere(accounts, (row) => row.email === email);
+            const account = found ?? {
+                id: randomUUID(),
                 email,
                 birth: null,
                 chart: null,
                 risingSign: null,
             };
-            accounts.set(id, account);
+            accounts.set(account.id, account);
             return account;
+        },
+
+        async exists(id) {
+            return accounts.has(id);
         },
 
         async findByEmails(emails) {

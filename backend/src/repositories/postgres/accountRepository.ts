@@ -15,6 +15,10 @@ export function accountRepository(db: Database): AccountRepository {
             return account;
         },
 
+        async exists(id) {
+            return (await db.$count(accounts, eq(accounts.id, id))) > 0;
+        },
+
         async findByEmails(emails) {
             if (emails.length === 0) return [];
             return db.select().from(accounts).where(inArray(accounts.email, emails));
