@@ -11,7 +11,7 @@ export type PersonalPlanet = (typeof PERSONAL_PLANETS)[number];
 // Both people read the same words, so none names a sign, an angle or whose planet is whose.
 
 /** Each follows "Your strongest link runs". */
-export const SAME_PLANET_LINKS: Record<PersonalPlanet, string> = {
+const SAME_PLANET_LINKS: Record<PersonalPlanet, string> = {
     Sun: 'between your two Suns, which stand for who you are at heart',
     Moon: 'between your two Moons, which stand for moods and needs',
     Mercury: 'through Mercury, the planet of words and ideas',
@@ -20,7 +20,7 @@ export const SAME_PLANET_LINKS: Record<PersonalPlanet, string> = {
 };
 
 /** For a link between two different planets. */
-export const PLANET_NAMES: Record<PersonalPlanet, string> = {
+const PLANET_NAMES: Record<PersonalPlanet, string> = {
     Sun: 'the confident Sun',
     Moon: 'the tender Moon',
     Mercury: 'talkative Mercury',
@@ -78,3 +78,13 @@ export const MATCH_TIPS: Record<MatchArea, string> = {
     communication: 'If it matters, say it aloud rather than in a message.',
     attraction: 'Try taking turns to choose the outing.',
 };
+
+export function strongestLinkLine([first, second]: PersonalPlanet[], aspect: AspectName): string {
+    const path =
+        first === second
+            ? SAME_PLANET_LINKS[first]
+            : `between ${PLANET_NAMES[first]} in one chart and ${PLANET_NAMES[second]} in the other`;
+    return aspect === 'square'
+        ? `Your strongest link is a testing one, and runs ${path}.`
+        : `Your strongest link runs ${path}.`;
+}

@@ -5,8 +5,7 @@ import {
     AREA_LINES,
     MATCH_TIPS,
     PERSONAL_PLANETS,
-    PLANET_NAMES,
-    SAME_PLANET_LINKS,
+    strongestLinkLine,
     UNLINKED_LINES,
     type MatchArea,
     type PersonalPlanet,
@@ -64,7 +63,7 @@ export function matchCharts(a: Chart, b: Chart): Match {
             communication: communication.score,
             attraction: attraction.score,
         },
-        text: `${opening(strongest)} ${areaPassage(linkedArea ?? ranked[0], ranked[2])}`,
+        text: `${strongestLinkLine(strongest.pairing, strongest.aspect)} ${areaPassage(linkedArea ?? ranked[0], ranked[2])}`,
     };
 }
 
@@ -98,16 +97,6 @@ function unlinkedScore(first: number, second: number): number {
 
 function highestFirst(one: Link, other: Link): number {
     return other.score - one.score;
-}
-
-function opening({ pairing: [first, second], aspect }: Link): string {
-    const path =
-        first === second
-            ? SAME_PLANET_LINKS[first]
-            : `between ${PLANET_NAMES[first]} in one chart and ${PLANET_NAMES[second]} in the other`;
-    return aspect === 'square'
-        ? `Your strongest link is a testing one, and runs ${path}.`
-        : `Your strongest link runs ${path}.`;
 }
 
 function areaPassage(leading: AreaLink, weakest: AreaLink): string {
