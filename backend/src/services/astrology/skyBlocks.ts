@@ -9,7 +9,7 @@ import {
     type Planet,
 } from '@phaseleaf/astro';
 
-/** Shorter than any retrograde, so that no planet turns twice within a block. */
+/** Shorter than any retrograde, so that no planet reverses twice within a block. */
 const BLOCK_DAYS = 16;
 const BLOCK_MS = BLOCK_DAYS * DAY_MS;
 
@@ -21,7 +21,7 @@ type Track = {
     longitudes: number[];
     startsRetrograde: boolean;
     /** When it changes direction, or Infinity if it does not. */
-    turnsAt: number;
+    reversesAt: number;
 };
 
 /** Each part is worked out when first needed, since no ask looks at the costly outer planets. */
@@ -41,8 +41,8 @@ export function longitudeAt(planet: Planet, timestamp: number): number {
 }
 
 export function isRetrogradeAt(planet: Planet, timestamp: number): boolean {
-    const { startsRetrograde, turnsAt } = trackOf(planet, blockAt(timestamp));
-    return timestamp < turnsAt ? startsRetrograde : !startsRetrograde;
+    const { startsRetrograde, reversesAt } = trackOf(planet, blockAt(timestamp));
+    return timestamp < reversesAt ? startsRetrograde : !startsRetrograde;
 }
 
 export function moonEventsCovering(from: number, to: number): MoonEvent[] {
@@ -75,14 +75,14 @@ function trackOf(planet: Planet, { start, tracks }: Block): Track {
 
 function computeTrack(planet: Planet, start: number): Track {
     const startsRetrograde = isRetrograde(planet, new Date(start));
-    const hasTurned = (at: number) => isRetrograde(planet, new Date(at)) !== startsRetrograde;
+    const hasReversed = (at: number) => isRetrograde(planet, new Date(at)) !== startsRetrograde;
     const end = start + BLOCK_MS;
     return {
         longitudes: Array.from({ length: BLOCK_DAYS + 1 }, (_, day) =>
             longitudeOf(planet, new Date(start + day * DAY_MS)),
         ),
         startsRetrograde,
-        turnsAt: hasTurned(end) ? firstMinuteWhen(hasTurned, start, end) : Infinity,
+        reversesAt: hasReversed(end) ? firstMinuteWhen(hasReversed, start, end) : Infinity,
     };
 }
 
