@@ -3,14 +3,6 @@ import type { WeeklyLines } from './transitLines';
 export const LOVE_LINES: WeeklyLines = {
     transits: {
         Sun: {
-            Sun: {
-                easy: 'You are easiest to be fond of when you are not performing, so come as you are.',
-                hard: 'Make room for someone else’s plans without quietly dropping your own.',
-            },
-            Moon: {
-                easy: 'Let someone see an ordinary, untidied hour of your life.',
-                hard: 'Say what you need before it turns into a test that nobody knows they are taking.',
-            },
             Venus: {
                 easy: 'Wear the thing you feel good in and go where there are people.',
                 hard: 'If you are hoping to be noticed, asking is quicker than waiting.',
@@ -21,14 +13,6 @@ export const LOVE_LINES: WeeklyLines = {
             },
         },
         Mercury: {
-            Sun: {
-                easy: 'Tell a story about yourself that you do not usually tell.',
-                hard: 'Ask one more question before you explain your side.',
-            },
-            Moon: {
-                easy: 'A talk about feelings may go best side by side, on a walk or at the sink.',
-                hard: 'Someone may want a listener more than a solution, and it may be you.',
-            },
             Venus: {
                 easy: 'Tell someone exactly what you like about them.',
                 hard: 'Tone goes missing in a message, so use your voice for anything tender.',
@@ -39,14 +23,6 @@ export const LOVE_LINES: WeeklyLines = {
             },
         },
         Venus: {
-            Sun: {
-                easy: 'Warmth is easier to come by, so let some of it reach you.',
-                hard: 'Agreeing to everything makes you harder to know.',
-            },
-            Moon: {
-                easy: 'Share a meal with someone who feels like home.',
-                hard: 'Care may arrive in a form you would not have picked, and it still counts.',
-            },
             Venus: {
                 easy: 'Invite someone along to a thing you already love.',
                 hard: 'Two people can like different things and still have a good evening.',
@@ -57,14 +33,6 @@ export const LOVE_LINES: WeeklyLines = {
             },
         },
         Mars: {
-            Sun: {
-                easy: 'Show that you care by turning up and doing something.',
-                hard: 'Wanting time to yourself is fine, and kinder said than shown.',
-            },
-            Moon: {
-                easy: 'The honest thing takes ten seconds of courage, and you may find you have them.',
-                hard: 'If you feel prickly, say so before someone finds out by touch.',
-            },
             Venus: {
                 easy: 'Swap the usual plan for one with a little daring in it.',
                 hard: 'Strong feelings like to hurry, so check that the pace suits everyone.',
@@ -75,14 +43,16 @@ export const LOVE_LINES: WeeklyLines = {
             },
         },
     },
-    quiet: 'The faster planets leave matters of the heart mostly alone this week, so small attentions count for more than big scenes.',
     moonDays: {
         easy: [
             'Keep the evening for someone whose company you enjoy.',
-            'An invitation sent then has the mood on its side.',
-            'A small kindness goes a long way that day.',
+            'Send the invitation that you have been drafting.',
+            'A small kindness can go a long way.',
             'It is a good day to ring someone you miss.',
             'If the company is good, stay a little longer than you planned.',
+            'Pay the compliment while you are still thinking it.',
+            'Let someone do something nice for you.',
+            'Put the phone away and give one person the whole hour.',
         ],
         hard: [
             'Try not to read much into a short reply.',
@@ -90,6 +60,68 @@ export const LOVE_LINES: WeeklyLines = {
             'A delicate subject can wait a day.',
             'If you feel overlooked, be good company to yourself first.',
             'Keep plans simple and easy to change.',
+        ],
+    },
+    moonSigns: {
+        Aries: [
+            'The moon is in bold Aries, so be the first to say hello.',
+            'An Aries moon suits an outing decided on the spot.',
+            'With the moon in Aries, say what you would like instead of hinting.',
+        ],
+        Taurus: [
+            'A Taurus moon suits good food and nowhere to be afterwards.',
+            'With the moon in loyal Taurus, go back to a place you were happy in.',
+            'The moon is in Taurus, so let a silence be a comfortable one.',
+        ],
+        Gemini: [
+            'With the moon in chatty Gemini, pass on the thing that made you laugh.',
+            'A Gemini moon suits a question you have never thought to ask.',
+            'The moon is in Gemini, so send a note for no reason.',
+        ],
+        Cancer: [
+            'The moon is in tender Cancer, so ask how someone really is.',
+            'A Cancer moon suits old photographs and a night in.',
+            'With the moon in Cancer, make a little extra and share it.',
+        ],
+        Leo: [
+            'With the moon in warm Leo, make a small fuss of someone.',
+            'A Leo moon suits dressing up without an occasion.',
+            'The moon is in Leo, so let it show when you are pleased to see someone.',
+        ],
+        Virgo: [
+            'A Virgo moon suits doing a chore that is not yours.',
+            'The moon is in attentive Virgo, so remember one detail and act on it.',
+            'With the moon in Virgo, leave one small fault unmentioned.',
+        ],
+        Libra: [
+            'With the moon in companionable Libra, let the other person choose.',
+            'A Libra moon suits a table for two.',
+            'The moon is in Libra, so return a favour that is overdue.',
+        ],
+        Scorpio: [
+            'The moon is in deep Scorpio, so trust someone with one true thing.',
+            'A Scorpio moon suits a long talk with the lights low.',
+            'With the moon in Scorpio, see whether an old grudge still needs keeping.',
+        ],
+        Sagittarius: [
+            'A Sagittarius moon suits getting slightly lost in good company.',
+            'With the moon in easygoing Sagittarius, give the people you love some room.',
+            'The moon is in Sagittarius, so ask someone where they have always wanted to go.',
+        ],
+        Capricorn: [
+            'With the moon in dependable Capricorn, be there when you said you would.',
+            'A Capricorn moon suits fixing a day for the visit you keep promising.',
+            'The moon is in Capricorn, so thank someone who has stayed.',
+        ],
+        Aquarius: [
+            'An Aquarius moon suits bringing your friends together.',
+            'The moon is in friendly Aquarius, so enjoy what is odd about someone.',
+            'With the moon in Aquarius, break one small routine that you share.',
+        ],
+        Pisces: [
+            'The moon is in soft-hearted Pisces, so forgive something minor.',
+            'A Pisces moon suits sharing a song or a film that you love.',
+            'With the moon in Pisces, listen without planning your answer.',
         ],
     },
 };

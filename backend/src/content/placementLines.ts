@@ -1,11 +1,13 @@
 import type { Sign } from '@phaseleaf/astro';
 
+import { HOUSES } from './skyWords';
+
 export type GuidePlanet = 'Mercury' | 'Venus' | 'Jupiter' | 'Saturn';
 
 /** Read as "Venus, `role`, is in Leo, where it `verb` `signs.Leo`." */
 type Placement = { role: string; verb: string; signs: Record<Sign, string> };
 
-export const PLACEMENTS: Record<GuidePlanet, Placement> = {
+const PLACEMENTS: Record<GuidePlanet, Placement> = {
     Mercury: {
         role: 'the planet of plans and messages',
         verb: 'favours',
@@ -78,4 +80,32 @@ export const PLACEMENTS: Record<GuidePlanet, Placement> = {
             Pisces: 'kindness with limits',
         },
     },
+};
+
+type Move = { sign: Sign; isBackwards: boolean };
+
+const introduced = (planet: GuidePlanet) => `${planet}, ${PLACEMENTS[planet].role},`;
+const into = ({ sign, isBackwards }: Move) => `${isBackwards ? 'back into' : 'into'} ${sign}`;
+
+function meaning(planet: GuidePlanet, sign: Sign): string {
+    return `it ${PLACEMENTS[planet].verb} ${PLACEMENTS[planet].signs[sign]}`;
+}
+
+export const PLACEMENT_LINES = {
+    stays: (planet: GuidePlanet, period: string, sign: Sign) =>
+        `${introduced(planet)} spends the ${period} in ${sign}, where ${meaning(planet, sign)}.`,
+    starts: (planet: GuidePlanet, period: string, sign: Sign) =>
+        `${introduced(planet)} starts the ${period} in ${sign}, where ${meaning(planet, sign)}.`,
+    travels(planet: GuidePlanet, [first, ...later]: Sign[], datedMoves: string) {
+        const elsewhere = later.map((sign) => `in ${sign}, ${PLACEMENTS[planet].signs[sign]}`);
+        return `${introduced(planet)} moves from ${first} ${datedMoves}. In ${first} ${meaning(planet, first)}; ${elsewhere.join('; ')}.`;
+    },
+    datedMove: (move: Move, date: string) => `${into(move)} on ${date}`,
+    moves: (planet: GuidePlanet, move: Move) => `${planet} moves ${into(move)}.`,
+    meaningThere: (planet: GuidePlanet, sign: Sign) => `There ${meaning(planet, sign)}.`,
+    house: (house: number) => `${HOUSES[house - 1].ordinal} house (${HOUSES[house - 1].subject})`,
+    ofChart: (houses: string) => `your chart’s ${houses}`,
+    inHouse: (planet: GuidePlanet, house: string) => `That puts ${planet} in ${house}.`,
+    throughHouses: (planet: GuidePlanet, houses: string) =>
+        `That takes ${planet} through ${houses}.`,
 };

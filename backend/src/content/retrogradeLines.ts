@@ -1,10 +1,27 @@
 import type { QuickPlanet } from './topics';
 
-export const RETROGRADE_LINES: Record<QuickPlanet, Record<'begins' | 'lasts' | 'ends', string>> = {
+type Stage = 'begins' | 'lasts' | 'ends';
+
+export const RETROGRADE_FACTS: Record<Stage, (planet: QuickPlanet) => string> = {
+    begins: (planet) => `${planet} goes retrograde, starting to look as if it moves backwards.`,
+    lasts: (planet) =>
+        `${planet} is retrograde all week, seeming to drift backwards through the sky.`,
+    ends: (planet) => `${planet} ends its retrograde, a spell of seeming to move backwards.`,
+};
+
+/** Mercury's spells in a Year reading. The first and last may lie partly outside the year. */
+export const RETROGRADES_OF_YEAR = {
+    sentence: (spells: string) =>
+        `Mercury is retrograde, seeming to move backwards, ${spells}. Leave some slack in the plans you make for those weeks.`,
+    begunEarlier: (end: string) => `until ${end}`,
+    endingLater: (start: string) => `for three weeks from ${start}`,
+};
+
+export const RETROGRADE_ADVICE: Record<QuickPlanet, Record<Stage, string>> = {
     Mercury: {
         begins: 'Allow some slack in your arrangements for the next three weeks.',
         lasts: 'Second drafts and second looks are time well spent.',
-        ends: 'A stalled conversation may be worth another try after that.',
+        ends: 'A stalled conversation may be worth another try.',
     },
     Venus: {
         begins: 'The next six weeks suit thinking over what you want from other people.',

@@ -114,5 +114,6 @@ export const SLOW_TRANSITS: TransitLines = {
     },
 };
 
-export const OWN_NEW_MOON_LINE =
-    'Treat it as a private new year, and write down one thing you would like to begin.';
+export function ownNewMoonLines(date: string, sign: string): string {
+    return `The new moon closest to your Sun comes on ${date}, in ${sign}. Treat it as a private new year, and write down one thing you would like to begin.`;
+}

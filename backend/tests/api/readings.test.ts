@@ -1,7 +1,12 @@
 import { DAY_MS } from '@phaseleaf/astro';
 import { READING_KINDS } from '@phaseleaf/contract';
 import { ANA, BEN, NOW, PARIS_BIRTH } from '../support/samples';
-import { createTestApi, refusal, type TestApi, type TestUser } from '../support/testApi';
+import {
+    createTestApi,
+    refusal,
+    type TestApi,
+    type TestUser,
+} from '../support/testApi';
 import { setUpDatabase } from '../support/testDatabase';
 
 const database = setUpDatabase();
@@ -13,6 +18,8 @@ beforeEach(async () => {
     ana = await api.signUp(ANA);
     await ana.buy('monthly');
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const read = (kind: string, zone = 'Europe/Berlin') => ana.get(`/readings/${kind}?zone=${zone}`);
 
@@ -37,6 +44,18 @@ it('renews the week on the local Monday, while it is still Sunday in UTC', async
         periodStart: '2027-03-15',
         createdAt: '2027-03-14T12:00:00.000Z',
     });
+});
+
+it.each(READING_KINDS)('keeps the %s reading after travel', async (kind) => {
+    const atHome = await read(kind);
+    api.passTime(DAY_MS);
+    expect(await read(kind, 'Pacific/Auckland')).toEqual(atHome);
+});
+
+it('keeps Monday’s reading for someone who flies back into Sunday', async () => {
+    api.passTime(4 * DAY_MS);
+    const onMonday = await read('week', 'Pacific/Auckland');
+    expect(await read('week', 'America/Los_Angeles')).toEqual(onMonday);
 });
 
 it('replaces a reading when the birth data changes', async () => {

@@ -1,5 +1,5 @@
 import type { Chart, Sign } from '@phaseleaf/astro';
-import type { AskAnswer, ProductId, ReadingKind } from '@phaseleaf/contract';
+import type { AskAnswer, ProductId, ReadingDay, ReadingKind } from '@phaseleaf/contract';
 import {
     index,
     integer,
@@ -113,10 +113,7 @@ export const readings = pgTable(
         kind: text().$type<ReadingKind>().notNull(),
         inputHash: text('input_hash').notNull(),
         text: text().notNull(),
-        days: jsonb()
-            .$type<{ date: string; text: string; isGentle: boolean }[]>()
-            .notNull()
-            .default([]),
+        days: jsonb().$type<ReadingDay[]>().notNull().default([]),
         createdAt: moment('created_at').notNull(),
     },
     (table) => [primaryKey({ columns: [table.accountId, table.kind] })],

@@ -1,42 +1,77 @@
 import { signAt, wholeSignHouse, type Chart, type Sign } from '@phaseleaf/astro';
 
-import { PLACEMENTS, type GuidePlanet } from '../../content/placementLines';
-import { HOUSES } from '../../content/skyWords';
+import { PLACEMENT_LINES, type GuidePlanet } from '../../content/placementLines';
+import type { DayNote } from './dayNote';
 import type { LocalDay } from './localDays';
 import { isRetrogradeAt, longitudeAt } from './skyBlocks';
-import { dateWithWeekday, dateWithYear, listOf } from './wording';
+import { dateWithYear, listOf } from './wording';
 
-/** The signs and houses that a planet passes through in these days, and what it means there. */
-export function placementPassage(
+/** The signs and houses that a planet passes through in the year, and what it means there. */
+export function placementOfYear(
     planet: GuidePlanet,
-    span: 'week' | 'year',
     days: readonly LocalDay[],
     chart: Chart,
 ): string {
-    const { role, verb, signs: meanings } = PLACEMENTS[planet];
-    const signWhen = (timestamp: number) => signAt(longitudeAt(planet, timestamp));
-    const first = signWhen(days[0].start);
-    const moveDays = days.filter(({ start, end }) => signWhen(start) !== signWhen(end));
-    const signs = [...new Set([first, ...moveDays.map(({ end }) => signWhen(end))])];
-    const houses = chart.risingSign && housesOf(signs, chart.risingSign);
-
-    if (moveDays.length === 0) {
-        const stay = `${planet}, ${role}, spends the ${span} in ${first}, where it ${verb} ${meanings[first]}.`;
-        return houses ? `${stay} That puts it in ${houses}.` : stay;
+    const first = signWhen(planet, days[0].start);
+    const changes = signChangesOf(planet, days);
+    if (changes.length === 0) {
+        return withHouses(PLACEMENT_LINES.stays(planet, 'year', first), planet, [first], chart);
     }
 
-    const sayDate = span === 'week' ? dateWithWeekday : dateWithYear;
-    const moves = moveDays.map(({ date, end }) => {
-        const way = isRetrogradeAt(planet, end) ? 'back into' : 'into';
-        return `${way} ${signWhen(end)} on ${sayDate(date)}`;
-    });
-    const later = signs.slice(1).map((sign) => `in ${sign}, ${meanings[sign]}`);
-    const path = `${planet}, ${role}, moves from ${first} ${listOf(moves)}. In ${first} it ${verb} ${meanings[first]}; ${later.join('; ')}.`;
-    return houses ? `${path} That takes it through ${houses}.` : path;
+    const signs = [...new Set([first, ...changes.map(({ sign }) => sign)])];
+    const moves = changes.map((change) =>
+        PLACEMENT_LINES.datedMove(change, dateWithYear(change.date)),
+    );
+    return withHouses(PLACEMENT_LINES.travels(planet, signs, listOf(moves)), planet, signs, chart);
+}
+
+/** Where a planet starts the week. A move to another sign is told on its own day. */
+export function placementOfWeek(
+    planet: GuidePlanet,
+    days: readonly LocalDay[],
+    chart: Chart,
+): string {
+    const sign = signWhen(planet, days[0].start);
+    const line =
+        signChangesOf(planet, days).length > 0 ? PLACEMENT_LINES.starts : PLACEMENT_LINES.stays;
+    return withHouses(line(planet, 'week', sign), planet, [sign], chart);
+}
+
+export function signChangeNotes(planet: GuidePlanet, days: readonly LocalDay[]): DayNote[] {
+    return signChangesOf(planet, days).map((change) => ({
+        date: change.date,
+        fact: PLACEMENT_LINES.moves(planet, change),
+        advice: PLACEMENT_LINES.meaningThere(planet, change.sign),
+    }));
 }
 
 /** "your chart’s fourth house (home and roots)" */
 export function housesOf(signs: readonly Sign[], risingSign: Sign): string {
-    const houses = signs.map((sign) => HOUSES[wholeSignHouse(sign, risingSign) - 1]);
-    return `your chart’s ${listOf(houses.map(({ ordinal, subject }) => `${ordinal} house (${subject})`))}`;
+    const houses = signs.map((sign) => PLACEMENT_LINES.house(wholeSignHouse(sign, risingSign)));
+    return PLACEMENT_LINES.ofChart(listOf(houses));
+}
+
+function withHouses(
+    text: string,
+    planet: GuidePlanet,
+    signs: Sign[],
+    { risingSign }: Chart,
+): string {
+    if (!risingSign) return text;
+    const line = signs.length > 1 ? PLACEMENT_LINES.throughHouses : PLACEMENT_LINES.inHouse;
+    return `${text} ${line(planet, housesOf(signs, risingSign))}`;
+}
+
+function signChangesOf(planet: GuidePlanet, days: readonly LocalDay[]) {
+    return days
+        .filter(({ start, end }) => signWhen(planet, start) !== signWhen(planet, end))
+        .map(({ date, end }) => ({
+            date,
+            sign: signWhen(planet, end),
+            isBackwards: isRetrogradeAt(planet, end),
+        }));
+}
+
+function signWhen(planet: GuidePlanet, timestamp: number): Sign {
+    return signAt(longitudeAt(planet, timestamp));
 }

@@ -1,5 +1,7 @@
-import { addDays, addMonths, weekdayOf, type CalendarDate } from '@phaseleaf/astro';
+import { addDays, addMonths, type CalendarDate } from '@phaseleaf/astro';
 import type { ReadingKind } from '@phaseleaf/contract';
+
+import { weekOf } from './spans';
 
 export type ReadingPeriod = { periodStart: CalendarDate; periodEnd: CalendarDate };
 
@@ -16,9 +18,8 @@ export function readingPeriod(
         const periodStart = lastYearRenewal(today, birthDate);
         return { periodStart, periodEnd: addDays(addMonths(periodStart, 12), -1) };
     }
-    const daysSinceMonday = (weekdayOf(today) + 6) % 7;
-    const monday = addDays(today, -daysSinceMonday);
-    return { periodStart: monday, periodEnd: addDays(monday, 6) };
+    const { from, to } = weekOf(today);
+    return { periodStart: from, periodEnd: to };
 }
 
 function lastYearRenewal(today: CalendarDate, birthDate: CalendarDate): CalendarDate {

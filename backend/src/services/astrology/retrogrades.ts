@@ -1,41 +1,47 @@
 import type { Planet } from '@phaseleaf/astro';
 
-import { RETROGRADE_LINES } from '../../content/retrogradeLines';
+import {
+    RETROGRADE_ADVICE,
+    RETROGRADE_FACTS,
+    RETROGRADES_OF_YEAR,
+} from '../../content/retrogradeLines';
 import type { QuickPlanet } from '../../content/topics';
+import type { DayNote } from './dayNote';
 import type { LocalDay } from './localDays';
 import { isRetrogradeAt } from './skyBlocks';
-import { dateSpan, dateWithWeekday, dateWithYear, listOf } from './wording';
+import { dateSpan, dateWithYear, listOf } from './wording';
 
-/** Empty in a week when the planet only moves forwards. */
-export function retrogradeOfWeek(planet: QuickPlanet, days: readonly LocalDay[]): string {
-    const { begins, lasts, ends } = RETROGRADE_LINES[planet];
-    const startsRetrograde = isRetrogradeAt(planet, days[0].start);
-    const [turn] = turningDays(planet, days);
+/** Null unless the planet is retrograde from the week's start to its end. */
+export function retrogradeOfWeek(planet: QuickPlanet, days: readonly LocalDay[]): string | null {
+    const lasts = isRetrogradeAt(planet, days[0].start) && stationsOf(planet, days).length === 0;
+    return lasts ? `${RETROGRADE_FACTS.lasts(planet)} ${RETROGRADE_ADVICE[planet].lasts}` : null;
+}
 
-    if (!turn) {
-        return startsRetrograde
-            ? `${planet} is retrograde all week, seeming to drift backwards through the sky. ${lasts}`
-            : '';
-    }
-    const date = dateWithWeekday(turn.date);
-    return startsRetrograde
-        ? `${planet} ends its retrograde, a spell of seeming to move backwards, on ${date}. ${ends}`
-        : `${planet} turns retrograde on ${date}, when it starts to look as if it is going backwards. ${begins}`;
+export function stationNotes(planet: QuickPlanet, days: readonly LocalDay[]): DayNote[] {
+    return stationsOf(planet, days).map(({ date, retrograde }) => ({
+        date,
+        fact: RETROGRADE_FACTS[retrograde](planet),
+        advice: RETROGRADE_ADVICE[planet][retrograde],
+    }));
 }
 
 export function mercuryRetrogradesOfYear(days: readonly LocalDay[]): string {
-    const turns = turningDays('Mercury', days);
-    const spells = turns.flatMap(({ date, end }, index) => {
-        if (!isRetrogradeAt('Mercury', end))
-            return index === 0 ? `until ${dateWithYear(date)}` : [];
-        const next = turns.at(index + 1);
-        return next ? dateSpan(date, next.date) : `for three weeks from ${dateWithYear(date)}`;
+    const { sentence, begunEarlier, endingLater } = RETROGRADES_OF_YEAR;
+    const stations = stationsOf('Mercury', days);
+    const spells = stations.flatMap(({ date, retrograde }, index) => {
+        if (retrograde === 'ends') return index === 0 ? begunEarlier(dateWithYear(date)) : [];
+        const end = stations.at(index + 1);
+        return end ? dateSpan(date, end.date) : endingLater(dateWithYear(date));
     });
-    return `Mercury is retrograde, seeming to move backwards, ${listOf(spells)}. Leave some slack in the plans you make for those weeks.`;
+    return sentence(listOf(spells));
 }
 
-function turningDays(planet: Planet, days: readonly LocalDay[]): LocalDay[] {
-    return days.filter(
-        ({ start, end }) => isRetrogradeAt(planet, start) !== isRetrogradeAt(planet, end),
-    );
+/** A station is where a planet seems to stop and change direction. */
+function stationsOf(planet: Planet, days: readonly LocalDay[]) {
+    return days
+        .filter(({ start, end }) => isRetrogradeAt(planet, start) !== isRetrogradeAt(planet, end))
+        .map(
+            ({ date, end }) =>
+                ({ date, retrograde: isRetrogradeAt(planet, end) ? 'begins' : 'ends' }) as const,
+        );
 }

@@ -1,9 +1,9 @@
-import type { CalendarDate, Chart, Planet } from '@phaseleaf/astro';
+import type { Chart, Planet } from '@phaseleaf/astro';
 
-import type { TransitLines } from '../../content/transitLines';
+import { DATED_SENTENCES, type TransitLines } from '../../content/transitLines';
 import type { LocalDay } from './localDays';
 import { exactTransits, toneOf, type DatedTransit } from './transits';
-import { capitalised, explainedTransitClause, transitClause } from './wording';
+import { capitalised, dateWithYear, explainedTransitClause, transitClause } from './wording';
 
 /** The transits of these days that `lines` has words for, in the table's order of planets. */
 export function transitsWithLines(
@@ -28,22 +28,26 @@ export function byDate(a: DatedTransit, b: DatedTransit): number {
  * For each transit, what happens and what to make of it. Neighbours differ in shape, and a
  * planet of the chart is explained only the first time.
  */
-export function transitPassages(
-    transits: readonly DatedTransit[],
-    lines: TransitLines,
-    sayWhen: (date: CalendarDate) => string,
-): string[] {
-    return transits.map((transit, index) => {
-        const { passing, natal, date } = transit;
-        const advice = lines[passing]?.[natal]?.[toneOf(transit)];
-        const isNew = transits.findIndex((other) => other.natal === natal) === index;
-        const clause = isNew ? explainedTransitClause(transit) : transitClause(transit);
+export function transitPassages(transits: readonly DatedTransit[], lines: TransitLines): string[] {
+    return transits.map(
+        (transit, index) => `${datedSentence(transits, index)} ${adviceFor(transit, lines)}`,
+    );
+}
 
-        if (transits[index - 1]?.date === date) return `At the same time, ${clause}. ${advice}`;
-        if (index % 2 === 0) return `${capitalised(sayWhen(date))}, ${clause}. ${advice}`;
-        if (isNew) return `Then ${sayWhen(date)}, ${clause}. ${advice}`;
-        return `${capitalised(clause)} ${sayWhen(date)}. ${advice}`;
-    });
+export function adviceFor(transit: DatedTransit, lines: TransitLines): string {
+    return lines[transit.passing]?.[transit.natal]?.[toneOf(transit)] ?? '';
+}
+
+function datedSentence(transits: readonly DatedTransit[], index: number): string {
+    const transit = transits[index];
+    const isNew = transits.findIndex(({ natal }) => natal === transit.natal) === index;
+    const clause = isNew ? explainedTransitClause(transit) : transitClause(transit);
+    const date = dateWithYear(transit.date);
+
+    if (transits[index - 1]?.date === transit.date) return DATED_SENTENCES.sameDate(clause);
+    if (index % 2 === 0) return DATED_SENTENCES.dateFirst(clause, date);
+    if (isNew) return DATED_SENTENCES.following(clause, date);
+    return DATED_SENTENCES.dateLast(capitalised(clause), date);
 }
 
 function planetsIn(table: Partial<Record<Planet, unknown>> = {}): Planet[] {

@@ -1,4 +1,4 @@
-import { daysBetween, type CalendarDate, type Planet } from '@phaseleaf/astro';
+import { daysBetween, localTime, type CalendarDate, type Planet } from '@phaseleaf/astro';
 
 import { ASPECT_VERBS, CHART_MEANINGS } from '../../content/skyWords';
 import type { Transit } from './transits';
@@ -9,9 +9,23 @@ const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', {
     month: 'long',
     timeZone: 'UTC',
 });
+const TWELVE_HOURS = new Intl.DateTimeFormat('en-GB', {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: 'h12',
+    timeZone: 'UTC',
+});
 const LIST = new Intl.ListFormat('en-GB');
 
-const A_MONDAY = '1900-01-01';
+const FIRST_DAY = '1900-01-01';
+
+export type WallClock = { zone: string; uses24Hours: boolean };
+
+/** "15:05" or "3:05 pm" */
+export function clockTime(moment: Date, { zone, uses24Hours }: WallClock): string {
+    const time = localTime(moment, zone);
+    return uses24Hours ? time : TWELVE_HOURS.format(new Date(`${FIRST_DAY}T${time}Z`));
+}
 
 /** "Tuesday 12 January" */
 export function dateWithWeekday(date: CalendarDate): string {
@@ -48,18 +62,14 @@ export function explainedTransitClause(transit: Transit): string {
     return `${transitClause(transit)}, ${CHART_MEANINGS[transit.natal]}`;
 }
 
-/** Counts round and round the lines. */
+/** After the last line, the count starts again at the first. */
 export function lineAt(lines: readonly string[], count: number): string {
     return lines[count % lines.length];
 }
 
+/** Each day has the next line, so none comes back until all the others have had their day. */
 export function lineOfDay(lines: readonly string[], date: CalendarDate): string {
-    return lineAt(lines, daysBetween(A_MONDAY, date));
-}
-
-/** Takes the lines in turn, so that no two weeks running have the same one. */
-export function lineOfWeek(lines: readonly string[], date: CalendarDate): string {
-    return lineAt(lines, Math.floor(daysBetween(A_MONDAY, date) / 7));
+    return lineAt(lines, daysBetween(FIRST_DAY, date));
 }
 
 function nameInSky(planet: Planet): string {

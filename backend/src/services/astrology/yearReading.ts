@@ -1,8 +1,9 @@
 import { localDate, lunationsIn, turnBetween, type Chart, type Lunation } from '@phaseleaf/astro';
 
-import { OWN_NEW_MOON_LINE, SLOW_TRANSITS } from '../../content/yearLines';
+import { ownNewMoonLines, SLOW_TRANSITS } from '../../content/yearLines';
+import { groupsOf } from './groupsOf';
 import type { LocalDay } from './localDays';
-import { placementPassage } from './placements';
+import { placementOfYear } from './placements';
 import { mercuryRetrogradesOfYear } from './retrogrades';
 import { longitudeAt, moonEventsCovering } from './skyBlocks';
 import { byDate, pairOf, transitPassages, transitsWithLines } from './transitPassages';
@@ -15,14 +16,10 @@ const PART_DAYS = 122;
 const TRANSITS_A_PART = 2;
 
 export function yearParagraphs(days: LocalDay[], chart: Chart, zone: string): string[] {
-    const passages = transitPassages(
-        transitsAcrossYear(days, chart),
-        SLOW_TRANSITS,
-        (date) => `around ${dateWithYear(date)}`,
-    );
+    const passages = transitPassages(transitsAcrossYear(days, chart), SLOW_TRANSITS);
     return [
-        placementPassage('Jupiter', 'year', days, chart),
-        placementPassage('Saturn', 'year', days, chart),
+        placementOfYear('Jupiter', days, chart),
+        placementOfYear('Saturn', days, chart),
         ...groupsOf(TRANSITS_A_PART, passages).map((group) => group.join(' ')),
         ownNewMoonPassage(days, chart, zone),
         mercuryRetrogradesOfYear(days),
@@ -53,11 +50,5 @@ function ownNewMoonPassage(days: LocalDay[], chart: Chart, zone: string): string
         .filter(({ kind }) => kind === 'new')
         .sort((a, b) => distance(a) - distance(b));
     const date = dateWithYear(localDate(nearest.moment, zone));
-    return `The new moon closest to your Sun comes on ${date}, in ${nearest.sign}. ${OWN_NEW_MOON_LINE}`;
-}
-
-function groupsOf<Item>(size: number, items: Item[]): Item[][] {
-    return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-        items.slice(index * size, (index + 1) * size),
-    );
+    return ownNewMoonLines(date, nearest.sign);
 }
