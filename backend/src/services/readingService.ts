@@ -8,6 +8,7 @@ import { readingPeriod, type ReadingPeriod } from './astrology/readingPeriod';
 import { wholeTextOf, writeReading } from './astrology/readingText';
 import type { Dependencies } from './dependencies';
 import { hash } from './hashes';
+import { createKeyedQueue } from './keyedQueue';
 import type { PlanService } from './planService';
 import { requireBirthData } from './requireBirthData';
 
@@ -20,6 +21,8 @@ export function createReadingService(
     { repositories: { readings }, clock }: Dependencies,
     plans: PlanService,
 ) {
+    const enqueue = createKeyedQueue();
+
     async function findOrWrite(
         account: Account,
         kind: ReadingKind,
@@ -58,7 +61,8 @@ export function createReadingService(
     return {
         async get(account: Account, kind: ReadingKind, zone: string): Promise<Reading> {
             await plans.requireFeature(account, 'readings');
-            return findOrWrite(account, kind, zone);
+            // Of many requests at once, the first writes the reading and the others then find it.
+            return enqueue(`${account.id} ${kind}`, () => findOrWrite(account, kind, zone));
         },
 
         /** The days that the account's latest readings say to go gently on. */

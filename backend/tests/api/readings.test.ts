@@ -2,6 +2,7 @@ import { DAY_MS } from '@phaseleaf/astro';
 import { READING_KINDS } from '@phaseleaf/contract';
 import { ANA, BEN, NOW, PARIS_BIRTH } from '../support/samples';
 import {
+    countStatus,
     createTestApi,
     refusal,
     type TestApi,
@@ -56,6 +57,24 @@ it('keeps Monday’s reading for someone who flies back into Sunday', async () =
     api.passTime(4 * DAY_MS);
     const onMonday = await read('week', 'Pacific/Auckland');
     expect(await read('week', 'America/Los_Angeles')).toEqual(onMonday);
+});
+
+it('writes one of 200 year readings asked for at once, each in another zone', async () => {
+    const save = jest.spyOn(database.repositories.readings, 'save');
+    const zones = Intl.supportedValuesOf('timeZone').slice(0, 200);
+
+    const replies = await Promise.all(zones.map((zone) => read('year', zone)));
+
+    expect(countStatus(replies, 200)).toBe(200);
+    expect(save).toHaveBeenCalledTimes(1);
+});
+
+it('serves a request that waited behind one that failed', async () => {
+    jest.spyOn(database.repositories.readings, 'save').mockRejectedValueOnce(new Error('down'));
+
+    const replies = await Promise.all([read('year'), read('year')]);
+
+    expect(countStatus(replies, 200)).toBe(1);
 });
 
 it('replaces a reading when the birth data changes', async () => {
