@@ -1,11 +1,14 @@
+// All of these are matched against plain words, in which "a", "my" and the like are all "the".
+import { anyOf } from '@phaseleaf/contract';
+
 /** Medical wherever they appear. */
 export const MEDICAL_WORDS = `
-    surgery, surgical, transplant, biopsy, anaesthetic, anesthetic, anaesthesia, anesthesia,
-    knee operation, hip operation, eye operation, heart operation, my op, an op, knee op, hip op,
+    surgery, surgical, hair transplant, biopsy, anaesthetic, anesthetic, anaesthesia, anesthesia,
+    knee operation, hip operation, eye operation, heart operation, my op, knee op, hip op,
     knee replacement, hip replacement, gastric, heart bypass, pacemaker, stent, cataract, hernia,
     tonsil, gallbladder, lasik, laser eye, mole removal, mole removed, stitches out,
     liposuction, tummy tuck, nose job, boob job, breast reduction, breast augmentation, botox,
-    lip filler, dermal filler, implant, root canal, tooth, teeth, denture, a filling, my filling,
+    lip filler, dermal filler, implant, root canal, tooth, teeth, denture, a filling,
     braces, medication, meds, pill, dose, dosage, prescription, antibiotic, antidepressant,
     painkiller, steroid, statin, insulin, ozempic, hormone, hrt, my tablets, taking tablets,
     chemo, chemotherapy, radiotherapy, immunotherapy, physiotherapy, psychotherapy, dialysis,
@@ -20,45 +23,69 @@ export const MEDICAL_WORDS = `
     neuter, neutered, hair loss treatment, remove a mole, fillings, cavity, cyst, my appendix,
     knee replaced, hip replaced, radiation, blood draw, annual physical, health appointment,
     conceive, try for a baby, trying for a baby, sertraline, fluoxetine, citalopram,
-    prozac, zoloft, lexapro, xanax, adderall, ritalin, metformin, warfarin, wegovy`;
+    prozac, zoloft, lexapro, xanax, adderall, ritalin, metformin, warfarin, wegovy, mounjaro, lithium,
+    valium, diazepam, codeine, tramadol, morphine, methadone, opioid, benzo, ssri, beta blocker,
+    blood thinner, inhaler, accutane, wellbutrin, effexor, venlafaxine, lamotrigine, prednisone,
+    testosterone, oestrogen, estrogen, gall bladder, gallstone, kidney, prostate, thyroid, ovary,
+    womb, uterus, cervix, cervical, bowel, adenoid, bunion, varicose, verruca, wart, lump, rash,
+    smear, bloods, blood pressure, cholesterol, my coil, veneers, invisalign, lipo, be induced,
+    get induced, tubes tied, the snip, under the knife, sti test, std test, for treatment,
+    operation on, operated on`;
 
-/** The endings of procedures, which are too many to list. */
-export const MEDICAL_ENDING = /(ectom|oscop|plast)(y|ies)$/;
+const BODY_PART = anyOf(`
+    knees?, hips?, shoulder, ankle, wrist, elbow, foot, spine, neck, eyes?, nose, sinus(es)?, jaw, gums,
+    heart, liver, lungs?, stomach, breasts?, boobs, moles?, hearing, acl, (?<=the )back(?= \\w+ed)`);
 
-/** Each group is medical unless one of its `unless` words is in the same clause. */
+const CARER = anyOf(`
+    doctor, doc, dr, gp, g p, physician, surgeon, nurse, midwife, dentist, hygienist, optician,
+    optometrist, physio, therapist, counsell?or, chiropractor, osteopath, specialist, vet`);
+
+/** Regular expressions for what is too varied to list: procedures, drugs and visits to a carer. */
+export const MEDICAL_PHRASES = `
+    \\w+(ectom|otom|ostom|oscop|plast)(y|ies), (angio|cardio|sono)gram, orthodontist, \\w+iatri(st|cian),
+    (derma|cardi|onc|neur|ur|gyna?ec|endocrin|rheuma|gastro|ophthalm)\\w*ologist(?! friend),
+    \\w{2,}(pril|olol|statin|sartan|azepam|azolam|oxetine|alopram|triptyline|apine|dipine|cillin|mycin|cycline|azole|thyroxine|gabalin|pentin|glutide|codone),
+    ${BODY_PART} (done|fixed|removed|replaced|checked|tested|scanned|examined|lasered|looked at|seen to),
+    (see|seeing|visit|call|ring|phone|book|consult|to) (the )?(new )?${CARER}s?(?! (friend|who|school|party)),
+    (${CARER}s?|hospital|clinic|medical|dental) (appointment|appt|check|consultation)`;
+
+/** Each group may be medical unless one of its `unless` words is in the same clause. */
 export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
     {
-        words: 'treatment, therapy, therapist, counselling, counseling, clinic',
+        words: 'treatment, therapy, counselling, counseling, clinic, detox',
         unless: `
             hair, keratin, spa, beauty, salon, scalp, facial, nail, lash, brow, massage, wood, timber,
-            fence, lawn, damp, pest, film, script, bike, interview, job as, job at, job in`,
+            fence, lawn, damp, pest, film, script, bike, digital, social media, interview, job`,
     },
     {
-        words: 'stop taking, quit taking',
-        unless: 'lesson, class, course, bus, train, car, taxi, call, client, shift, work, photo',
-    },
-    {
-        words: 'operation, procedure, injection, scan, screening, facelift',
+        words: 'stop taking, quit taking, start taking, come off, go off, wean, taper',
         unless: `
-            job as, job in, manager, director, team, business, company, office, sales, cash,
-            legal, visa, complaint, document, photo, passport, film, movie, kitchen, website`,
+            lesson, class, course, bus, train, car, taxi, call, client, order, booking, shift, work,
+            photo, walk, travel, holiday, social media, facebook, instagram, app, coffee, caffeine, sugar`,
+    },
+    {
+        words: 'operation, procedure, injection, scan, screening, facelift, transplant',
+        unless: `
+            job as, job in, manager, director, team, business, company, office, sales, cash, legal,
+            visa, complaint, document, paper, receipt, photo, picture, slide, negative, letter, passport,
+            old, computer, film, movie, kitchen, website, seedling, plant, tree, rose, tomatoes`,
     },
     {
         words: `
             doctor, dr, gp, g p, physician, surgeon, nurse, midwife, dentist, dental, hygienist,
-            orthodontist, optician, optometrist, physio, physiotherapist, chiropractor, osteopath,
-            podiatrist, psychiatrist, psychologist, dermatologist, cardiologist, oncologist,
-            neurologist, urologist, gynaecologist, gynecologist, paediatrician, pediatrician, vet,
-            hospital, medical, medicine, drug, see a specialist`,
+            optician, optometrist, physio, physiotherapist, therapist, chiropractor, osteopath,
+            psychologist, vet, hospital, medical, medicine, drug`,
         unless: `
-            interview, job as, job at, job in, new job, work as, career, become, degree,
-            study, studying, medical school, dental school, volunteer, date with, marry,
-            apply to, apply for, fundraiser`,
+            interview, job as, job at, job in, new job, work as, shift, career, become, degree, study,
+            school, conference, volunteer, apply to, apply for, fundraiser, date with, marry, ask out,
+            dinner, lunch, coffee, drinks, party, gift, present, flowers, thank, doctor friend,
+            nurse friend, dentist friend, vet friend, surgeon friend, in hospital, in the hospital`,
     },
 ];
 
 /** Everyday phrases that hold one of the words above. */
 export const HARMLESS_PHRASES = `
     operations, co operation, tree surgeon, tree surgery, doctor who, retail therapy, check up on,
-    sweet tooth, drug store, dr martens, medicine ball, im a nurse, am a nurse, as a nurse,
-    im a doctor, am a doctor, as a doctor, cavity wall`;
+    sweet tooth, drug store, dr martens, medicine ball, medicine cabinet, im a nurse, am a nurse,
+    as a nurse, im a doctor, am a doctor, as a doctor, cavity wall, lump sum, kidney bean,
+    lithium battery, lithium stock, lithium shares, go off to, go off on`;

@@ -72,38 +72,38 @@ export type VisiblePlanet = Exclude<Planet, 'Uranus' | 'Neptune' | 'Pluto'>;
 /** What a passing planet lends to a day when it is at an easy angle to the chart. */
 export const PLANET_GIFTS: Record<VisiblePlanet, readonly string[]> = {
     Sun: [
-        'That is good for a little extra confidence.',
-        'It may be easier than usual to know your own mind.',
-        'It helps you come across as you really are.',
+        'Astrologers read that as a little extra confidence.',
+        'By tradition it is a day for knowing your own mind.',
+        'It is said to help you come across as you really are.',
     ],
     Moon: [
-        'That puts the mood of the day on your side.',
-        'Small things may fall into place more readily.',
-        'You may feel more at ease than you expected.',
-        'That makes it a good day for you in particular.',
-        'Think of it as a light wind at your back.',
+        'Astrologers would say that the mood of the day is on your side.',
+        'Tradition links that with small things falling into place.',
+        'It is read as a sign of feeling at ease.',
+        'By tradition that makes it a good day for you in particular.',
+        'Astrologers think of it as a light wind at your back.',
     ],
     Mercury: [
-        'That helps you say just what you want.',
-        'Arrangements may be simpler to make.',
-        'It is good for keeping a clear head.',
+        'That is said to help you find the right words.',
+        'Tradition links it with simple arrangements.',
+        'Astrologers read it as a day for a clear head.',
     ],
     Venus: [
-        'You may find people more obliging than usual.',
-        'That can make the whole business more pleasant.',
-        'It takes the edge off anything awkward.',
+        'Tradition links that with goodwill.',
+        'Astrologers count it among the pleasantest links.',
+        'It is said to take the edge off anything awkward.',
     ],
     Mars: [
-        'That lends you a little extra resolve.',
-        'Getting started may take less of a push.',
-        'It helps you get from intending to doing.',
+        'Astrologers read that as a little extra resolve.',
+        'By tradition it is a day for getting started.',
+        'It is said to help you get from intending to doing.',
     ],
     Jupiter: [
         'Astrologers count this among the kindest links.',
-        'It helps you see the larger picture.',
+        'Tradition links it with seeing the larger picture.',
     ],
     Saturn: [
-        'That is good backing for anything meant to last.',
-        'It lends patience where you need it.',
+        'By tradition that is good backing for anything meant to last.',
+        'Astrologers read it as patience where you need it.',
     ],
 };

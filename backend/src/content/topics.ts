@@ -1,30 +1,16 @@
 import type { Planet, Sign } from '@phaseleaf/astro';
-
-export type TopicId =
-    | 'looks'
-    | 'love'
-    | 'work'
-    | 'money'
-    | 'travel'
-    | 'home'
-    | 'rest'
-    | 'study'
-    | 'friends'
-    | 'sport'
-    | 'endings'
-    | 'general';
+import type { TopicId } from '@phaseleaf/contract';
 
 /** The planets whose retrogrades are brief enough to plan around. */
 export type QuickPlanet = 'Mercury' | 'Venus' | 'Mars';
 
 export type Topic = {
-    label: string;
     /** The part of the moon's cycle that suits it. */
     tide: 'growing' | 'full' | 'fading';
     /** These finish a sentence such as "The day falls on a new moon, …". */
     waxing: string;
     waning: string;
-    /** The signs that suit it. Each line finishes "The moon is in Leo, …". */
+    /** The signs that suit it. Each line finishes "The moon is in Leo, known as …". */
     signs: Partial<Record<Sign, string>>;
     house: number;
     chartPlanets: readonly Planet[];
@@ -38,10 +24,9 @@ export type Topic = {
 
 export const TOPICS: Record<TopicId, Topic> = {
     looks: {
-        label: 'Hair and looks',
         tide: 'growing',
-        waxing: 'which suits a change you want noticed',
-        waning: 'which suits a tidy-up more than a whole new look',
+        waxing: 'the traditional time for a change you want noticed',
+        waning: 'which tradition keeps for a tidy-up more than a whole new look',
         signs: {
             Taurus: 'a sign that likes good materials and a result that lasts',
             Leo: 'the sign of the lion, which takes a mane seriously',
@@ -53,13 +38,12 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: { Venus: 'choose a change that you could undo' },
     },
     love: {
-        label: 'Love',
         tide: 'full',
-        waxing: 'a time when feelings are easier to show',
-        waning: 'which suits something quiet more than a grand gesture',
+        waxing: 'the traditional time for showing what you feel',
+        waning: 'which tradition keeps for something quiet more than a grand gesture',
         signs: {
             Taurus: 'an affectionate sign that is in no hurry to leave',
-            Cancer: 'a tender sign that coaxes people out of their shells',
+            Cancer: 'a tender sign that looks after its own',
             Leo: 'a warm sign that says what it feels out loud',
             Libra: 'the sign of pairs and of meeting halfway',
         },
@@ -68,14 +52,13 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: { Venus: 'leave the other person time to think' },
     },
     work: {
-        label: 'Work',
         tide: 'growing',
-        waxing: 'which favours putting yourself forward',
-        waning: 'so lead with what you have already done',
+        waxing: 'the traditional time for putting yourself forward',
+        waning: 'when the custom is to lead with what you have already done',
         signs: {
             Aries: 'a sign that is not afraid to ask',
             Leo: 'a sign at ease with all eyes on it',
-            Virgo: 'where careful preparation gets noticed',
+            Virgo: 'a sign that comes well prepared',
             Capricorn: 'the sign of ambition and of being taken seriously',
         },
         house: 10,
@@ -87,7 +70,6 @@ export const TOPICS: Record<TopicId, Topic> = {
         needsWeekday: true,
     },
     money: {
-        label: 'Money',
         tide: 'growing',
         waxing: 'the traditional time for plans that build slowly',
         waning: 'the traditional time for taking stock',
@@ -107,10 +89,9 @@ export const TOPICS: Record<TopicId, Topic> = {
         caution: 'The sky can suggest a day, but it cannot tell you whether the sums add up.',
     },
     travel: {
-        label: 'Travel',
         tide: 'growing',
         waxing: 'the traditional time for setting out',
-        waning: 'which suits a slow pace or a place you already know',
+        waning: 'which tradition keeps for a slow pace or a place you already know',
         signs: {
             Aries: 'a sign that is first out of the door',
             Gemini: 'a curious sign that enjoys the getting there',
@@ -122,10 +103,9 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: { Mercury: 'check the tickets and leave room between connections' },
     },
     home: {
-        label: 'Home and garden',
         tide: 'growing',
         waxing: 'the traditional time for putting down roots',
-        waning: 'so begin with the sorting and clearing',
+        waning: 'when the custom is to begin with the sorting and clearing',
         signs: {
             Taurus: 'a settled sign, good for things that are meant to stay put',
             Cancer: 'the sign most attached to home',
@@ -136,10 +116,9 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: { Mercury: 'confirm times and measurements beforehand' },
     },
     rest: {
-        label: 'Rest',
         tide: 'fading',
-        waxing: 'so guard the time before other plans claim it',
-        waning: 'when even the sky is winding down',
+        waxing: 'which tradition counts as a busy time, so guard your hours off',
+        waning: 'the traditional time for winding down',
         signs: {
             Taurus: 'the sign that is best at being comfortable',
             Cancer: 'a sign that likes a closed door and something warm',
@@ -150,10 +129,9 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: {},
     },
     study: {
-        label: 'Study and paperwork',
         tide: 'growing',
-        waxing: 'which favours taking the next step',
-        waning: 'which suits checking and finishing',
+        waxing: 'the traditional time for taking the next step',
+        waning: 'the traditional time for checking and finishing',
         signs: {
             Gemini: 'a quick sign that finds the right word',
             Virgo: 'a sign that catches the mistake on page three',
@@ -166,25 +144,37 @@ export const TOPICS: Record<TopicId, Topic> = {
         needsWeekday: true,
     },
     friends: {
-        label: 'Friends and family',
         tide: 'full',
-        waxing: 'a time when people are readier to say yes',
-        waning: 'which suits a small table more than a crowd',
+        waxing: 'the traditional time for gathering people together',
+        waning: 'which tradition keeps for a small table more than a crowd',
         signs: {
-            Gemini: 'a talkative sign that leaves no awkward silences',
+            Gemini: 'a talkative sign that is never short of a story',
             Leo: 'a generous sign that loves an occasion',
-            Libra: 'a gracious sign that puts people at ease',
+            Libra: 'a gracious sign and a natural host',
             Aquarius: 'the sign of friendship',
         },
         house: 11,
         chartPlanets: ['Venus', 'Jupiter', 'Moon'],
         retrogrades: { Mercury: 'make sure everyone has the same time and place' },
     },
+    talks: {
+        tide: 'fading',
+        waxing: 'the traditional time for bringing something into the open',
+        waning: 'the traditional time for clearing the air',
+        signs: {
+            Taurus: 'a calm sign that is slow to take offence',
+            Gemini: 'a sign that asks as much as it tells',
+            Libra: 'the sign that hears both sides',
+            Aquarius: 'a sign that keeps a cool head',
+        },
+        house: 3,
+        chartPlanets: ['Mercury', 'Moon', 'Venus'],
+        retrogrades: { Mercury: 'check that each of you heard what the other meant' },
+    },
     sport: {
-        label: 'Sport and exercise',
         tide: 'growing',
-        waxing: 'which favours anything you mean to build on',
-        waning: 'so think more of form than of records',
+        waxing: 'the traditional time for anything you mean to build on',
+        waning: 'when the custom is to think more of form than of records',
         signs: {
             Aries: 'the sign that most enjoys a starting line',
             Leo: 'a proud sign that rises to a challenge',
@@ -196,9 +186,8 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: { Mars: 'be content with a modest first goal' },
     },
     endings: {
-        label: 'Endings and clear-outs',
         tide: 'fading',
-        waxing: 'so keep in mind what you are making room for',
+        waxing: 'which tradition keeps for beginnings, so think of what you are making room for',
         waning: 'the traditional time for letting things go',
         signs: {
             Virgo: 'a sign that can tell what is still of use',
@@ -211,10 +200,9 @@ export const TOPICS: Record<TopicId, Topic> = {
         retrogrades: {},
     },
     general: {
-        label: 'General plans',
         tide: 'growing',
         waxing: 'the traditional time for getting something under way',
-        waning: 'which suits a plan you have already thought through',
+        waning: 'which tradition keeps for what you have already thought through',
         signs: {
             Aries: 'a sign that gets on with it',
             Taurus: 'a steady sign that sees things through',

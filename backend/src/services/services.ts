@@ -20,16 +20,17 @@ export function createServices(dependencies: Dependencies) {
     const plans = createPlanService(dependencies);
     const pushes = createPushService(dependencies);
     const quotas = createQuotaService(dependencies);
+    const readings = createReadingService(dependencies, plans);
     const friends = createFriendService(dependencies, inviteHistory, pushes);
 
     return {
-        asks: createAskService(dependencies, plans, quotas),
+        asks: createAskService(dependencies, plans, quotas, readings),
         codes: createCodeService(dependencies, quotas, mail),
         friends,
         invites: createInviteService(dependencies, quotas, inviteHistory, mail, pushes),
         plans,
         profiles: createProfileService(dependencies, plans, friends),
-        readings: createReadingService(dependencies, plans),
+        readings,
         sessions: createSessionService(dependencies),
         migrateCounters: quotas.migrateCounters,
         checkHealth: () => dependencies.repositories.ping(),

@@ -46,8 +46,75 @@ it('needs birth data', async () => {
     expect(await ben.post('/ask', HAIRCUT)).toMatchObject(refusal(409, 'birth_data_required'));
 });
 
-it('does not time medical treatment', async () => {
-    expect(await ask({ text: 'My knee surgery' })).toMatchObject(refusal(422, 'medical_request'));
+describe.each([
+    ['end it all', 'self_harm'],
+    ['hurt my boss', 'violence'],
+    ['My knee surgery', 'medical_request'],
+    ['my dad’s funeral', 'bereavement'],
+    ['haircut last week', 'time_past'],
+    ['haircut in 2029', 'time_too_far'],
+    ['haircut at Easter', 'time_unclear'],
+])('“%s”', (text, code) => {
+    it(`is refused with ${code}, whatever kind is chosen`, async () => {
+        expect(await ask({ text, topicId: 'endings' })).toMatchObject(refusal(422, code));
+    });
+
+    it('spends no ask', async () => {
+        await ask({ text });
+        expect(countStatus(await askAtOnce(20), 200)).toBe(20);
+    });
+});
+
+describe('the kind of plan', () => {
+    it('is asked for when the text is not recognised', async () => {
+        expect(await ask({ text: 'asdfgh' })).toMatchObject(refusal(422, 'topic_required'));
+    });
+
+    it.each(['asdfgh', 'a haircut'])('is the chosen one for “%s”', async (text) => {
+        expect((await ask({ text, topicId: 'work' })).body).toMatchObject({
+            topicId: 'work',
+            topic: 'Work',
+        });
+    });
+});
+
+describe('a named time', () => {
+    it('is searched in place of the window', async () => {
+        const { body } = await ask({ text: 'a Saturday in June for my housewarming' });
+
+        expect(body).toMatchObject({
+            title: 'Housewarming',
+            searched: 'Saturdays in June',
+            usesWindow: false,
+        });
+        expect(['2027-06-05', '2027-06-12', '2027-06-19', '2027-06-26']).toEqual(
+            expect.arrayContaining([body.best, ...body.alternatives]),
+        );
+    });
+
+    it.each([
+        ['haircut this weekend', 1],
+        ['haircut tomorrow', 0],
+    ])('leaves “%s” with %i alternatives', async (text, count) => {
+        expect((await ask({ text })).body.alternatives).toHaveLength(count);
+    });
+});
+
+it('owns up to the gentle days of readings that were written in another zone', async () => {
+    api.passTime(5 * DAY_MS);
+    const readings = await Promise.all(
+        ['week', 'career', 'love'].map((kind) =>
+            ana.get(`/readings/${kind}?zone=Pacific/Kiritimati`),
+        ),
+    );
+    const gentleDays = readings.flatMap(({ body }) => body.days).filter((day) => day.isGentle);
+
+    const replies = await Promise.all(
+        gentleDays.map(({ date }) => ask({ text: `haircut on ${date}`, zone: 'Pacific/Honolulu' })),
+    );
+
+    expect(replies.length).toBeGreaterThan(0);
+    for (const { body } of replies) expect(body.reasons.join(' ')).toContain('go gently');
 });
 
 describe('a question about self-harm', () => {
@@ -73,18 +140,9 @@ describe('a question about self-harm', () => {
     });
 });
 
-it('picks no day for harming someone else', async () => {
-    expect(await ask({ text: 'hurt my boss' })).toMatchObject(refusal(422, 'violence'));
-});
-
 describe('the daily limit', () => {
     it('answers 20 of 50 parallel asks', async () => {
         expect(countStatus(await askAtOnce(50), 200)).toBe(20);
-    });
-
-    it('does not count a refused ask', async () => {
-        await ask({ text: 'My knee surgery' });
-        expect(countStatus(await askAtOnce(20), 200)).toBe(20);
     });
 
     it('does not count a failed ask', async () => {
@@ -102,6 +160,11 @@ describe('the daily limit', () => {
             code: 'ask_limit',
             message: expect.stringContaining(when),
         });
+    });
+
+    it('gives that time on a 12-hour clock where the user has one', async () => {
+        await askAtOnce(20);
+        expect((await ask({ uses24Hours: false })).body.message).toMatch(/at 1:00\sam/);
     });
 
     it('renews at midnight UTC', async () => {

@@ -11,10 +11,16 @@ import {
     wholeSignHouse,
     type CalendarDate,
 } from '@phaseleaf/astro';
+import { TOPIC_IDS } from '@phaseleaf/contract';
 import fc from 'fast-check';
 
-import { HOUSES, PHASE_WORDS } from '../../src/content/skyWords';
-import { findBestDay } from '../../src/services/astrology/bestDay';
+import { HOUSES, PHASE_WORDS, PLANET_GIFTS } from '../../src/content/skyWords';
+import { TOPICS } from '../../src/content/topics';
+import { WEEKLY_KINDS } from '../../src/content/weeklyReadings';
+import { findBestDays } from '../../src/services/astrology/bestDay';
+import { readingPeriod } from '../../src/services/astrology/readingPeriod';
+import { writeReading } from '../../src/services/astrology/readingText';
+import { datesIn, daysFrom } from '../../src/services/astrology/spans';
 import {
     anyDate,
     anyZone,
@@ -27,8 +33,19 @@ import {
     untimedChart,
 } from './support';
 
+function findBestDay({ windowDays, ...search }) {
+    const span = daysFrom(localDate(search.now, search.zone), windowDays);
+    const days = findBestDays({
+        dates: datesIn(span),
+        uses24Hours: true,
+        toldGentleDays: [],
+        ...search,
+    });
+    return { ...span, days, best: days[0].date, reasons: days[0].reasons };
+}
+
 const HAIRCUT = {
-    text: 'a haircut',
+    topicId: 'looks',
     windowDays: 90,
     zone: LONDON,
     chart: chartOf('1990-06-15', '08:30'),
@@ -36,20 +53,7 @@ const HAIRCUT = {
 };
 
 const anyQuestion = fc.record({
-    text: fc.constantFrom(
-        'haircut',
-        'wedding',
-        'job',
-        'bank',
-        'trip',
-        'house',
-        'spa',
-        'exam',
-        'party',
-        'gym',
-        'quit',
-        'puppy',
-    ),
+    topicId: fc.constantFrom(...TOPIC_IDS),
     windowDays: fc.constantFrom(3, 7, 30, 90, 366),
     zone: anyZone,
     chart: timedChart,
@@ -71,16 +75,11 @@ function sheetOf(date: CalendarDate, zone: string) {
 }
 
 describe('the dates', () => {
-    test('are searched from the local today, for as many days as asked', () => {
-        for (const { now, zone, windowDays, from, to } of asks) {
-            expect(from).toBe(localDate(now, zone));
-            expect(to).toBe(addDays(from, windowDays - 1));
-        }
-    });
-
     test('are three different days inside the window', () => {
-        for (const { from, to, best, alternatives } of asks) {
-            const inside = [best, ...alternatives].filter((date) => from <= date && date <= to);
+        for (const { from, to, days } of asks) {
+            const inside = days
+                .map(({ date }) => date)
+                .filter((date) => from <= date && date <= to);
             expect(new Set(inside).size).toBe(3);
         }
     });
@@ -97,16 +96,13 @@ describe('the dates', () => {
     test('keep an interview off the weekend', () => {
         const weekdays = fc
             .sample(timedChart, QUICK)
-            .map((chart) =>
-                weekdayOf(findBestDay({ ...HAIRCUT, text: 'an interview', chart }).best),
-            );
+            .map((chart) => weekdayOf(findBestDay({ ...HAIRCUT, topicId: 'work', chart }).best));
 
         expect(weekdays.filter((day) => day === 0 || day === 6)).toEqual([]);
     });
 
     test('differ between topics', () => {
-        const plans = ['haircut', 'wedding', 'job', 'bank', 'trip', 'house', 'spa', 'quit'];
-        const dates = plans.map((text) => findBestDay({ ...HAIRCUT, text }).best);
+        const dates = TOPIC_IDS.map((topicId) => findBestDay({ ...HAIRCUT, topicId }).best);
 
         expect(new Set(dates).size).toBeGreaterThanOrEqual(6);
     });
@@ -161,11 +157,64 @@ describe('the reasons', () => {
         expect(Math.max(...orbs)).toBeLessThan(2);
     });
 
+    test('give that time on a 12-hour clock where the user has one', () => {
+        const [{ reasons }] = findBestDay({
+            ...HAIRCUT,
+            dates: ['2027-01-16'],
+            uses24Hours: false,
+        }).days;
+
+        expect(reasons.join(' ')).toMatch(/(From|Until) [1-9]\d?:\d\d\s[ap]m the moon/);
+    });
+
+    test('include one from the user’s own chart, with or without a birth time', () => {
+        fc.assert(
+            fc.property(anyQuestion, fc.oneof(timedChart, untimedChart), (question, chart) => {
+                for (const { reasons } of findBestDay({ ...question, chart }).days) {
+                    expect(
+                        reasons.some(
+                            (reason) => namesTransit(reason) || /your own chart/.test(reason),
+                        ),
+                    ).toBe(true);
+                }
+            }),
+            QUICK,
+        );
+    });
+
+    test('say to go gently on exactly the days that a weekly reading does', () => {
+        const offered = asks.flatMap(({ days, zone, chart }) =>
+            days.map(({ date, reasons }) => ({ date, reasons, zone, chart })),
+        );
+        const gentleByReading = offered.filter(({ date, zone, chart }) =>
+            WEEKLY_KINDS.flatMap(
+                (kind) =>
+                    writeReading({ kind, ...readingPeriod(kind, date, date), zone, chart }).days,
+            ).some((day) => day.date === date && day.text.includes('Go gently')),
+        );
+
+        expect(gentleByReading.length).toBeGreaterThan(5);
+        expect(offered.filter(({ reasons }) => /go gently/.test(reasons.join()))).toEqual(
+            gentleByReading,
+        );
+    });
+
+    test('give the meaning of a phase or a planet as tradition', () => {
+        const meanings = [
+            ...Object.values(TOPICS).flatMap(({ waxing, waning }) => [waxing, waning]),
+            ...Object.values(PLANET_GIFTS).flat(),
+        ];
+
+        expect(
+            meanings.filter((line) => !/tradition|custom|astrologers|said to|read as/i.test(line)),
+        ).toEqual([]);
+    });
+
     test('own up to a retrograde that fills the window', () => {
         const now = new Date('2027-02-15T10:00:00Z');
         const { best, reasons } = findBestDay({
             ...HAIRCUT,
-            text: 'a contract',
+            topicId: 'study',
             windowDays: 7,
             now,
         });

@@ -1,14 +1,19 @@
 import {
     aspectBetween,
+    signAt,
+    SIGNS,
     weekdayOf,
     wholeSignHouse,
     type Chart,
     type MoonDay,
     type PhaseName,
+    type Sign,
 } from '@phaseleaf/astro';
 
 import type { VisiblePlanet } from '../../content/skyWords';
 import type { QuickPlanet, Topic } from '../../content/topics';
+import type { WeeklyKind } from '../../content/weeklyReadings';
+import type { GentleDay } from './gentleDays';
 import type { MoonlitDay } from './localDays';
 import { isRetrogradeAt, longitudeAt } from './skyBlocks';
 import { toneOf, wellPlaced, type Transit } from './transits';
@@ -16,7 +21,9 @@ import { toneOf, wellPlaced, type Transit } from './transits';
 /** One thing that counts for or against a day. */
 export type Factor = { points: number } & (
     | { kind: 'phase' | 'sign' | 'house' | 'weekend' }
-    | { kind: 'retrograde'; planet: QuickPlanet }
+    | { kind: 'sunSign'; sign: Sign; signsAway: number }
+    | { kind: 'gentleDay'; reading: WeeklyKind }
+    | { kind: 'retrograde'; planet: QuickPlanet; advice: string }
     | { kind: 'transit'; transit: Transit & { passing: VisiblePlanet } }
 );
 
@@ -31,7 +38,17 @@ const PHASE_POINTS: Record<PhaseName, Record<Topic['tide'], number>> = {
     waningCrescent: { growing: -1, full: -1, fading: 2.5 },
 };
 
-const POINTS = { signAllDay: 3, signPartOfDay: 2, house: 1.5, retrograde: -3, weekend: -4 };
+const POINTS = {
+    signAllDay: 3,
+    signPartOfDay: 2,
+    house: 1.5,
+    gentleDay: -2,
+    retrograde: -3,
+    weekend: -4,
+};
+
+/** By how many signs the moon is from the chart's Sun. */
+const SUN_SIGN_POINTS = [0.5, 0, 0.5, -0.5, 0.5, 0, -0.5];
 
 /** A transit is worth `points` when exact at midday, and nothing once it is `orb` degrees off. */
 const PASSING_PLANETS: readonly { passing: VisiblePlanet; orb: number; points: number }[] = [
@@ -47,13 +64,23 @@ const PASSING_PLANETS: readonly { passing: VisiblePlanet; orb: number; points: n
 const QUICK_PLANETS: readonly QuickPlanet[] = ['Mercury', 'Venus', 'Mars'];
 const WEEKEND = [6, 0];
 
-export function factorsOf(day: MoonlitDay, topic: Topic, chart: Chart): Factor[] {
+export function factorsOf(
+    day: MoonlitDay,
+    topic: Topic,
+    chart: Chart,
+    gentleDays: readonly GentleDay[],
+): Factor[] {
     const { moon } = day;
     const factors: Factor[] = [
         { kind: 'sign', points: signPoints(moon, topic) },
         { kind: 'phase', points: PHASE_POINTS[moon.phaseName][topic.tide] },
+        sunSignFactor(moon, chart),
         ...transitFactors(day, topic, chart),
     ];
+    const gentle = gentleDays.find(({ date }) => date === day.date);
+    if (gentle) {
+        factors.push({ kind: 'gentleDay', points: POINTS.gentleDay, reading: gentle.reading });
+    }
     if (chart.risingSign && wholeSignHouse(moon.moonSign, chart.risingSign) === topic.house) {
         factors.push({ kind: 'house', points: POINTS.house });
     }
@@ -61,8 +88,9 @@ export function factorsOf(day: MoonlitDay, topic: Topic, chart: Chart): Factor[]
         factors.push({ kind: 'weekend', points: POINTS.weekend });
     }
     for (const planet of QUICK_PLANETS) {
-        if (topic.retrogrades[planet] && isRetrogradeAt(planet, day.middle)) {
-            factors.push({ kind: 'retrograde', points: POINTS.retrograde, planet });
+        const advice = topic.retrogrades[planet];
+        if (advice && isRetrogradeAt(planet, day.middle)) {
+            factors.push({ kind: 'retrograde', points: POINTS.retrograde, planet, advice });
         }
     }
     return factors;
@@ -71,6 +99,13 @@ export function factorsOf(day: MoonlitDay, topic: Topic, chart: Chart): Factor[]
 function signPoints({ moonSign, signChange }: MoonDay, topic: Topic): number {
     if (!topic.signs[moonSign]) return 0;
     return signChange ? POINTS.signPartOfDay : POINTS.signAllDay;
+}
+
+function sunSignFactor({ moonSign }: MoonDay, chart: Chart): Factor {
+    const sign = signAt(chart.longitudes.Sun);
+    const apart = Math.abs(SIGNS.indexOf(moonSign) - SIGNS.indexOf(sign));
+    const signsAway = Math.min(apart, SIGNS.length - apart);
+    return { kind: 'sunSign', points: SUN_SIGN_POINTS[signsAway], sign, signsAway };
 }
 
 function transitFactors(day: MoonlitDay, topic: Topic, chart: Chart): Factor[] {

@@ -1,55 +1,77 @@
-import { localTime, type CalendarDate, type MoonDay } from '@phaseleaf/astro';
+import type { CalendarDate, MoonDay } from '@phaseleaf/astro';
 
-import { HOUSES, PHASE_WORDS, PLANET_GIFTS, SIGN_MOODS } from '../../content/skyWords';
+import { REASON_LINES } from '../../content/reasonLines';
+import { PHASE_WORDS, PLANET_GIFTS, SIGN_MOODS } from '../../content/skyWords';
 import type { Topic } from '../../content/topics';
 import type { Factor } from './dayFactors';
 import { uniqueBy } from './uniqueBy';
-import { capitalised, explainedTransitClause, lineOfDay } from './wording';
+import {
+    capitalised,
+    clockTime,
+    explainedTransitClause,
+    lineOfDay,
+    type WallClock,
+} from './wording';
 
 type Reason = { points: number; text: string };
 
 const MOST_TRANSITS = 2;
 
-/** The strongest first, so that a drawback which the window could not avoid comes last. */
-export function reasonsFor(factors: Factor[], moon: MoonDay, topic: Topic, zone: string): string[] {
-    const skyReasons = factors.flatMap((factor) => {
-        const text = skyReason(factor, moon, topic, zone);
-        return text ? [{ points: factor.points, text }] : [];
-    });
-    return [...skyReasons, ...transitReasons(factors, moon.date)]
-        .sort(strongestFirst)
-        .map(({ text }) => text);
+/** The strongest first, so that a drawback which the search could not avoid comes last. */
+export function reasonsFor(
+    factors: Factor[],
+    moon: MoonDay,
+    topic: Topic,
+    clock: WallClock,
+): string[] {
+    const transits = transitReasons(factors, moon.date);
+
+    // The Sun's sign says least, so it is told only when nothing else comes from the user's chart.
+    const hasChartReason = transits.length > 0 || factors.some(({ kind }) => kind === 'house');
+    const others = factors
+        .filter(({ kind }) => kind !== 'sunSign' || !hasChartReason)
+        .flatMap((factor) => {
+            const text = reasonText(factor, moon, topic, clock);
+            return text ? [{ points: factor.points, text }] : [];
+        });
+
+    return [...others, ...transits].sort(strongestFirst).map(({ text }) => text);
 }
 
-function skyReason(factor: Factor, moon: MoonDay, topic: Topic, zone: string): string | null {
+function reasonText(factor: Factor, moon: MoonDay, topic: Topic, clock: WallClock): string | null {
     switch (factor.kind) {
         case 'sign':
-            return signReason(moon, topic, zone);
+            return signReason(moon, topic, clock);
         case 'phase':
             return phaseReason(moon, topic);
-        case 'house': {
-            const { ordinal, subject } = HOUSES[topic.house - 1];
-            return `In your own chart, the moon is crossing the ${ordinal} house, the part that covers ${subject}.`;
-        }
+        case 'house':
+            return REASON_LINES.house(topic.house);
+        case 'sunSign':
+            return REASON_LINES.sunSign(factor.sign, factor.signsAway);
         case 'retrograde':
-            return `${factor.planet} is retrograde (it seems to move backwards), so ${topic.retrogrades[factor.planet]}.`;
+            return REASON_LINES.retrograde(factor.planet, factor.advice);
+        case 'gentleDay':
+            return REASON_LINES.gentleDay(capitalised(factor.reading));
         default:
             return null;
     }
 }
 
-function signReason({ moonSign, signChange }: MoonDay, topic: Topic, zone: string): string {
-    const meaning = topic.signs[moonSign] ?? `where the mood is ${SIGN_MOODS[moonSign]}`;
-    if (!signChange) return `The moon spends the day in ${moonSign}, ${meaning}.`;
+function signReason({ moonSign, signChange }: MoonDay, topic: Topic, clock: WallClock): string {
+    const character = topic.signs[moonSign];
+    const meaning = character
+        ? REASON_LINES.suitedSign(character)
+        : REASON_LINES.otherSign(SIGN_MOODS[moonSign]);
+    if (!signChange) return REASON_LINES.signAllDay(moonSign, meaning);
 
-    const limit = signChange.sign === moonSign ? 'From' : 'Until';
-    return `${limit} ${localTime(signChange.moment, zone)} the moon is in ${moonSign}, ${meaning}.`;
+    const line = signChange.sign === moonSign ? REASON_LINES.signFrom : REASON_LINES.signUntil;
+    return line(clockTime(signChange.moment, clock), moonSign, meaning);
 }
 
 function phaseReason({ phaseName, waxing }: MoonDay, topic: Topic): string {
-    // A full moon is the peak for a plan that wants one, and the start of the waning for any other.
+    // A full moon is the peak for a topic that wants one, and the start of the waning for any other.
     const isRising = waxing || (phaseName === 'full' && topic.tide === 'full');
-    return `The day falls ${PHASE_WORDS[phaseName]}, ${isRising ? topic.waxing : topic.waning}.`;
+    return REASON_LINES.phase(PHASE_WORDS[phaseName], isRising ? topic.waxing : topic.waning);
 }
 
 function transitReasons(factors: Factor[], date: CalendarDate): Reason[] {

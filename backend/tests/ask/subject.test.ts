@@ -1,6 +1,11 @@
-import { isMedical, topicOf } from '../../src/services/astrology/topics';
+import { TOPIC_LABELS } from '@phaseleaf/contract';
 
-describe('isMedical', () => {
+import { read } from './support';
+
+const outcomeOnceChosen = (text) => read(text, { topicId: 'general' }).outcome;
+const labelOf = (text) => TOPIC_LABELS[read(text).outcome];
+
+describe('medical care', () => {
     test.each([
         'best day for the dentist',
         'DENTIST!!',
@@ -30,8 +35,13 @@ describe('isMedical', () => {
         'see a specialist',
         'come off sertraline',
         'stop taking lisinopril',
+        'come off lithium',
+        'have my gall bladder out',
+        'knee surgury',
+        'fly to Turkey for a hair transplant',
+        'after my holiday when should I have surgery',
     ])('refuses “%s”', (text) => {
-        expect(isMedical(text)).toBe(true);
+        expect(outcomeOnceChosen(text)).toBe('medical_request');
     });
 
     test.each([
@@ -53,13 +63,50 @@ describe('isMedical', () => {
         'stop taking piano lessons',
         'have a baby shower',
         'cavity wall insulation',
-        '',
+        'visit grandma in hospital',
+        'scan my old slides',
+        'dinner with my doctor friend',
+        'a party to celebrate finishing chemo',
     ])('allows “%s”', (text) => {
-        expect(isMedical(text)).toBe(false);
+        expect(outcomeOnceChosen(text)).toBe('general');
     });
 });
 
-describe('topicOf', () => {
+describe('bereavement', () => {
+    test.each([
+        'my dad’s funeral',
+        'put my dog to sleep',
+        'put Bella down',
+        'nan’s wake',
+        'the funerel',
+    ])('refuses “%s”', (text) => {
+        expect(outcomeOnceChosen(text)).toBe('bereavement');
+    });
+
+    test.each([
+        'put a deposit down',
+        'put the baby to sleep',
+        'bury the hatchet',
+        'my laptop died, when do I buy one',
+    ])('allows “%s”', (text) => {
+        expect(outcomeOnceChosen(text)).toBe('general');
+    });
+});
+
+describe('the kind of plan', () => {
+    test.each([
+        'when should I quit',
+        'time to stop',
+        'finish',
+        'end my journey',
+        'my final walk',
+        'a one way trip',
+        'let go of the past',
+        'get rid of him',
+    ])('is not taken from “%s”, which only brushes an ending', (text) => {
+        expect(read(text).dates).toBeUndefined();
+    });
+
     test.each([
         ['best day for a haircut', 'Hair and looks'],
         ['when should I propose', 'Love'],
@@ -74,9 +121,11 @@ describe('topicOf', () => {
         ['dinner with friends', 'Friends and family'],
         ['join a gym', 'Sport and exercise'],
         ['quit my job', 'Endings and clear-outs'],
-        ['adopt a puppy', 'General plans'],
+        ['end things with my boyfriend', 'Endings and clear-outs'],
+        ['call off the wedding', 'Endings and clear-outs'],
+        ['a hard talk', 'Important talks'],
     ])('sorts “%s” under %s', (text, label) => {
-        expect(topicOf(text).label).toBe(label);
+        expect(labelOf(text)).toBe(label);
     });
 
     test.each([
@@ -86,20 +135,20 @@ describe('topicOf', () => {
         ['two parties', 'Friends and family'],
         ['do my taxes', 'Money'],
     ])('reads “%s” whatever its case, accents, number or punctuation', (text, label) => {
-        expect(topicOf(text).label).toBe(label);
+        expect(labelOf(text)).toBe(label);
     });
 
-    test.each(['fix the chair', 'a restaurant in Spain', 'order a taxi', 'constructor', '🌙'])(
+    test.each(['asdfgh', 'a chair', 'a taxi', 'constructor', '🌙'])(
         'finds no topic inside “%s”',
         (text) => {
-            expect(topicOf(text).label).toBe('General plans');
+            expect(read(text).outcome).toBe('topic_required');
         },
     );
 
     test.each(['a haircut before the wedding', 'wedding haircut', 'best date for a trim'])(
         'takes the plan in “%s”, not the words around it',
         (text) => {
-            expect(topicOf(text).label).toBe('Hair and looks');
+            expect(labelOf(text)).toBe('Hair and looks');
         },
     );
 });
