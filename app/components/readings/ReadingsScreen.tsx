@@ -12,6 +12,7 @@ import { useClock } from '@/contexts/ClockContext';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { useUnlocked } from '@/hooks/useUnlocked';
 import { space } from '@/theme';
+import { ReadingDays } from './ReadingDays';
 
 export function ReadingsScreen() {
     const { t } = useTranslation();
@@ -46,25 +47,28 @@ function Reading({ kind }: { kind: ReadingKind }) {
 
     return (
         <Loaded query={query}>
-            {({ periodStart, periodEnd, text, createdAt }) => (
-                <Card style={styles.reading}>
-                    <Text role="heading" variant="heading" color="gold">
-                        {t('readings.period', {
-                            from: format.shortDay(periodStart),
-                            to: format.shortDay(periodEnd),
-                        })}
-                    </Text>
-                    {text.split('\n\n').map((paragraph) => (
-                        <Text key={paragraph} variant="prose">
-                            {paragraph}
+            {({ periodStart, periodEnd, overview, days, createdAt }) => (
+                <>
+                    <Card style={styles.reading}>
+                        <Text role="heading" variant="heading" color="gold">
+                            {t('readings.period', {
+                                from: format.shortDay(periodStart),
+                                to: format.shortDay(periodEnd),
+                            })}
                         </Text>
-                    ))}
-                    <Text variant="small" color="muted">
+                        {overview.split('\n\n').map((paragraph) => (
+                            <Text key={paragraph} variant="prose">
+                                {paragraph}
+                            </Text>
+                        ))}
+                    </Card>
+                    {days.length > 0 && <ReadingDays days={days} />}
+                    <Text variant="small" color="muted" centered>
                         {t('readings.generated', {
                             date: format.fullDate(localDate(new Date(createdAt), zone)),
                         })}
                     </Text>
-                </Card>
+                </>
             )}
         </Loaded>
     );
