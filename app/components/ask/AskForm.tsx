@@ -1,80 +1,57 @@
-import { askRequestSchema, harmIn, type Harm } from '@phaseleaf/contract';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { USUAL_WINDOW } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { ActionTrouble } from '@/components/feedback/ServerTrouble';
+import { StyleSheet, View } from 'react-native';
 import { Button, Chips, Field, Section, Text } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
-import { useClock } from '@/contexts/ClockContext';
+import { useAsk } from '@/hooks/useAsk';
 import { useDictation } from '@/hooks/useDictation';
-import { useTask } from '@/hooks/useTask';
 import { space } from '@/theme';
-import { BestDay, type Asked } from './BestDay';
+import { Answer } from './Answer';
+import { NoDate } from './NoDate';
 import { SupportCard } from './SupportCard';
 
-const WINDOWS = [7, 30, 90];
+const WINDOWS = [7, 30, USUAL_WINDOW];
 
 export function AskForm() {
     const { t } = useTranslation();
-    const { api } = useAccount();
-    const { zone } = useClock();
-    const [text, setText] = useState('');
-    const [windowDays, setWindowDays] = useState(90);
-    const [problem, setProblem] = useState<string>();
-    const [asked, setAsked] = useState<Asked>();
-    const [harm, setHarm] = useState<Harm | null>(null);
+    const ask = useAsk();
+    const dictation = useDictation(ask.submitSpoken);
 
-    const asking = useTask(async (question: string) => {
-        const harmMeant = harmIn(question);
-        setHarm(harmMeant);
-        setAsked(undefined);
-        setProblem(undefined);
-        if (harmMeant) return Keyboard.dismiss();
-
-        const request = askRequestSchema.safeParse({ text: question, windowDays, zone });
-        if (!request.success) return setProblem(request.error.issues[0].message);
-        Keyboard.dismiss();
-        const answer = await api.ask(request.data);
-        setAsked({ entryId: randomUUID(), question: request.data.text, answer });
-    });
-
-    const dictation = useDictation((transcript) => {
-        setText(transcript);
-        asking.run(transcript);
-    });
-
-    const ask = () => asking.run(text);
+    const { answer, harm } = ask;
     const isListening = dictation.status === 'listening';
+    const windowApplies = !harm && (answer?.usesWindow ?? true);
 
     return (
         <>
             <Field
                 label={t('ask.field')}
                 placeholder={t('ask.placeholder')}
+                multiline
                 returnKeyType="search"
-                value={text}
-                onChangeText={setText}
-                onSubmitEditing={ask}
-                error={problem}
+                submitBehavior="blurAndSubmit"
+                value={ask.text}
+                onChangeText={ask.setText}
+                onSubmitEditing={ask.submit}
+                error={ask.problem}
             />
-            <Section title={t('ask.within')}>
-                <Chips
-                    options={WINDOWS.map((days) => ({
-                        value: days,
-                        label: t('ask.days', { count: days }),
-                    }))}
-                    chosen={windowDays}
-                    onChoose={setWindowDays}
-                />
-            </Section>
+            {windowApplies && (
+                <Section title={t('ask.within')}>
+                    <Chips
+                        options={WINDOWS.map((days) => ({
+                            value: days,
+                            label: t('ask.days', { count: days }),
+                        }))}
+                        chosen={ask.windowDays}
+                        onChoose={ask.chooseWindow}
+                    />
+                </Section>
+            )}
             <View style={styles.buttons}>
                 <View style={styles.main}>
                     <Button
-                        variant={asked ? 'soft' : 'gold'}
+                        variant={answer || harm ? 'soft' : 'gold'}
                         label={t('ask.send')}
-                        busy={asking.busy}
-                        onPress={ask}
+                        busy={ask.busy}
+                        onPress={ask.submit}
                     />
                 </View>
                 {dictation.status !== 'unavailable' && (
@@ -88,12 +65,14 @@ export function AskForm() {
                 )}
             </View>
             {isListening && <Text color="gold">{t('ask.listening')}</Text>}
-            {dictation.status === 'heardNothing' && !asked && (
+            {dictation.status === 'heardNothing' && !answer && (
                 <Text color="muted">{t('ask.heardNothing')}</Text>
             )}
-            <ActionTrouble error={asking.error} onRetry={ask} />
             {harm && <SupportCard harm={harm} />}
-            {asked && <BestDay key={asked.entryId} {...asked} />}
+            <NoDate error={ask.error} onChooseTopic={ask.chooseTopic} onRetry={ask.submit} />
+            {answer && (
+                <Answer question={ask.text} answer={answer} onChooseTopic={ask.chooseTopic} />
+            )}
         </>
     );
 }

@@ -1,9 +1,9 @@
 import { HELPLINE_DIRECTORY, HELPLINES, type Harm } from '@phaseleaf/contract';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Linking, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Card, Row, Text } from '@/components/ui';
 import { useShowNotice } from '@/contexts/NoticeContext';
+import { useAnnounce } from '@/hooks/useAnnounce';
 
 type Props = { harm: Harm };
 
@@ -12,8 +12,7 @@ export function SupportCard({ harm }: Props) {
     const { t } = useTranslation();
     const showNotice = useShowNotice();
     const text = t(`ask.support.${harm}.text`);
-
-    useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+    useAnnounce(text);
 
     function open(url: string) {
         Linking.openURL(url).catch(() => showNotice(t('ask.support.notOpened')));

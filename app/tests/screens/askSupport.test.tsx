@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openApp } from '../support/phone';
-import { tap, type } from '../support/user';
-
-const openAsk = () => openApp({ signedInAs: 'monthly@phaseleaf.test', url: '/ask' });
-
-async function ask(text: string) {
-    await type('What are you planning?', text);
-    await tap('Find the day');
-}
+import { ask, openAsk } from '../support/asking';
+import { tap } from '../support/user';
 
 describe('a question about ending one’s life', () => {
     it('is answered offline with where to find a person', async () => {

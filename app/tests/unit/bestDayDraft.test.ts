@@ -1,14 +1,20 @@
-import { bestDayDraft } from '@/services/entries/bestDayDraft';
+import { bestDayDraft } from '@/services/ask/bestDayDraft';
 
-const answer = { best: '2027-04-02', reasons: ['The moon is growing.'] };
+const day = {
+    question: 'When should I get a haircut?',
+    title: 'Get a haircut',
+    date: '2027-04-02',
+    reasons: ['The moon is growing.'],
+};
 
-it.each([
-    ['best day for a haircut', 'Haircut'],
-    ['What’s the best day to move house?', 'Move house'],
-    ['Trip to Rome: best day to go?', 'Trip to Rome: best day to go'],
-    ['paint the hall', 'Paint the hall'],
-    ['?', '?'],
-    ['🌙'.repeat(300), '🌙'.repeat(120)],
-])('titles the appointment from the question (%#)', (question, title) => {
-    expect(bestDayDraft('id', question, answer, 'UTC').title).toBe(title);
+it('keeps the question and the reasons in the details', () => {
+    expect(bestDayDraft('id', day, 'UTC').body).toBe(
+        'When should I get a haircut?\n\nThe moon is growing.',
+    );
+});
+
+it('cuts a long title to the limit without splitting a character', () => {
+    const { title } = bestDayDraft('id', { ...day, title: '🌙'.repeat(300) }, 'UTC');
+
+    expect(title).toBe('🌙'.repeat(120));
 });
