@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openApp } from '../support/phone';
-import { openTab, sheetFor } from '../support/user';
+import { addAppointment, openTab, sheetFor } from '../support/user';
 
 it.each(['de-DE', 'th-TH', 'fa-IR', 'ar-SA'])(
     'dates the sheet in English on a %s phone',
@@ -26,4 +26,12 @@ it.each([
     await openApp({ now, zone: 'GMT+05:30' });
 
     expect(sheetFor(day)).toBeOnTheScreen();
+});
+
+it('keeps an appointment at its time on a phone whose zone is GMT+05:30', async () => {
+    await openApp({ zone: 'GMT+05:30' });
+
+    await addAppointment('Dentist', '15:00');
+
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
 });
