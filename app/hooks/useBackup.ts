@@ -30,7 +30,7 @@ export function useBackup() {
     const explain = (action: 'export' | 'import') => (error: unknown) => {
         if (error instanceof BackupRefused) return showNotice(refusalMessage(error));
         if (error instanceof NotRead) return showNotice(t(`backup.notRead.${action}`));
-        logError(error, `The ${action} failed`);
+        logError(error, 'An export or import failed');
         showNotice(t(`backup.failed.${action}`));
     };
 

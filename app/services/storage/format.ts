@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** Turns data of one version into the next. It throws on data that it does not understand. */
-export type Upgrade = (data: unknown) => unknown;
+type Upgrade = (data: unknown) => unknown;
 
 /** How one kind of thing is stored: today's shape, and the steps that lead there from version 1. */
 export type Format<T> = { schema: z.ZodType<T>; upgrades: Upgrade[] };
