@@ -6,6 +6,7 @@ import common from './common.json';
 import entries from './entries.json';
 import errorLog from './errorLog.json';
 import friends from './friends.json';
+import journal from './journal.json';
 import legal from './legal.json';
 import month from './month.json';
 import moon from './moon.json';
@@ -25,6 +26,7 @@ export const en = {
     ...errorLog,
     ...friends,
     ...legal,
+    ...journal,
     ...month,
     ...moon,
     ...pad,
