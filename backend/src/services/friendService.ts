@@ -11,6 +11,9 @@ import { requireBirthData } from './requireBirthData';
 
 const notFound = () => new Refusal('not_found', 'That friend or invite is no longer there.');
 
+const changed = () =>
+    new Refusal('friend_changed', 'That friend or invite has changed since you saw it.');
+
 export type FriendService = ReturnType<typeof createFriendService>;
 
 export function createFriendService(
@@ -27,33 +30,32 @@ export function createFriendService(
     }
 
     async function list(account: Account): Promise<Friend[]> {
-        const friends = (await friendships.listOf(account.email)).flatMap((friendship) => {
+        const all = await friendships.listOf(account.email);
+        const joined = all.filter(({ status }) => status === 'joined');
+        const matches = await matchesWith(
+            account,
+            joined.map((friendship) => otherSide(account.email, friendship)),
+        );
+
+        return all.flatMap((friendship) => {
             const status = statusSeenBy(account.email, friendship);
             if (!status) return [];
-            const inviteMail = status === 'pending' ? friendship.inviteMail : undefined;
+            const email = otherSide(account.email, friendship);
             return {
                 id: friendship.id,
-                email: otherSide(account.email, friendship),
+                email: readableAddress(email),
                 status,
-                inviteMail,
+                inviteMail: status === 'pending' ? friendship.inviteMail : undefined,
+                match: matches.get(email) ?? null,
             };
         });
-        const joined = friends
-            .filter(({ status }) => status === 'joined')
-            .map(({ email }) => email);
-        const matches = await matchesWith(account, joined);
-        return friends.map((friend) => ({
-            ...friend,
-            email: readableAddress(friend.email),
-            match: matches.get(friend.email) ?? null,
-        }));
     }
 
-    async function findVisible(account: Account, id: string) {
+    /** `seenAs` is null for a friendship that is not in the account's list. */
+    async function find(account: Account, id: string) {
         const friendship = await friendships.find(id);
-        const seenAs = friendship && statusSeenBy(account.email, friendship);
-        if (!friendship || !seenAs) throw notFound();
-        return { friendship, seenAs };
+        if (!friendship) throw notFound();
+        return { friendship, seenAs: statusSeenBy(account.email, friendship) };
     }
 
     async function join(friendship: Friendship): Promise<void> {
@@ -64,8 +66,9 @@ export function createFriendService(
 
     async function accept(account: Account, id: string): Promise<void> {
         requireBirthData(account);
-        const { friendship, seenAs } = await findVisible(account, id);
-        if (seenAs === 'pending') throw notFound();
+        const { friendship, seenAs } = await find(account, id);
+        if (seenAs === 'joined') return;
+        if (seenAs !== 'request') throw notFound();
         await join(friendship);
     }
 
@@ -84,19 +87,19 @@ export function createFriendService(
         id: string,
         expected?: Friend['status'],
     ): Promise<void> {
-        const { friendship, seenAs } = await findVisible(account, id);
-        if (expected && seenAs !== expected) {
-            throw new Refusal(
-                'friend_changed',
-                'That friend or invite has changed since you saw it.',
-            );
-        }
+        const { friendship, seenAs } = await find(account, id);
+        const isInvitee = friendship.invitee === account.email;
+        const isDecline = isInvitee && seenAs !== 'joined' && (expected ?? seenAs) === 'request';
+        // Recorded first, so that it holds even if the inviter has just withdrawn the request.
+        if (isDecline) await history.record('invite declined', friendship);
 
-        const ending = seenAs === 'request' ? 'declined' : 'removed';
-        if (ending === 'declined') await history.record('invite declined', friendship);
-        const ended = await friendships.changeStatus(id, friendship.status, ending);
+        if (!seenAs) throw notFound();
+        if (expected && seenAs !== expected) throw changed();
+
+        const ending = isDecline ? 'declined' : 'removed';
+        const hasEnded = await friendships.changeStatus(id, friendship.status, ending);
         // The other side acted in between. If they only declined, the withdrawal must still succeed.
-        if (!ended) await remove(account, id, seenAs);
+        if (!hasEnded) await remove(account, id, seenAs);
     }
 
     return { list, accept, acceptWaiting, remove };

@@ -46,6 +46,16 @@ it('holds against an inviter who deletes the account and signs up again', async 
     expect(await ben.friends()).toEqual([]);
 });
 
+it('holds when it comes just after the request was withdrawn', async () => {
+    const cai = await api.signUp(CAI);
+    await cai.invite(BEN);
+    const [{ id }] = await ben.friends();
+    await removeOnlyFriend(cai);
+    await ben.delete(`/friends/${id}?status=request`);
+    await cai.invite(BEN);
+    expect(await ben.friends()).toEqual([]);
+});
+
 it('holds against that inviter alone', async () => {
     await (await api.signUp(CAI)).invite(BEN);
     expect(await ben.friends()).toMatchObject([{ email: CAI }]);
