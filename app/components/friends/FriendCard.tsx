@@ -106,9 +106,9 @@ function FriendLine({ friend, children }: Props & { children?: ReactNode }) {
         <View style={styles.line}>
             <Initial email={friend.email} />
             <View style={styles.texts}>
-                {/* The zero-width space lets a long address wrap at its @. */}
+                {/* Zero-width spaces let a long address wrap at its @ and its dots. */}
                 <Text variant="strong" aria-label={friend.email}>
-                    {friend.email.replace('@', '\u200B@')}
+                    {friend.email.replace(/[@.]/g, '\u200B$&')}
                 </Text>
                 <Text variant="small" color="muted">
                     {t(`friends.status.${friend.status}`)}
