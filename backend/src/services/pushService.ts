@@ -12,7 +12,7 @@ export function createPushService({
 }: Dependencies) {
     const logFailure = (error: unknown) => logError(error, 'A push was not sent');
 
-    async function tell(email: string, friend: string): Promise<void> {
+    async function pushToPhonesOf(email: string, friend: string): Promise<void> {
         if (!push) return;
         const message = {
             title: 'A friend joined',
@@ -27,7 +27,10 @@ export function createPushService({
     return {
         /** Never rejects, because the join stands whether or not anyone hears of it. */
         async announceJoin({ inviter, invitee }: Friendship): Promise<void> {
-            await Promise.all([tell(inviter, invitee), tell(invitee, inviter)]).catch(logFailure);
+            await Promise.all([
+                pushToPhonesOf(inviter, invitee),
+                pushToPhonesOf(invitee, inviter),
+            ]).catch(logFailure);
         },
     };
 }

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@phaseleaf/contract';
 
-/** A request that the rules turn down. The app shows the message as it is. */
+/** A request that the rules do not allow. The app shows the message as it is. */
 export class Refusal extends Error {
     readonly code: ErrorCode;
 

@@ -39,7 +39,8 @@ describe('joined friends', () => {
 
     it('both lose the match when one removes it', async () => {
         await ben.delete(`/friends/${id}`);
-        expect([await ana.friends(), await ben.friends()]).toEqual([[], []]);
+        expect(await ana.friends()).toEqual([]);
+        expect(await ben.friends()).toEqual([]);
     });
 
     it('cannot be joined again by accepting after a removal', async () => {

@@ -13,7 +13,7 @@ async function migrateDatabase(url: string): Promise<void> {
     const client = new Client({ connectionString: url, connectionTimeoutMillis: TIMEOUT_MS });
     await client.connect();
     try {
-        // Instances that start together take turns. The lock ends with the connection.
+        // Instances that start together migrate one at a time. The lock ends with the connection.
         await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
         await migrate(drizzle(client), { migrationsFolder: MIGRATIONS });
     } finally {

@@ -44,6 +44,9 @@ const ASPECT_SCORES: Record<AspectName, { widest: number; exact: number }> = {
     square: { widest: 38, exact: 12 },
 };
 
+const BEST_UNLINKED_SCORE = 60;
+
+/** The weakest area gets a tip if it scores less than this. */
 const TIP_BELOW = 50;
 
 export function matchCharts(a: Chart, b: Chart): Match {
@@ -55,6 +58,8 @@ export function matchCharts(a: Chart, b: Chart): Match {
     const ranked = [emotion, communication, attraction].sort(highestFirst);
     const linkedArea = ranked.find(({ orb }) => orb < MAX_ORB);
     const strongest = linkedArea ?? closestLink(ALL_PAIRINGS, a, b);
+    const [highest, , weakest] = ranked;
+    const opening = strongestLinkLine(strongest.pairing, strongest.aspect);
 
     return {
         score: Math.round((emotion.score + communication.score + attraction.score) / 3),
@@ -63,7 +68,7 @@ export function matchCharts(a: Chart, b: Chart): Match {
             communication: communication.score,
             attraction: attraction.score,
         },
-        text: `${strongestLinkLine(strongest.pairing, strongest.aspect)} ${areaPassage(linkedArea ?? ranked[0], ranked[2])}`,
+        text: `${opening} ${areaPassage(linkedArea ?? highest, weakest)}`,
     };
 }
 
@@ -89,10 +94,11 @@ function aspectScore(aspect: AspectName, orb: number): number {
     return Math.round(exact + ((widest - exact) * orb) / MAX_ORB);
 }
 
-/** The agreeable angles are the multiples of 60°, and a near miss beats a wide one. */
+/** The agreeable angles are the multiples of 60°. Each degree further from one costs a point. */
 function unlinkedScore(first: number, second: number): number {
-    const past = Math.abs(first - second) % 60;
-    return 70 - Math.min(past, 60 - past);
+    const remainder = Math.abs(first - second) % 60;
+    const degreesOff = Math.min(remainder, 60 - remainder);
+    return BEST_UNLINKED_SCORE - (degreesOff - MAX_ORB);
 }
 
 function highestFirst(one: Link, other: Link): number {
