@@ -11,7 +11,7 @@ const SECTIONS = [
     },
     {
         heading: 'What our server holds',
-        text: 'Your e-mail address, birth data, rising sign and purchases. Your sign-ins, with each phone’s notification token. Your friends and invites, past ones included. Your latest readings, and for 30 days your questions to Ask with their answers. We use these only to run Phaseleaf for you, and we do not sell them.',
+        text: 'Your e-mail address, birth data, rising sign and purchases. Your sign-ins, with each phone’s notification token. Your friends and invites, past ones included. Your latest readings, and for 30 days your questions to Ask with their answers. A question that gets no date is not kept. We use your data only to run Phaseleaf for you, and we do not sell it.',
     },
     {
         heading: 'Counts that prevent abuse',
