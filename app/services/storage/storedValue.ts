@@ -48,7 +48,10 @@ export function createStoredValue<T>(
         update: (change) =>
             enqueue(async () => {
                 const value = change(await read());
-                await storage.setItem(key, encode(format, value));
+                const text = encode(format, value);
+                // Emptying a value leaves no key behind, and works when storage is full.
+                if (text === encode(format, initial)) await storage.removeItem(key);
+                else await storage.setItem(key, text);
                 state.set(value);
             }),
     };

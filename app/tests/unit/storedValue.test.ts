@@ -49,3 +49,11 @@ it('does not write over a value whose read failed', async () => {
 
     expect(await open().load()).toEqual(['kept']);
 });
+
+it('keeps no key for a value that is back at its initial one', async () => {
+    await open().update(() => ['passing']);
+
+    await open().update(() => []);
+
+    expect(await storage.getAllKeys()).toEqual([]);
+});
