@@ -4,7 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NoticeBanner } from '@/components/feedback/NoticeBanner';
-import { AccountProvider, useAccount } from '@/contexts/AccountContext';
+import { SessionNotReadScreen } from '@/components/feedback/SessionNotReadScreen';
+import { AuthProvider, useAuth } from '@/contexts/AuthContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { MoonProvider } from '@/contexts/MoonContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
@@ -28,9 +29,9 @@ export default function RootLayout() {
                 <ClockProvider>
                     <MoonProvider>
                         <NoticeProvider>
-                            <AccountProvider>
+                            <AuthProvider>
                                 <RootStack />
-                            </AccountProvider>
+                            </AuthProvider>
                             <NoticeBanner />
                         </NoticeProvider>
                     </MoonProvider>
@@ -41,11 +42,16 @@ export default function RootLayout() {
 }
 
 function RootStack() {
-    const isSignedIn = Boolean(useObservable(useAccount()));
+    const { status } = useObservable(useAuth());
+    const isSignedIn = status === 'signedIn';
 
-    useEffect(() => hideSplash(), []);
+    useEffect(() => {
+        if (status !== 'loading') hideSplash();
+    }, [status]);
     useWidget();
 
+    if (status === 'loading') return null;
+    if (status === 'failed') return <SessionNotReadScreen />;
     return (
         <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={isSignedIn}>

@@ -1,20 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { createAccount, type Account } from '@/services/account/account';
+import type { Account } from '@/services/account/account';
+import { createQueryClient } from '@/services/api/queryClient';
+import { onForeground } from './appState';
+import { useAuth } from './AuthContext';
 import { useRequired } from './required';
-import { useServices } from './ServicesContext';
+import { ServicesContext, useServices } from './ServicesContext';
 
 const AccountContext = createContext<Account | null>(null);
 
 export const useAccount = () => useRequired(AccountContext);
 
-export function AccountProvider({ children }: { children: ReactNode }) {
-    const services = useServices();
-    const [account] = useState(() => createAccount(services));
-    const [isRestored, setRestored] = useState(false);
+type Props = { account: Account; children: ReactNode };
 
-    useEffect(() => {
-        account.restore().then(() => setRestored(true));
-    }, [account]);
+/** For another account it must be mounted anew, so that nothing of the last one outlives it. */
+export function AccountProvider({ account, children }: Props) {
+    const phoneServices = useServices();
+    const { storage } = useAuth();
+    const [services] = useState(() => ({ ...phoneServices, storage }));
+    const [queryClient] = useState(() => createQueryClient(services.logError));
 
-    return isRestored && <AccountContext value={account}>{children}</AccountContext>;
+    useEffect(() => onForeground(() => queryClient.invalidateQueries()), [queryClient]);
+
+    return (
+        <ServicesContext value={services}>
+            <QueryClientProvider client={queryClient}>
+                <AccountContext value={account}>{children}</AccountContext>
+            </QueryClientProvider>
+        </ServicesContext>
+    );
 }

@@ -1,10 +1,9 @@
 import type { FullProfile, Profile } from '@phaseleaf/contract';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { createOutbox, type Outbox } from '@/services/account/outbox';
-import { createQueryClient } from '@/services/api/queryClient';
 import { useAccount } from './AccountContext';
 import { onForeground } from './appState';
+import { useAuth } from './AuthContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
@@ -22,16 +21,12 @@ export function useFullProfile(): FullProfile {
     return profile;
 }
 
-type Props = { profile: Profile; children: ReactNode };
-
-/** Give it the user's id as its key, so that nothing of one account outlives it. */
-export function ProfileProvider({ profile, children }: Props) {
+export function ProfileProvider({ children }: { children: ReactNode }) {
     const services = useServices();
+    const { unsentReceipts } = useAuth();
     const account = useAccount();
-    const [outbox] = useState(() => createOutbox(services, account, profile.userId));
-    const [queryClient] = useState(() => createQueryClient(services.logError));
-
-    useEffect(() => onForeground(() => queryClient.invalidateQueries()), [queryClient]);
+    const profile = useSyncExternalStore(account.profile.subscribe, account.profile.get);
+    const [outbox] = useState(() => createOutbox(services, account, unsentReceipts));
 
     useEffect(() => {
         outbox.catchUp();
@@ -39,10 +34,8 @@ export function ProfileProvider({ profile, children }: Props) {
     }, [outbox]);
 
     return (
-        <QueryClientProvider client={queryClient}>
-            <OutboxContext value={outbox}>
-                <ProfileContext value={profile}>{children}</ProfileContext>
-            </OutboxContext>
-        </QueryClientProvider>
+        <OutboxContext value={outbox}>
+            <ProfileContext value={profile}>{children}</ProfileContext>
+        </OutboxContext>
     );
 }

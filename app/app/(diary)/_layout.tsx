@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
-import { useAccount } from '@/contexts/AccountContext';
+import { AccountProvider } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
 import { DiaryProvider } from '@/contexts/DiaryContext';
 import { ProfileProvider, useProfile } from '@/contexts/ProfileContext';
 import { ShownDayProvider } from '@/contexts/ShownDayContext';
@@ -10,17 +11,20 @@ import { useReminders } from '@/hooks/useReminders';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function DiaryLayout() {
-    const profile = useObservable(useAccount());
+    const auth = useObservable(useAuth());
 
-    if (!profile) return null;
+    if (auth.status !== 'signedIn') return null;
+    const { account } = auth;
     return (
-        <ProfileProvider key={profile.userId} profile={profile}>
-            <DiaryProvider userId={profile.userId}>
-                <ShownDayProvider>
-                    <DiaryStack />
-                </ShownDayProvider>
-            </DiaryProvider>
-        </ProfileProvider>
+        <AccountProvider key={account.storageId} account={account}>
+            <ProfileProvider>
+                <DiaryProvider userId={account.storageId}>
+                    <ShownDayProvider>
+                        <DiaryStack />
+                    </ShownDayProvider>
+                </DiaryProvider>
+            </ProfileProvider>
+        </AccountProvider>
     );
 }
 

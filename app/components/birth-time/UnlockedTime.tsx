@@ -23,7 +23,7 @@ export function UnlockedTime({ result: { birthTime, birthTimeOccurrence, windowM
         const replacesKnownTime = profile.birthTimeSource === 'known';
         if (replacesKnownTime && !(await confirm(t('result.replace', { returnObjects: true }))))
             return;
-        await account.save({
+        await account.saveFirstBirth({
             ...birthOf(profile),
             birthTime,
             birthTimeOccurrence,

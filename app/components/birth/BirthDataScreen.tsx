@@ -23,7 +23,7 @@ export function BirthDataScreen() {
             <BirthForm
                 key={savedBirth}
                 buttonLabel={t('common.save')}
-                save={(birth) => account.save(birth).then(goBack)}
+                save={(birth) => account.saveFirstBirth(birth).then(goBack)}
             />
             <ChartSigns />
             <Card variant="rows">

@@ -5,12 +5,14 @@ import { BirthForm } from '@/components/birth/BirthForm';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
 import { useFriends } from '@/hooks/useFriends';
 import { STEPS } from './steps';
 
 export function BirthStep() {
     const { t } = useTranslation();
     const account = useAccount();
+    const { signOut } = useAuth();
     const { data: friends = [] } = useFriends();
     const [unticked, setUnticked] = useState<Record<string, boolean>>({});
 
@@ -27,7 +29,7 @@ export function BirthStep() {
             />
             <BirthForm
                 buttonLabel={t('common.continue')}
-                save={(birth) => account.save({ ...birth, joinInvites })}
+                save={(birth) => account.saveFirstBirth({ ...birth, joinInvites })}
             >
                 {invites.length > 0 && (
                     <Section title={t('friends.invitedBy')}>
@@ -48,7 +50,7 @@ export function BirthStep() {
                     </Section>
                 )}
             </BirthForm>
-            <Button variant="plain" label={t('settings.signOut')} onPress={account.signOut} />
+            <Button variant="plain" label={t('settings.signOut')} onPress={signOut} />
             <Button
                 variant="plain"
                 color="muted"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Field } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
 import { useTask } from '@/hooks/useTask';
 import { STEPS } from './steps';
@@ -14,7 +14,7 @@ type Props = { email: string; onCorrect: () => void };
 
 export function CodeStep({ email, onCorrect }: Props) {
     const { t } = useTranslation();
-    const account = useAccount();
+    const auth = useAuth();
     const showNotice = useShowNotice();
     const [code, setCode] = useState('');
     const [problem, setProblem] = useState<string>();
@@ -25,13 +25,13 @@ export function CodeStep({ email, onCorrect }: Props) {
         const typed = verifyRequestSchema.safeParse({ email, code });
         setProblem(typed.error?.issues[0].message);
         if (!typed.success) return;
-        const session = verified ?? (await account.api.verifyCode(email, typed.data.code));
+        const session = verified ?? (await auth.guestApi.verifyCode(email, typed.data.code));
         setVerified(session);
-        await account.signIn(session.token);
+        await auth.signIn(session.token);
     });
 
     const resending = useTask(async () => {
-        await account.api.sendCode(email);
+        await auth.guestApi.sendCode(email);
         setCode('');
         showNotice(t('signIn.resent'));
     });

@@ -4,24 +4,26 @@ import { EmailForm } from '@/components/forms/EmailForm';
 import { StepHead } from '@/components/forms/StepHead';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Text } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
+import { SignOutNote } from './SignOutNote';
 import { STEPS } from './steps';
 
 type Props = { initial: string; onSent: (email: string) => void };
 
 export function EmailStep({ initial, onSent }: Props) {
     const { t } = useTranslation();
-    const { api } = useAccount();
+    const { guestApi } = useAuth();
 
     return (
         <>
             <StepHead {...STEPS.email} title={t('signIn.title')} text={t('signIn.text')} />
+            <SignOutNote />
             <EmailForm
                 isOwn
                 initial={initial}
                 label={t('signIn.email')}
                 buttonLabel={t('signIn.sendCode')}
-                send={(email) => api.sendCode(email).then(() => onSent(email))}
+                send={(email) => guestApi.sendCode(email).then(() => onSent(email))}
             />
             <View>
                 <Text variant="small" color="muted" centered>

@@ -3,19 +3,19 @@ import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useDiary } from '@/contexts/DiaryContext';
+import { useAuth } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackup } from '@/hooks/useBackup';
-import { useTask } from '@/hooks/useTask';
+import { useServerChange } from '@/hooks/useServerChange';
+import { Offline } from '@/services/api/request';
 
 export function DeleteAccountScreen() {
     const { t } = useTranslation();
     const { confirm } = useServices();
-    const { calendarSync } = useDiary();
+    const auth = useAuth();
     const { exporting } = useBackup();
     const account = useAccount();
-    // A sync that was still running could write entries back after they are cleared.
-    const deleting = useTask(() => calendarSync.syncAll().then(account.remove));
+    const deleting = useServerChange(() => auth.deleteAccount(account));
 
     async function askFirst() {
         if (await confirm(t('deletion.confirm', { returnObjects: true }))) deleting.run();
@@ -36,6 +36,11 @@ export function DeleteAccountScreen() {
                 onPress={askFirst}
             />
             <ActionTrouble error={deleting.error} onRetry={deleting.run} />
+            {deleting.error instanceof Offline && (
+                <Text variant="small" color="muted">
+                    {t('deletion.unconfirmed')}
+                </Text>
+            )}
         </Screen>
     );
 }

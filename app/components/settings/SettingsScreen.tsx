@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Row, Screen, Section } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { CalendarSettings } from '../calendar/CalendarSettings';
 import { AccountCard } from './AccountCard';
@@ -14,10 +14,10 @@ import { WritingSettings } from './WritingSettings';
 export function SettingsScreen() {
     const { t } = useTranslation();
     const { confirm } = useServices();
-    const account = useAccount();
+    const auth = useAuth();
 
     async function signOut() {
-        if (await confirm(t('settings.confirmSignOut', { returnObjects: true }))) account.signOut();
+        if (await confirm(t('settings.confirmSignOut', { returnObjects: true }))) auth.signOut();
     }
 
     return (

@@ -1,32 +1,24 @@
 import type { ProductId } from '@phaseleaf/contract';
-import { z } from 'zod';
 import { isRefusal, type Refusal } from '../api/request';
 import type { BillingFailure } from '../ports/billing';
 import type { Services } from '../services';
-import { createStoredValue } from '../storage/storedValue';
 import type { Account } from './account';
+import type { UnsentReceipts } from './unsentReceipts';
 
 /** `unsent`: the store has been paid, and our server does not know yet. */
 export type PurchaseOutcome = 'granted' | 'unsent' | 'nothingToRestore' | BillingFailure;
 
-const unsentSchema = z.array(z.object({ receipt: z.string(), buyer: z.string() }));
-
 /** Carries receipts from the store to the server. */
-export function createPurchases(services: Services, account: Account, userId: string) {
+export function createPurchases(services: Services, account: Account, unsent: UnsentReceipts) {
     const { billing } = services;
-    // One list for the phone, since all who sign in on it share its store account.
-    const unsent = createStoredValue(services, {
-        key: 'unsent-receipts',
-        format: { schema: unsentSchema, upgrades: [] },
-        initial: [],
-    });
+    const buyer = account.storageId;
 
     const ownUnsent = () =>
-        (unsent.get() ?? []).filter(({ buyer }) => buyer === userId).map(({ receipt }) => receipt);
+        (unsent.get() ?? []).filter((one) => one.buyer === buyer).map(({ receipt }) => receipt);
 
     // If storage is full the receipt is still sent, and Restore can fetch it again.
     function mark(receipt: string, state: 'unsent' | 'settled') {
-        const added = state === 'unsent' ? [{ receipt, buyer: userId }] : [];
+        const added = state === 'unsent' ? [{ receipt, buyer }] : [];
         return unsent
             .update((all) => [...all.filter((other) => other.receipt !== receipt), ...added])
             .catch(() => {});
@@ -39,7 +31,6 @@ export function createPurchases(services: Services, account: Account, userId: st
 
         const refusals: Refusal[] = [];
         for (const receipt of receipts) {
-            if (account.get()?.userId !== userId) return 'unsent';
             try {
                 await account.redeem(receipt);
             } catch (error) {
@@ -65,7 +56,7 @@ export function createPurchases(services: Services, account: Account, userId: st
         resend: () => unsent.load().then(() => send(ownUnsent())),
         async sendRenewals() {
             const owned = await billing.getEntitlement();
-            if ('failure' in owned || !account.get()?.entitlement.expiresAt) return;
+            if ('failure' in owned || !account.profile.get().entitlement.expiresAt) return;
             const spokenFor = (await unsent.load()).map(({ receipt }) => receipt);
             await send(owned.value.filter((receipt) => !spokenFor.includes(receipt)));
         },

@@ -1,4 +1,5 @@
 import {
+    accountStatusSchema,
     askAnswerSchema,
     friendListSchema,
     profileSchema,
@@ -6,6 +7,7 @@ import {
     sessionSchema,
     type AskRequest,
     type Friend,
+    type BirthChange,
     type ProfileUpdate,
     type ReadingKind,
 } from '@phaseleaf/contract';
@@ -23,7 +25,11 @@ export function createApi(send: (call: Call) => Promise<unknown>) {
         profile: () => call('GET', '/profile').then(profileSchema.parse),
         saveProfile: (update: ProfileUpdate) =>
             call('PUT', '/profile', update).then(profileSchema.parse),
+        changeBirth: (change: BirthChange) =>
+            call('PATCH', '/profile', change).then(profileSchema.parse),
         deleteAccount: () => call('DELETE', '/account'),
+        accountExists: async (userId: string) =>
+            accountStatusSchema.parse(await call('GET', `/accounts/${userId}`)).exists,
         redeem: (receipt: string) =>
             call('POST', '/purchases', { receipt }).then(profileSchema.parse),
         savePushToken: (token: string) => call('PUT', '/push-token', { token }),

@@ -1,12 +1,10 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { LogError } from '../ports/logError';
-import { isUnexpected, Offline } from './request';
+import { logUnexpected, Offline } from './request';
 
 /** Each account gets a client of its own, so that none sees what another loaded. */
 export function createQueryClient(logError: LogError) {
-    function onError(error: unknown) {
-        if (isUnexpected(error)) logError(error, 'A request to the server failed');
-    }
+    const onError = logUnexpected(logError, 'A request to the server failed');
 
     /** A change that was refused, or whose reply was lost, also means that the screen is stale. */
     async function refetchAfterChange(_reply: unknown, error: unknown) {

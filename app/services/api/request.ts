@@ -1,11 +1,16 @@
 import { errorSchema, type ErrorCode } from '@phaseleaf/contract';
+import type { LogError } from '../ports/logError';
 import { parseJson } from '../storage/parseJson';
 
 const TIMEOUT_MS = 10_000;
 
 export type Server = { url: string; fetch: typeof fetch };
 
-export type Call = { method: 'GET' | 'POST' | 'PUT' | 'DELETE'; path: string; body?: object };
+export type Call = {
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+    path: string;
+    body?: object;
+};
 
 /** Our server could not be reached in time. */
 export class Offline extends Error {}
@@ -24,9 +29,11 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refus
     return error instanceof Refusal && codes.some((code) => code === error.code);
 }
 
-/** Being offline or refused is part of ordinary use. Anything else belongs in the error log. */
-export function isUnexpected(error: unknown): boolean {
-    return !(error instanceof Offline || error instanceof Refusal);
+/** Returns an error handler. Being offline or refused is part of ordinary use, and is not logged. */
+export function logUnexpected(logError: LogError, message: string) {
+    return (error: unknown) => {
+        if (!(error instanceof Offline || error instanceof Refusal)) logError(error, message);
+    };
 }
 
 export async function request(server: Server, call: Call, token: string | null): Promise<unknown> {

@@ -4,7 +4,6 @@ import type { Account } from '../account/account';
 import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createStoredValue } from '../storage/storedValue';
-import { birthOf } from './birthForm';
 import { scoreAnswers } from './scoring';
 
 const takenSchema = z.object({
@@ -13,9 +12,9 @@ const takenSchema = z.object({
     isInProfile: z.boolean(),
 });
 
-export function createBirthTest(services: StorageServices, account: Account, userId: string) {
+export function createBirthTest(services: StorageServices, account: Account) {
     const taken = createStoredValue(services, {
-        key: userKey(userId, 'birth-test'),
+        key: userKey(account.storageId, 'birth-test'),
         format: { schema: takenSchema.nullable(), upgrades: [] },
         initial: null,
     });
@@ -23,11 +22,11 @@ export function createBirthTest(services: StorageServices, account: Account, use
     /** The test works offline, so its sign may reach the profile later. */
     async function sendSign() {
         const test = await taken.load();
-        const profile = account.get();
-        if (!test || test.isInProfile || profile?.userId !== userId || !profile.birthDate) return;
+        const profile = account.profile.get();
+        if (!test || test.isInProfile || !profile.birthDate) return;
 
         const { risingSign } = scoreAnswers(test.answers, profile.birthDate, profile.birthPlace);
-        await account.save({ ...birthOf(profile), risingSign });
+        await account.changeBirth({ risingSign });
         await taken.update((latest) => (latest === test ? { ...test, isInProfile: true } : latest));
     }
 

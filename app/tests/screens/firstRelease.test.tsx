@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { systemCalendar } from '../support/fakeExpoCalendar';
+import { signIn } from '../support/flows';
 import { openApp } from '../support/phone';
-import { fileOf } from '../support/records';
-import { openReleasedPhone, releasedExport } from '../support/releasedPhone';
+import { aBirth, fileOf } from '../support/records';
+import { createReleasedPhone, openReleasedPhone, releasedExport } from '../support/releasedPhone';
 import { settle, sheetFor, tap } from '../support/user';
 
 const TITLES = [
@@ -18,6 +19,16 @@ const TITLES = [
 const titlesMissing = () => TITLES.filter((title) => screen.queryAllByText(title).length === 0);
 
 const reflection = () => screen.getByLabelText('Your reflection');
+
+/** The test's server knows neither Ana's token nor her user id. */
+async function signInOnNewServer(phone) {
+    const server = await phone.network.elsewhereAs('ana@example.com');
+    await server.saveProfile(aBirth());
+    phone.network.goOnline();
+    await phone.foreground();
+    await signIn(phone, 'ana@example.com');
+    return server;
+}
 
 describe('a phone that the first release filled', () => {
     it('opens on today’s sheet, offline and still signed in', async () => {
@@ -82,6 +93,32 @@ describe('a phone that the first release filled', () => {
         await openReleasedPhone('/result');
 
         expect(screen.getByText('Leo rising')).toBeOnTheScreen();
+    });
+
+    it('still has the purchase that was not sent, and sends it', async () => {
+        const phone = await openReleasedPhone();
+
+        const server = await signInOnNewServer(phone);
+
+        expect((await server.profile()).entitlement.plan).toBe('yearlyUpfront');
+    });
+
+    it('keeps the writing for its address under a new user id', async () => {
+        const phone = await openReleasedPhone();
+
+        await signInOnNewServer(phone);
+
+        expect(titlesMissing()).toEqual([]);
+    });
+
+    it('keeps the writing for its address when a backup brought no token', async () => {
+        const phone = await createReleasedPhone();
+        await phone.tokenVault.clear();
+        await phone.launch();
+
+        await signInOnNewServer(phone);
+
+        expect(titlesMissing()).toEqual([]);
     });
 
     it('still reminds of appointments', async () => {

@@ -43,3 +43,12 @@ export async function takeTestAs(sign: string) {
         await tap(/^(Next|See my result)$/);
     }
 }
+
+/** What 90 days without use do to the phone's session. */
+export async function endSessionOnServer(phone) {
+    await phone.network.apiWith(await phone.tokenVault.read()).signOut();
+}
+
+export async function storedText({ storage }) {
+    return JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
+}

@@ -30,6 +30,31 @@ export function createNetwork({ server, lastCode }) {
         elsewhereAs: async (email: string) => apiWith(await tokenFor(email)),
         goOffline: () => fetch.mockRejectedValue(new TypeError('Network request failed')),
         goOnline: () => fetch.mockImplementation(reach),
+        /** The server does the work, and the phone never hears of it. */
+        loseRepliesTo: (method: string) =>
+            fetch.mockImplementation(async (url, init) => {
+                const reply = await reach(url, init);
+                if (init.method === method) throw new TypeError('Connection lost');
+                return reply;
+            }),
+        loseRequests: (method: string) =>
+            fetch.mockImplementation(async (url, init) => {
+                if (init.method === method) throw new TypeError('Connection lost');
+                return reach(url, init);
+            }),
+        /** Holds the next such request up on its way, until the function that this returns is called. */
+        delayNext(method: string) {
+            let deliver;
+            const delay = new Promise((resolve) => (deliver = resolve));
+            fetch.mockImplementation(async (url, init) => {
+                if (init.method === method) {
+                    fetch.mockImplementation(reach);
+                    await delay;
+                }
+                return reach(url, init);
+            });
+            return deliver;
+        },
         stall: () =>
             fetch.mockImplementation(
                 (_url, { signal }) =>

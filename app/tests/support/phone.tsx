@@ -12,7 +12,7 @@ import { AppState } from 'react-native';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { phoneCalendar } from '@/phone/calendar';
 import { Pager } from '@/phone/Pager';
-import { createAccount } from '@/services/account/account';
+import { createAuth } from '@/services/account/auth';
 import { createErrorLog } from '@/services/errorLog/errorLog';
 import { allowLogged, logError } from './errorLog';
 import { systemCalendar } from './fakeExpoCalendar';
@@ -62,14 +62,14 @@ export async function createPhone({
             share: jest.fn().mockResolvedValue(undefined),
             shareText: jest.fn().mockResolvedValue(undefined),
             pick: jest.fn(),
-            discardShared: jest.fn(),
+            discardShared: jest.fn().mockResolvedValue(undefined),
         },
         confirm: jest.fn().mockResolvedValue(true),
         Pager,
         Picker: TypedPicker,
     };
 
-    if (signedInAs) await createAccount(services).signIn(await network.tokenFor(signedInAs));
+    if (signedInAs) await createAuth(services).signIn(await network.tokenFor(signedInAs));
 
     async function launch(initialUrl = '/') {
         renderRouter('app/app', {

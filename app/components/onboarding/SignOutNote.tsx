@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Text } from '@/components/ui';
+import { useAuth } from '@/contexts/AuthContext';
+import { useObservable } from '@/hooks/useObservable';
+
+/** Says why the user is at sign-in, unless they chose to be. */
+export function SignOutNote() {
+    const { t } = useTranslation();
+    const auth = useObservable(useAuth());
+
+    if (auth.status !== 'signedOut' || !auth.reason) return null;
+    const { cause, unsaved } = auth.reason;
+    return (
+        <Card variant="goldEdged">
+            <Text role="alert">{t(`signedOut.${cause}`)}</Text>
+            {unsaved && <Text variant="strong">{t(`signedOut.unsaved.${unsaved}`)}</Text>}
+        </Card>
+    );
+}
