@@ -1,5 +1,6 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { createMoonCache, type MoonCache } from '@/services/moon/moonCache';
+import { createMoonStore } from '@/services/moon/moonStore';
 import { useClock } from './ClockContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
@@ -12,19 +13,20 @@ const MoonContext = createContext<MoonCache | null>(null);
 export const useMoon = () => useRequired(MoonContext);
 
 export function MoonProvider({ children }: { children: ReactNode }) {
-    const { storage } = useServices();
+    const services = useServices();
     const { today } = useClock();
-    const [moon] = useState(() => createMoonCache(storage));
+    const [moon] = useState(createMoonCache);
+    const [store] = useState(() => createMoonStore(services, moon));
     const [isLoaded, setLoaded] = useState(false);
 
     useEffect(() => {
-        moon.load().then(() => setLoaded(true));
-    }, [moon]);
+        store.load().then(() => setLoaded(true));
+    }, [store]);
 
     useEffect(() => {
-        const timer = setTimeout(() => moon.fill(today), FILL_DELAY_MS);
+        const timer = setTimeout(() => store.fill(today), FILL_DELAY_MS);
         return () => clearTimeout(timer);
-    }, [moon, today]);
+    }, [store, today]);
 
     return isLoaded && <MoonContext value={moon}>{children}</MoonContext>;
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { createMoonCache } from '@/services/moon/moonCache';
 import type { Widget } from '@/services/ports/widget';
@@ -21,7 +20,7 @@ export const androidWidget: Widget = {
 export async function drawOnRequest(request: WidgetTaskHandlerProps): Promise<void> {
     if (request.widgetAction === 'WIDGET_DELETED') return;
 
-    const moon = createMoonCache(AsyncStorage);
+    const moon = createMoonCache();
     const sheet = sheetNow({ now: new Date(), region: readRegion(), moon });
     request.renderWidget(<AndroidSheet sheet={sheet} size={request.widgetInfo} />);
 }

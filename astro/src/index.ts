@@ -19,15 +19,16 @@ export { eclipseAt } from './eclipses';
 export { quartersAfter } from './eventLookup';
 export { fixedOffsetZone } from './fixedOffsetZone';
 export {
+    adjacentLunationId,
     lunationById,
+    lunationIdsAround,
     lunationOnOrBefore,
     lunationsIn,
-    newMoonIdBefore,
     type Lunation,
 } from './lunations';
 export { lunationVariant } from './lunationVariants';
 export { MOON_DAY_REACH, moonDay, type MoonDay, type PhaseName } from './moonDay';
-export { moonEventsBetween, type MoonEvent, type QuarterName } from './moonEvents';
+export { moonEventsBetween, QUARTER_NAMES, type MoonEvent, type QuarterName } from './moonEvents';
 export { isRetrograde, longitudeOf, PLANETS, type Planet } from './planets';
 export { birthTimeForRisingSign, signsRisingOn } from './risingTimes';
 export { signAt, SIGNS, type Sign } from './signs';

@@ -18,7 +18,7 @@ const FIRST_MEAN_NEW_MOON = Date.parse('2000-01-06T14:20:38Z');
 const MEAN_MONTH_MS = 29.530588861 * DAY_MS;
 
 /** A true new or full moon falls within about 15 hours of the mean one. */
-const SEARCH_MARGIN_MS = 2 * DAY_MS;
+const SEARCH_MARGIN_MS = DAY_MS;
 
 /** About two centuries on either side of 2000. */
 const FURTHEST_NUMBER = 2500;
@@ -67,8 +67,28 @@ export function lunationsIn(events: readonly MoonEvent[]): Lunation[] {
     return events.filter(isLunation).map(lunationOf);
 }
 
-export function newMoonIdBefore(fullMoon: Lunation): string {
-    return `new-${lunationNumber('full', fullMoon.moment)}`;
+/** The ids of the moons between two timestamps, and of any that may lie just outside them. */
+export function lunationIdsAround(from: number, to: number): string[] {
+    const last = halfMonthsAt(to + SEARCH_MARGIN_MS);
+    const ids: string[] = [];
+    for (let count = Math.ceil(halfMonthsAt(from - SEARCH_MARGIN_MS)); count <= last; count++) {
+        ids.push(idAfterHalfMonths(count));
+    }
+    return ids;
+}
+
+/** The id of the moon before or after this one, which is of the other kind. */
+export function adjacentLunationId({ moment }: Lunation, step: 1 | -1): string {
+    return idAfterHalfMonths(Math.round(halfMonthsAt(moment.getTime())) + step);
+}
+
+/** Mean half months since lunation 0. New moons fall near the even numbers, full near the odd. */
+function halfMonthsAt(timestamp: number): number {
+    return (timestamp - FIRST_MEAN_NEW_MOON) / (MEAN_MONTH_MS / 2);
+}
+
+function idAfterHalfMonths(count: number): string {
+    return `${count % 2 === 0 ? 'new' : 'full'}-${Math.floor(count / 2)}`;
 }
 
 function meanTimestamp(kind: LunationKind, number: number): number {

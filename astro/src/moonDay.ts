@@ -25,46 +25,45 @@ export type MoonDay = {
     signChange: { sign: Sign; moment: Date } | null;
 };
 
-const PHASE_LEADING_TO: Record<QuarterName, PhaseName> = {
-    new: 'waningCrescent',
-    firstQuarter: 'waxingCrescent',
-    full: 'waxingGibbous',
-    lastQuarter: 'waningGibbous',
-};
-
-const WAXING_PHASES: PhaseName[] = ['new', 'waxingCrescent', 'firstQuarter', 'waxingGibbous'];
-
 /** How far around its date `moonDay` looks: back to a sign change and on to a full moon. */
 export const MOON_DAY_REACH = { daysBefore: 3, daysAfter: 30 };
 
-/** `events` must cover `date` and the local days within `MOON_DAY_REACH` of it. */
+/**
+ * `events` must cover `date` and the local days within `MOON_DAY_REACH` of it. Beyond the third day
+ * after it, the new and full moons are enough.
+ */
 export function moonDay(date: CalendarDate, zone: string, events: readonly MoonEvent[]): MoonDay {
     const start = startOfDay(date, zone).getTime();
     const noon = momentAt(date, '12:00', zone).getTime();
     const end = startOfDay(addDays(date, 1), zone).getTime();
 
     const quarter = firstFrom(start, events, isQuarter);
-    const isQuarterDay = quarter.at < end;
-    const phaseName = isQuarterDay ? quarter.name : PHASE_LEADING_TO[quarter.name];
-    const lunation = isQuarterDay && isLunation(quarter) ? lunationOf(quarter) : null;
-    const illumination = illuminationAt(lunation ? quarter.at : noon, events);
+    const nextMoon = isLunation(quarter) ? quarter : firstFrom(quarter.at, events, isLunation);
+    const lunation = nextMoon.at < end ? lunationOf(nextMoon) : null;
+    const waxing = lunation ? lunation.kind === 'new' : nextMoon.name === 'full';
+    const illumination = illuminationAt(lunation ? nextMoon.at : noon, events);
     const percent = Math.round(illumination * 100);
 
-    const fullMoon = firstFrom(start, events, isFullMoon);
+    const fullMoon = firstFrom(nextMoon.at, events, isFullMoon);
     const nextChange = firstFrom(start, events, isSignChange);
     const changeByNoon =
         nextChange.at <= noon ? nextChange : lastBefore(start, events, isSignChange);
 
     return {
         date,
-        phaseName,
+        phaseName: quarter.at < end ? quarter.name : phaseBetweenQuarters(illumination, waxing),
         illumination,
         percentLit: lunation ? percent : Math.min(Math.max(percent, 1), 99),
-        waxing: WAXING_PHASES.includes(phaseName),
+        waxing,
         daysToFull: daysBetween(date, localDate(new Date(fullMoon.at), zone)),
         moonSign: lunation ? lunation.sign : changeByNoon.sign,
         lunation,
         signChange:
             nextChange.at < end ? { sign: nextChange.sign, moment: new Date(nextChange.at) } : null,
     };
+}
+
+function phaseBetweenQuarters(illumination: number, waxing: boolean): PhaseName {
+    if (illumination < 0.5) return waxing ? 'waxingCrescent' : 'waningCrescent';
+    return waxing ? 'waxingGibbous' : 'waningGibbous';
 }

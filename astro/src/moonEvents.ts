@@ -5,7 +5,7 @@ import { longitudeOf } from './planets';
 import { findChanges, type ChangeSearch } from './search';
 import { signAt, SIGNS, type Sign } from './signs';
 
-const QUARTER_NAMES = ['new', 'firstQuarter', 'full', 'lastQuarter'] as const;
+export const QUARTER_NAMES = ['new', 'firstQuarter', 'full', 'lastQuarter'] as const;
 
 export type QuarterName = (typeof QUARTER_NAMES)[number];
 

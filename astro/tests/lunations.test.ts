@@ -1,12 +1,13 @@
 import {
+    adjacentLunationId,
     eclipseAt,
     HOUR_MS,
     localDate,
     lunationById,
+    lunationIdsAround,
     lunationOnOrBefore,
     lunationsIn,
     moonEventsBetween,
-    newMoonIdBefore,
 } from '../src';
 
 const events = moonEventsBetween(new Date('2027-01-01'), new Date('2028-01-01'));
@@ -62,11 +63,20 @@ describe('lunationOnOrBefore', () => {
     });
 });
 
-it('leads from a full moon to the new moon before it', () => {
-    const fullMoon = lunationOnOrBefore('2027-03-22', 'UTC', events);
-    const newMoon = lunationOnOrBefore('2027-03-08', 'UTC', events);
+it.each([
+    ['full-336', -1, 'new-336'],
+    ['full-336', 1, 'new-337'],
+    ['new-336', -1, 'full-335'],
+    ['new-0', -1, 'full--1'],
+    ['full--1', 1, 'new-0'],
+] as const)('steps from %s by %d to %s', (id, step, adjacent) => {
+    expect(adjacentLunationId(lunationById(id)!, step)).toBe(adjacent);
+});
 
-    expect(newMoonIdBefore(fullMoon)).toBe(newMoon.id);
+it('knows which moon falls around a moment without the ephemeris', () => {
+    const ids = lunations.flatMap(({ moment }) => lunationIdsAround(+moment, +moment));
+
+    expect(ids).toEqual(lunations.map(({ id }) => id));
 });
 
 // Eclipse predictions by Fred Espenak and Jean Meeus, NASA's GSFC.

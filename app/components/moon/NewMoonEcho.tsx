@@ -1,4 +1,4 @@
-import { newMoonIdBefore, type Lunation } from '@phaseleaf/astro';
+import { adjacentLunationId, type Lunation } from '@phaseleaf/astro';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/ui';
@@ -9,7 +9,7 @@ type Props = { fullMoon: Lunation };
 
 export function NewMoonEcho({ fullMoon }: Props) {
     const { t } = useTranslation();
-    const earlier = useObservable(useDiary().reflections).byId(newMoonIdBefore(fullMoon));
+    const earlier = useObservable(useDiary().reflections).byId(adjacentLunationId(fullMoon, -1));
 
     if (!earlier) return null;
     return (

@@ -2,6 +2,7 @@ import {
     addDays,
     addMonths,
     daysBetween,
+    localDate,
     weekdayOf,
     type CalendarDate,
     type Lunation,
@@ -21,11 +22,17 @@ export function monthDays(
     moon: MoonCache,
     sources: AgendaSources,
 ): MonthDay[] {
-    return Array.from({ length: daysBetween(month, addMonths(month, 1)) }, (_, index) => {
+    const length = daysBetween(month, addMonths(month, 1));
+    const lunations = moon.lunations(month, addDays(month, length - 1), zone);
+    const byDate = new Map(
+        lunations.map((lunation) => [localDate(lunation.moment, zone), lunation]),
+    );
+
+    return Array.from({ length }, (_, index) => {
         const date = addDays(month, index);
         return {
             date,
-            lunation: moon.day(date, zone).lunation,
+            lunation: byDate.get(date) ?? null,
             itemCount: agendaOn(date, zone, sources).length,
         };
     });

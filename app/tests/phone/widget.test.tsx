@@ -1,4 +1,3 @@
-import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { readRegion } from '@/phone/region';
 import { registerWidgetTask, widget } from '@/phone/widget';
@@ -33,7 +32,7 @@ const NARROW = { widgetId: 2, width: 160, height: 180 };
 const situation = {
     now: new Date('2027-03-18T09:00Z'),
     region: LONDON,
-    moon: createMoonCache(createMemoryStorage()),
+    moon: createMoonCache(),
 };
 const sheet = sheetNow(situation);
 const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();

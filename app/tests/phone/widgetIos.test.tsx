@@ -1,6 +1,5 @@
 import * as views from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
-import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import type { WidgetEnvironment } from 'expo-widgets';
 import { runInNewContext } from 'node:vm';
 import { createMoonCache } from '@/services/moon/moonCache';
@@ -10,7 +9,7 @@ import { iosTimeline, type IosSheetProps } from '@/widget/iosTimeline';
 
 type View = { type: string; children?: unknown; systemName?: string; modifiers?: object[] };
 
-const moon = createMoonCache(createMemoryStorage());
+const moon = createMoonCache();
 
 function timelineFrom(date: string, zone = 'Europe/London') {
     const region = { zone, locale: 'en-GB', uses24Hours: true, firstWeekday: 1 };

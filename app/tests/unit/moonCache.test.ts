@@ -1,10 +1,11 @@
 import { addDays, moonDay, moonEventsBetween, startOfDay } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
+import { createMoonCache } from '@/services/moon/moonCache';
+import { createMoonStore } from '@/services/moon/moonStore';
+import releasedPhone from '../fixtures/format-1/phone.json';
+import { allowLogged, logError } from '../support/errorLog';
 
-import { createMoonCache, type MoonCache } from '@/services/moon/moonCache';
-import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
-
-// The real ephemeris, watched so that a test can tell a computed month from a stored one.
+// The real ephemeris, watched so that a test can tell a computed day from a stored one.
 jest.mock('@phaseleaf/astro', () => {
     const astro = jest.requireActual('@phaseleaf/astro');
     return { ...astro, moonEventsBetween: jest.fn(astro.moonEventsBetween) };
@@ -12,54 +13,40 @@ jest.mock('@phaseleaf/astro', () => {
 
 const TODAY = '2027-03-18';
 const LONDON = 'Europe/London';
-const FURTHEST_ZONES = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+const FURTHEST_ZONES = ['Pacific/Kiritimati', 'Etc/GMT+12'];
 const KEY = 'moon-events';
-const MARCH_2027 = (2027 - 1970) * 12 + 2;
+const SHEETS = Array.from({ length: 733 }, (_, index) => addDays(TODAY, index - 366));
 
 const ephemeris = jest.mocked(moonEventsBetween);
 const allEvents = moonEventsBetween(new Date('2026-03-01'), new Date('2028-05-01'));
 const todaysMoon = moonDay(TODAY, LONDON, allEvents);
 
-async function filledStorage(): Promise<KeyValueStorage> {
+async function launch(storage) {
+    ephemeris.mockClear();
+    const cache = createMoonCache();
+    const store = createMoonStore({ storage, logError }, cache);
+    await store.load();
+    return { ...cache, ...store };
+}
+
+async function storageHolding(text: string) {
     const storage = createMemoryStorage();
-    await createMoonCache(storage).fill(TODAY);
+    await storage.setItem(KEY, text);
     return storage;
 }
 
-async function launch(storage: KeyValueStorage): Promise<MoonCache> {
-    ephemeris.mockClear();
-    const cache = createMoonCache(storage);
-    await cache.load();
-    return cache;
-}
+describe('with nothing stored', () => {
+    const cache = createMoonCache();
 
-async function readStored(storage: KeyValueStorage) {
-    return JSON.parse((await storage.getItem(KEY)) ?? '{}');
-}
-
-function computedMonths(): string[] {
-    return ephemeris.mock.calls.map(([from]) => from.toISOString().slice(0, 7));
-}
-
-describe('reading', () => {
-    it('answers before anything is loaded or filled', () => {
-        expect(createMoonCache(createMemoryStorage()).day(TODAY, LONDON)).toEqual(todaysMoon);
+    it.each(FURTHEST_ZONES)('is right for 366 days each way in %s', (zone) => {
+        expect(SHEETS.map((date) => cache.day(date, zone))).toEqual(
+            SHEETS.map((date) => moonDay(date, zone, allEvents)),
+        );
     });
 
-    it('needs no ephemeris after a restart, even in another zone', async () => {
-        const cache = await launch(await filledStorage());
-
-        expect(cache.day('2027-04-21', 'Australia/Sydney').phaseName).toBe('full');
-        expect(cache.day('2027-04-20', 'America/Los_Angeles').phaseName).toBe('full');
-        expect(computedMonths()).toEqual([]);
-    });
-
-    it.each(FURTHEST_ZONES)('is right for 366 days each way in %s', async (zone) => {
-        const cache = await launch(await filledStorage());
-        const dates = Array.from({ length: 733 }, (_, index) => addDays(TODAY, index - 366));
-
-        expect(dates.map((date) => cache.day(date, zone))).toEqual(
-            dates.map((date) => moonDay(date, zone, allEvents)),
+    it.each(FURTHEST_ZONES)('gives each new and full moon on its sheet’s date in %s', (zone) => {
+        expect(SHEETS.map((date) => cache.lunations(date, date, zone)[0] ?? null)).toEqual(
+            SHEETS.map((date) => moonDay(date, zone, allEvents).lunation),
         );
     });
 
@@ -68,103 +55,113 @@ describe('reading', () => {
             at >= startOfDay('2027-03-01', zone).getTime() &&
             at < startOfDay('2027-04-01', zone).getTime();
 
-        const events = createMoonCache(createMemoryStorage()).events('2027-03-01', '2027-03-31');
+        const events = cache.events('2027-03-01', '2027-03-31');
 
         expect(events.filter(isInMarch)).toEqual(allEvents.filter(isInMarch));
     });
 
-    it('computes a month outside the cache only once', async () => {
-        const cache = await launch(await filledStorage());
+    it('finds a month’s new and full moons without working out its days', () => {
+        ephemeris.mockClear();
 
-        cache.day('2031-06-15', LONDON);
-        cache.day('2031-06-16', LONDON);
+        const moons = cache.lunations('2031-06-01', '2031-06-30', LONDON);
 
-        expect(computedMonths()).toEqual(['2031-06', '2031-07']);
+        expect(moons.map(({ kind }) => kind)).toEqual(['full', 'new']);
+        expect(ephemeris).not.toHaveBeenCalled();
+    });
+
+    it('works out a day only once', () => {
+        cache.day('2033-06-15', LONDON);
+        ephemeris.mockClear();
+
+        cache.day('2033-06-15', LONDON);
+
+        expect(ephemeris).not.toHaveBeenCalled();
     });
 });
 
-describe('filling', () => {
-    it('stores the 24 months around today', async () => {
-        const cache = await launch(await filledStorage());
+describe('after a fill and a restart', () => {
+    let filled: string;
 
-        cache.events('2026-03-15', '2028-04-15');
-
-        expect(computedMonths()).toEqual(['2026-03', '2028-04']);
+    beforeAll(async () => {
+        const storage = createMemoryStorage();
+        await (await launch(storage)).fill(TODAY);
+        filled = await storage.getItem(KEY);
     });
 
-    it('lets the interface run before each month', async () => {
-        const cache = await launch(createMemoryStorage());
+    it.each(FURTHEST_ZONES)('has every sheet of 24 months ready in %s', async (zone) => {
+        const moon = await launch(await storageHolding(filled));
 
-        const filling = cache.fill(TODAY);
-        expect(computedMonths()).toHaveLength(0);
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        expect(computedMonths()).toHaveLength(1);
+        const days = SHEETS.map((date) => moon.day(date, zone));
 
-        await filling;
+        expect(days).toEqual(SHEETS.map((date) => moonDay(date, zone, allEvents)));
+        expect(ephemeris).not.toHaveBeenCalled();
     });
 
-    it('swaps the oldest month for a new one a month later', async () => {
-        const storage = await filledStorage();
-        const cache = await launch(storage);
+    it('works out only the week that has come into reach a week later', async () => {
+        const moon = await launch(await storageHolding(filled));
 
-        await cache.fill('2027-04-18');
+        await moon.fill(addDays(TODAY, 7));
 
-        expect(computedMonths()).toEqual(['2028-04']);
-        expect(Object.keys(await readStored(storage))).toHaveLength(24);
+        expect(ephemeris).toHaveBeenCalledTimes(1);
     });
 
-    it('writes nothing when every month is there', async () => {
+    it('writes nothing when every week is there', async () => {
         const setItem = jest.fn();
-        const cache = await launch({ ...(await filledStorage()), setItem });
+        const moon = await launch({ ...(await storageHolding(filled)), setItem });
 
-        await cache.fill(TODAY);
+        await moon.fill(TODAY);
 
         expect(setItem).not.toHaveBeenCalled();
     });
 });
 
+it('answers a tap before a fill has finished', async () => {
+    const moon = await launch(createMemoryStorage());
+    const order = [];
+
+    setTimeout(() => order.push('tap'));
+    await moon.fill(TODAY).then(() => order.push('filled'));
+
+    expect(order).toEqual(['tap', 'filled']);
+});
+
+it('starts over the first release’s cache', async () => {
+    const moon = await launch(await storageHolding(releasedPhone.storage[KEY]));
+
+    expect(moon.day(TODAY, LONDON)).toEqual(todaysMoon);
+});
+
 describe('with damaged or failing storage', () => {
     it.each([
-        `{"${MARCH_2027}":{"eve`,
-        'null',
-        '7',
-        `{"${MARCH_2027}":null}`,
-        `{"${MARCH_2027}":{"events":[]}}`,
+        '{"version":2,"record":[{"we',
+        '{"version":2,"record":[null]}',
+        '{"version":2,"record":[{"week":2985,"events":[]}]}',
+        '{"version":2,"record":[{"week":2985,"events":[{"type":"light"}]}]}',
+        '{"version":99,"record":[]}',
     ])('is right when it holds %s', async (text) => {
-        const storage = createMemoryStorage();
-        await storage.setItem(KEY, text);
-        const cache = await launch(storage);
+        allowLogged(/A stored value is damaged/);
 
-        expect(cache.day(TODAY, LONDON)).toEqual(todaysMoon);
-    });
+        const moon = await launch(await storageHolding(text));
 
-    it('repairs just the month that lost an event', async () => {
-        const storage = await filledStorage();
-        const intact = await readStored(storage);
-        const damaged = await readStored(storage);
-        damaged[MARCH_2027].events.pop();
-        await storage.setItem(KEY, JSON.stringify(damaged));
-        const cache = await launch(storage);
-
-        await cache.fill(TODAY);
-
-        expect(computedMonths()).toEqual(['2027-03']);
-        expect(await readStored(storage)).toEqual(intact);
+        expect(moon.day(TODAY, LONDON)).toEqual(todaysMoon);
     });
 
     it('is right when the read fails', async () => {
+        allowLogged(/Unreadable/);
         const getItem = jest.fn().mockRejectedValue(new Error('Unreadable'));
-        const cache = await launch({ ...createMemoryStorage(), getItem });
 
-        expect(cache.day(TODAY, LONDON)).toEqual(todaysMoon);
+        const moon = await launch({ ...createMemoryStorage(), getItem });
+
+        expect(moon.day(TODAY, LONDON)).toEqual(todaysMoon);
     });
 
     it('tries a failed write again on the next fill', async () => {
+        allowLogged(/Disk full/);
         const setItem = jest.fn().mockRejectedValue(new Error('Disk full'));
-        const cache = await launch({ ...createMemoryStorage(), setItem });
+        const moon = await launch({ ...createMemoryStorage(), setItem });
 
-        await cache.fill(TODAY);
-        await cache.fill(TODAY);
+        await moon.fill(TODAY);
+        await moon.fill(TODAY);
 
         expect(setItem).toHaveBeenCalledTimes(2);
     });

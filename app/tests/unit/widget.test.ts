@@ -1,10 +1,9 @@
 import { addDays } from '@phaseleaf/astro';
-import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import * as dayTexts from '@/services/moon/dayTexts';
 import { createMoonCache } from '@/services/moon/moonCache';
 import { sheetNow, sheetTimeline } from '@/services/widget/widgetSheets';
 
-const moon = createMoonCache(createMemoryStorage());
+const moon = createMoonCache();
 
 function at(moment: string, zone = 'Europe/London', locale = 'en-GB') {
     return {
