@@ -1,4 +1,4 @@
-import type { Lunation } from '@phaseleaf/astro';
+import { eclipseAt, type Lunation } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -13,6 +13,7 @@ type Props = { lunation: Lunation };
 export function LunationLine({ lunation }: Props) {
     const { t } = useTranslation();
     const { format } = useClock();
+    const eclipse = eclipseAt(lunation);
 
     return (
         <View style={styles.line}>
@@ -24,6 +25,11 @@ export function LunationLine({ lunation }: Props) {
                 <Text variant="small" color="muted">
                     {format.dayAndTime(lunation.moment)}
                 </Text>
+                {eclipse && (
+                    <Text variant="smallStrong" color="gold">
+                        {t(`moon.eclipse.${eclipse}`)}
+                    </Text>
+                )}
             </View>
             <Icon name="chevron-right" />
         </View>

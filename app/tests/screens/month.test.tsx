@@ -30,6 +30,15 @@ it.each([
     expect(dayLabels(/, new moon/)).toEqual(days);
 });
 
+it.each([
+    [/New moon in Leo/, /Solar eclipse/],
+    [/Full moon in Aquarius/, /Lunar eclipse/],
+])('lists August’s %s as a %s', async (name, eclipse) => {
+    await openApp(august);
+
+    expect(screen.getByRole('button', { name })).toHaveTextContent(eclipse);
+});
+
 it('opens a tapped day in Today', async () => {
     await openApp({ url: '/month' });
 
