@@ -62,7 +62,11 @@ function DayCell({ date, lunation, itemCount, onPress }: MonthDay & { onPress: (
                 {dayOfMonth(date)}
             </Text>
             <View style={styles.marks}>
-                {lunation && <MoonGlyph light={QUARTER_LIGHT[lunation.kind]} size={MARKER_SIZE} />}
+                {lunation && (
+                    <View style={isToday && styles.nightOnGold}>
+                        <MoonGlyph light={QUARTER_LIGHT[lunation.kind]} size={MARKER_SIZE} />
+                    </View>
+                )}
                 {itemCount > 0 && <View style={[styles.dot, isToday && styles.dotOnGold]} />}
             </View>
         </Tappable>
@@ -92,5 +96,7 @@ const styles = StyleSheet.create({
     today: { backgroundColor: colors.gold },
     marks: { flexDirection: 'row', alignItems: 'center', gap: space.xs, height: MARKER_SIZE },
     dot: { width: 5, height: 5, borderRadius: corners.pill, backgroundColor: colors.lavender },
+    // A pale moon would be lost on gold, so it brings a ring of night with it.
+    nightOnGold: { padding: 3, borderRadius: corners.pill, backgroundColor: colors.onGold },
     dotOnGold: { backgroundColor: colors.onGold },
 });
