@@ -1,4 +1,4 @@
-import { litPath, MOON_BOX, turnFor } from '@/services/moon/moonShape';
+import { litPath, MOON_BOX, rotationFor } from '@/services/moon/moonShape';
 import type { WidgetMoon } from '@/services/widget/widgetSheets';
 import { colors } from '@/theme';
 
@@ -14,6 +14,6 @@ export function moonSvg(moon: WidgetMoon): string {
         </defs>
         <circle cx="${RADIUS}" cy="${RADIUS}" r="${RADIUS - 1}" fill="${colors.moonDark}"
             stroke="${colors.fieldEdge}" stroke-width="2"/>
-        <path d="${litPath(moon)}" transform="${turnFor(moon.hemisphere)}" fill="url(#face)"/>
+        <path d="${litPath(moon)}" transform="${rotationFor(moon.hemisphere)}" fill="url(#face)"/>
     </svg>`;
 }

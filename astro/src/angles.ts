@@ -11,6 +11,6 @@ export function sectorAt<Sector>(angle: number, sectors: readonly Sector[]): Sec
 }
 
 /** The shorter way round from one angle to another, from -180° to 180°. Forwards is positive. */
-export function turnBetween(from: number, to: number): number {
+export function angleBetween(from: number, to: number): number {
     return wrapDegrees(to - from + 180) - 180;
 }

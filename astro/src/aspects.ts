@@ -1,4 +1,4 @@
-import { turnBetween } from './angles';
+import { angleBetween } from './angles';
 import { PLANETS, type Planet } from './planets';
 
 const ASPECT_ANGLES = [
@@ -20,7 +20,7 @@ export function aspectBetween(
     longitudeB: number,
     maxOrb: number,
 ): { name: AspectName; orb: number } | null {
-    const separation = Math.abs(turnBetween(longitudeA, longitudeB));
+    const separation = Math.abs(angleBetween(longitudeA, longitudeB));
     let nearest: { name: AspectName; orb: number } | null = null;
     for (const { name, degrees } of ASPECT_ANGLES) {
         const orb = Math.abs(separation - degrees);

@@ -1,4 +1,4 @@
-export { turnBetween } from './angles';
+export { angleBetween } from './angles';
 export { aspectBetween, type Aspect, type AspectName } from './aspects';
 export { birthMoments, type Birth, type BirthPlace } from './birth';
 export {

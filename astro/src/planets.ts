@@ -1,6 +1,6 @@
 import { Body, Ecliptic, EclipticGeoMoon, GeoVector, SunPosition } from 'astronomy-engine';
 
-import { turnBetween } from './angles';
+import { angleBetween } from './angles';
 import { MINUTE_MS } from './calendarDate';
 import { plutoFromEarth } from './pluto';
 
@@ -36,9 +36,9 @@ export function isRetrograde(planet: Planet, moment: Date): boolean {
 export function isRetrogradeFrom(longitude: number, planet: Planet, moment: Date): boolean {
     if (planet === 'Sun' || planet === 'Moon') return false;
 
-    // A turn is dated early by half of this step, so it must stay short.
+    // A change of direction is dated early by half of this step, so it must stay short.
     const aMinuteLater = longitudeOf(planet, new Date(moment.getTime() + MINUTE_MS));
-    return turnBetween(longitude, aMinuteLater) < 0;
+    return angleBetween(longitude, aMinuteLater) < 0;
 }
 
 export function longitudesAt(moment: Date): Record<Planet, number> {

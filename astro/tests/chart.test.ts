@@ -1,10 +1,10 @@
 import { castChart, PLANETS, wholeSignHouse } from '../src';
-import { turnBetween } from '../src/angles';
+import { angleBetween } from '../src/angles';
 import swissCharts from './fixtures/swissCharts.generated.json';
 import { OSLO, PARIS } from './places';
 
 function arcminutesBetween(a: number, b: number): number {
-    return Math.abs(turnBetween(a, b)) * 60;
+    return Math.abs(angleBetween(a, b)) * 60;
 }
 
 describe('against 120 charts of Swiss Ephemeris', () => {

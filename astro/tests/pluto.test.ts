@@ -2,13 +2,13 @@ import { Body, Ecliptic, GeoVector } from 'astronomy-engine';
 import fc from 'fast-check';
 
 import { longitudeOf } from '../src';
-import { turnBetween } from '../src/angles';
+import { angleBetween } from '../src/angles';
 import { anyDate, QUICK } from './arbitraries';
 
 function arcsecondsFromLibrary(date: string): number {
     const moment = new Date(date);
     const simulated = Ecliptic(GeoVector(Body.Pluto, moment, true)).elon;
-    return Math.abs(turnBetween(simulated, longitudeOf('Pluto', moment))) * 3600;
+    return Math.abs(angleBetween(simulated, longitudeOf('Pluto', moment))) * 3600;
 }
 
 it('keeps Pluto within an arcsecond of astronomy-engine from 1900 to 2100', () => {

@@ -14,8 +14,8 @@ import swissStations from './fixtures/swissStations.generated.json';
 
 const anyMoment = anyDate('2025-01-01', '2028-12-31').map((date) => new Date(date));
 
-describe('against the retrograde turns of Swiss Ephemeris, 2025 to 2028', () => {
-    it('turns every planet within two hours', () => {
+describe('against the stations of Swiss Ephemeris, 2025 to 2028', () => {
+    it('reverses every planet within two hours', () => {
         const missed = swissStations.rows.filter(({ utc, planet, turns }) => {
             const directionAfter = (hours: number) =>
                 isRetrograde(planet as Planet, new Date(Date.parse(utc) + hours * HOUR_MS))
@@ -27,13 +27,13 @@ describe('against the retrograde turns of Swiss Ephemeris, 2025 to 2028', () => 
         expect(missed).toEqual([]);
     });
 
-    it('lists the planets whose last turn was retrograde', () => {
+    it('lists the planets whose last station was retrograde', () => {
         fc.assert(
             fc.property(anyDate('2026-01-01', '2028-12-31'), (date) => {
-                const pastTurns = swissStations.rows.filter(({ utc }) => utc < date);
+                const pastStations = swissStations.rows.filter(({ utc }) => utc < date);
                 const expected = PLANETS.filter(
                     (planet) =>
-                        pastTurns.findLast((turn) => turn.planet === planet)?.turns ===
+                        pastStations.findLast((row) => row.planet === planet)?.turns ===
                         'retrograde',
                 );
 

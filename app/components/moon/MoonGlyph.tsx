@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useClock } from '@/contexts/ClockContext';
-import { litPath, MOON_BOX, turnFor, type MoonLight } from '@/services/moon/moonShape';
+import { litPath, MOON_BOX, rotationFor, type MoonLight } from '@/services/moon/moonShape';
 import { colors } from '@/theme';
 
 const RADIUS = MOON_BOX / 2;
@@ -65,7 +65,7 @@ export function MoonGlyph({ light, size }: Props) {
                     stroke={isDark ? colors.muted : colors.hairline}
                     strokeWidth={MOON_BOX / size}
                 />
-                <G testID="moon-face" transform={turnFor(hemisphereOf(zone))}>
+                <G testID="moon-face" transform={rotationFor(hemisphereOf(zone))}>
                     <G clipPath={`url(#${id}lit)`}>
                         <Circle cx={RADIUS} cy={RADIUS} r={RADIUS} fill={`url(#${id}face)`} />
                         {SEAS.map((sea) => (

@@ -29,7 +29,7 @@ export function litPath({ illumination, waxing }: MoonLight): string {
     );
 }
 
-/** The SVG transform that turns the moon round for the southern hemisphere. */
-export function turnFor(hemisphere: Hemisphere): string {
+/** The SVG transform that rotates the moon for the southern hemisphere. */
+export function rotationFor(hemisphere: Hemisphere): string {
     return `rotate(${hemisphere === 'south' ? 180 : 0} ${RADIUS} ${RADIUS})`;
 }

@@ -26,10 +26,10 @@ export function aspectLine({ planets, name }: Aspect): string {
     if (!meanings) throw new RangeError(`Not a pair of planets: ${pair}`);
 
     // The pair picks the wording, so cards differ from each other but not from visit to visit.
-    const turn = Object.keys(ASPECT_MEANINGS).indexOf(pair);
+    const pairIndex = Object.keys(ASPECT_MEANINGS).indexOf(pair);
     const { mood, sightings } = ASPECT_WORDING[name];
-    const sighting = sightings[turn % sightings.length];
-    const leadIn = MEANING_LEAD_INS[turn % MEANING_LEAD_INS.length];
+    const sighting = sightings[pairIndex % sightings.length];
+    const leadIn = MEANING_LEAD_INS[pairIndex % MEANING_LEAD_INS.length];
     return `${subjectOf(planets)} ${sighting}. ${leadIn} ${meanings[mood]}.`;
 }
 

@@ -1,4 +1,4 @@
-import { isRetrograde, longitudeOf, PLANETS, turnBetween } from '@phaseleaf/astro';
+import { isRetrograde, longitudeOf, PLANETS, angleBetween } from '@phaseleaf/astro';
 import fc from 'fast-check';
 
 import { isRetrogradeAt, longitudeAt } from '../../src/services/astrology/skyBlocks';
@@ -14,7 +14,7 @@ const anyMoment = fc.noBias(
 test('longitudes are within a tenth of a degree of the ephemeris', () => {
     fc.assert(
         fc.property(anyPlanet, anyMoment, (planet, moment) => {
-            const error = turnBetween(
+            const error = angleBetween(
                 longitudeOf(planet, moment),
                 longitudeAt(planet, moment.getTime()),
             );

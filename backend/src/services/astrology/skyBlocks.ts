@@ -4,7 +4,7 @@ import {
     longitudeOf,
     MINUTE_MS,
     moonEventsBetween,
-    turnBetween,
+    angleBetween,
     type MoonEvent,
     type Planet,
 } from '@phaseleaf/astro';
@@ -36,7 +36,7 @@ export function longitudeAt(planet: Planet, timestamp: number): number {
     const { longitudes } = trackOf(planet, block);
     const days = (timestamp - block.start) / DAY_MS;
     const day = Math.floor(days);
-    const travelled = turnBetween(longitudes[day], longitudes[day + 1]) * (days - day);
+    const travelled = angleBetween(longitudes[day], longitudes[day + 1]) * (days - day);
     return (longitudes[day] + travelled + 360) % 360;
 }
 

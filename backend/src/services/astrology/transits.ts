@@ -1,6 +1,6 @@
 import {
     aspectBetween,
-    turnBetween,
+    angleBetween,
     type AspectName,
     type CalendarDate,
     type Chart,
@@ -39,7 +39,7 @@ export function exactTransits(
     const transits: DatedTransit[] = [];
     for (const { date, start, end } of days) {
         const from = longitudeAt(passing, start);
-        const halfStep = turnBetween(from, longitudeAt(passing, end)) / 2;
+        const halfStep = angleBetween(from, longitudeAt(passing, end)) / 2;
         const halfway = (from + halfStep + 360) % 360;
         for (const natal of targets) {
             // An angle within half a step of the halfway point is crossed during the day.

@@ -1,4 +1,4 @@
-import { localDate, lunationsIn, turnBetween, type Chart, type Lunation } from '@phaseleaf/astro';
+import { localDate, lunationsIn, angleBetween, type Chart, type Lunation } from '@phaseleaf/astro';
 
 import { ownNewMoonLines, SLOW_TRANSITS } from '../../content/yearLines';
 import { groupsOf } from './groupsOf';
@@ -43,7 +43,7 @@ function ownNewMoonPassage(days: LocalDay[], chart: Chart, zone: string): string
     const { start } = days[0];
     const { end } = days[days.length - 1];
     const distance = ({ moment }: Lunation) =>
-        Math.abs(turnBetween(chart.longitudes.Sun, longitudeAt('Sun', moment.getTime())));
+        Math.abs(angleBetween(chart.longitudes.Sun, longitudeAt('Sun', moment.getTime())));
 
     const events = moonEventsCovering(start, end).filter(({ at }) => start <= at && at < end);
     const [nearest] = lunationsIn(events)
