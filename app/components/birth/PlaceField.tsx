@@ -6,6 +6,9 @@ import { Field, Loading, Row, Text } from '@/components/ui';
 import { loadCityFinder, type City, type CityFinder } from '@/services/cities';
 
 type Props = {
+    /** Without these two, the field speaks of a birthplace. */
+    label?: string;
+    noMatchText?: string;
     place: BirthPlace | null;
     error?: string;
     onChange: (place: BirthPlace | null) => void;
@@ -13,7 +16,7 @@ type Props = {
 
 const whereabouts = ({ region, country }: City) => [region, country].filter(Boolean).join(', ');
 
-export function PlaceField({ place, error, onChange }: Props) {
+export function PlaceField({ label, noMatchText, place, error, onChange }: Props) {
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
     const [finder, setFinder] = useState<{ find: CityFinder }>();
@@ -42,7 +45,7 @@ export function PlaceField({ place, error, onChange }: Props) {
     return (
         <>
             <Field
-                label={t('birth.place')}
+                label={label ?? t('birth.place')}
                 placeholder={t('birth.placeHint')}
                 autoCorrect={false}
                 autoComplete="off"
@@ -64,7 +67,9 @@ export function PlaceField({ place, error, onChange }: Props) {
                         />
                     ))}
                     <Text variant="small" color="muted">
-                        {cities.length > 0 ? t('birth.placeCredit') : t('birth.noPlace')}
+                        {cities.length > 0
+                            ? t('birth.placeCredit')
+                            : (noMatchText ?? t('birth.noPlace'))}
                     </Text>
                 </View>
             )}
