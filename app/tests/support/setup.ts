@@ -15,6 +15,10 @@ jest.mock('expo-haptics', () => ({
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+    'react-native-pager-view/lib/commonjs/PagerViewNativeComponent',
+    () => jest.requireActual('./fakeNativePager').fakePagerModule,
+);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // The router's testing library puts this module in Reanimated's place. The tear needs the real one.

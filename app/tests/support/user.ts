@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Platform } from 'react-native';
+import { nativePager } from './fakeNativePager';
 import { isServerBusy } from './network';
 
 type Name = string | RegExp;
@@ -34,16 +35,8 @@ export async function pick(title: string, value: string) {
     await tap('Done');
 }
 
-const pager = () => screen.getByTestId('pager');
-
-const shownPage = () =>
-    pager().props.children.findIndex((slot) => !slot.props.children.props['aria-hidden']);
-
-/** Sends the events that the native pager sends for a swipe. */
 export async function swipe(direction: 'left' | 'right') {
-    const position = shownPage() + (direction === 'left' ? 1 : -1);
-    fireEvent(pager(), 'pageSelected', { nativeEvent: { position } });
-    fireEvent(pager(), 'pageScrollStateChanged', { nativeEvent: { pageScrollState: 'idle' } });
+    act(() => nativePager().swipe(direction === 'left' ? 1 : -1));
     await settle();
 }
 
