@@ -1,27 +1,31 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { createPadStore, type PadStore } from '@/services/pad/padStore';
 import { useClock } from './ClockContext';
 import { useRequired } from './required';
+import { useServices } from './ServicesContext';
 
-// Two contexts, so that a swipe does not redraw the screens that only link to a day.
-const ShownDateContext = createContext<CalendarDate | null>(null);
-const ShowDayContext = createContext<((date: CalendarDate) => void) | null>(null);
+const PadContext = createContext<PadStore | null>(null);
 
-export const useShownDate = () => useRequired(ShownDateContext);
+export const usePad = () => useRequired(PadContext);
 
-export const useShowDay = () => useRequired(ShowDayContext);
+export function useShownDate(): CalendarDate {
+    const pad = usePad();
+    return useSyncExternalStore(pad.subscribe, () => pad.get().shownDate);
+}
 
-/** The top sheet of the pad. It follows today until the user turns to another day. */
+/** Returns a function that puts a day's sheet on top, without opening the Today tab. */
+export function useShowDay() {
+    const pad = usePad();
+    return (date: CalendarDate) => pad.move({ type: 'jump', date });
+}
+
 export function ShownDayProvider({ children }: { children: ReactNode }) {
+    const services = useServices();
     const { today } = useClock();
-    const [otherDate, setOtherDate] = useState<CalendarDate | null>(null);
+    const [pad] = useState(() => createPadStore(services));
 
-    // Also when midnight makes the chosen day today.
-    if (otherDate === today) setOtherDate(null);
+    useEffect(() => pad.move({ type: 'midnight' }), [pad, today]);
 
-    return (
-        <ShowDayContext value={setOtherDate}>
-            <ShownDateContext value={otherDate ?? today}>{children}</ShownDateContext>
-        </ShowDayContext>
-    );
+    return <PadContext value={pad}>{children}</PadContext>;
 }

@@ -11,7 +11,8 @@ export function Pager({
     initialPage,
     position,
     onPageSelected,
-    onIdle,
+    onMove,
+    onRest,
     children,
 }: PagerProps) {
     const view = useRef<PagerView>(null);
@@ -36,7 +37,8 @@ export function Pager({
             onPageScroll={followScroll}
             onPageSelected={({ nativeEvent }) => onPageSelected(nativeEvent.position)}
             onPageScrollStateChanged={({ nativeEvent }) => {
-                if (nativeEvent.pageScrollState === 'idle') onIdle();
+                if (nativeEvent.pageScrollState === 'idle') onRest();
+                else onMove();
             }}
             style={StyleSheet.absoluteFill}
         >

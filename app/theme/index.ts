@@ -41,6 +41,7 @@ export const textStyles = {
     dayNumber: { fontFamily: fonts.serifBold, fontSize: 96, lineHeight: 132, letterSpacing: -2 },
     figure: { fontFamily: fonts.serifBold, fontSize: 44, lineHeight: 60 },
     wordmark: { fontFamily: fonts.serifBoldItalic, fontSize: 22, lineHeight: 30 },
+    smallWordmark: { fontFamily: fonts.serifBoldItalic, fontSize: 18, lineHeight: 26 },
     title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 32 },
     heading: { fontFamily: fonts.serif, fontSize: 19, lineHeight: 26 },
     thought: { fontFamily: fonts.serifItalic, fontSize: 18, lineHeight: 26 },

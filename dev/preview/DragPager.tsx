@@ -14,25 +14,22 @@ export function DragPager({
     initialPage,
     position,
     onPageSelected,
-    onIdle,
+    onMove,
+    onRest,
     children,
 }: PagerProps) {
     const [page, setPage] = useState(initialPage);
     const drag = useRef({ startX: 0, isDragging: false });
-    const latest = useRef({ onIdle });
     const lastPage = children.length - 1;
 
-    useImperativeHandle(latest, () => ({ onIdle }));
     useImperativeHandle(ref, () => ({ setPage: settleOn }));
-
-    const reportIdle = () => latest.current?.onIdle();
 
     function settleOn(target: number) {
         setPage(target);
         if (target !== page) onPageSelected(target);
         position.set(
             withTiming(target, { duration: SETTLE_MS }, (finished) => {
-                if (finished) scheduleOnRN(reportIdle);
+                if (finished) scheduleOnRN(onRest);
             }),
         );
     }
@@ -41,6 +38,7 @@ export function DragPager({
         const distance = drag.current.startX - clientX;
         if (!buttons || (!drag.current.isDragging && Math.abs(distance) < DRAG_STARTS_AT_PX))
             return;
+        if (!drag.current.isDragging) onMove();
         drag.current.isDragging = true;
         currentTarget.setPointerCapture(pointerId);
         position.set(clamp(page + clamp(distance / currentTarget.clientWidth, -1, 1), 0, lastPage));

@@ -1,13 +1,13 @@
 import { useFocusEffect } from 'expo-router';
-import { useClock } from '@/contexts/ClockContext';
+import { usePad } from '@/contexts/ShownDayContext';
 import { useOpenDay } from '@/hooks/useOpenDay';
 
 /** The widget's link. It opens today's sheet, wherever the app was left. */
 export default function TodayLink() {
-    const { today } = useClock();
+    const pad = usePad();
     const openDay = useOpenDay();
 
-    useFocusEffect(() => openDay(today));
+    useFocusEffect(() => openDay(pad.today()));
 
     return null;
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '@/contexts/ClockContext';
+import { usePad } from '@/contexts/ShownDayContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
-import { usePadSlots } from '@/hooks/usePadSlots';
+import { useObservable } from '@/hooks/useObservable';
 import { colors, corners, space } from '@/theme';
 import { Binding } from './Binding';
 import { SheetPager } from './SheetPager';
@@ -9,15 +10,21 @@ import { SheetPager } from './SheetPager';
 /** The tear-off calendar: a gold binding, and under it a sheet for each day. */
 export function Pad() {
     const { format } = useClock();
-    const { pagerKey, ...pager } = usePadSlots();
+    const { pagerKey, slots, shownDate, sentTo } = useObservable(usePad());
 
-    useAnnounceChange(format.day(pager.shownDate));
+    useAnnounceChange(format.day(shownDate));
 
     return (
         <View style={styles.pad}>
             <View style={styles.sheetsBelow} />
             <Binding />
-            <SheetPager key={pagerKey} {...pager} />
+            <SheetPager
+                key={pagerKey}
+                pagerKey={pagerKey}
+                slots={slots}
+                shownDate={shownDate}
+                sentTo={sentTo}
+            />
         </View>
     );
 }

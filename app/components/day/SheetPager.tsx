@@ -1,50 +1,36 @@
-import type { CalendarDate } from '@phaseleaf/astro';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useServices } from '@/contexts/ServicesContext';
+import { usePad } from '@/contexts/ShownDayContext';
+import { useOnChange } from '@/hooks/useOnChange';
+import type { PadState } from '@/services/pad/padMoves';
 import type { PagerHandle } from '@/services/ports/controls';
 import { AddButton } from './AddButton';
 import { RestingSheet, TearingSheet, type SheetScrolls } from './TearingSheet';
 
-type Props = {
-    slots: CalendarDate[];
-    shownDate: CalendarDate;
-    onSwipe: (date: CalendarDate) => void;
-    onRest: () => void;
-};
+type Props = Pick<PadState, 'pagerKey' | 'slots' | 'shownDate' | 'sentTo'>;
 
 /**
  * The native pager owns the gesture and the sheet at rest, but it can only slide pages side by
  * side. So while it moves its pages turn invisible, and copies behind it act out the tear.
  */
-export function SheetPager({ slots, shownDate, onSwipe, onRest }: Props) {
+export function SheetPager({ pagerKey, slots, shownDate, sentTo }: Props) {
     const { Pager } = useServices();
+    const pad = usePad();
     const tears = !useReducedMotion();
     const shownPage = slots.indexOf(shownDate);
 
     const pager = useRef<PagerHandle>(null);
-    const selectedPage = useRef(shownPage);
-    const restingPage = useRef(shownPage);
     const position = useSharedValue(shownPage);
     const scrolls = useSharedValue<SheetScrolls>({});
 
     useEffect(() => {
-        if (shownPage !== selectedPage.current) pager.current?.setPage(shownPage);
-        selectedPage.current = shownPage;
-    }, [shownPage]);
+        if (sentTo) pager.current?.setPage(slots.indexOf(sentTo));
+    }, [slots, sentTo]);
 
-    function select(page: number) {
-        selectedPage.current = page;
-        onSwipe(slots[page]);
-    }
-
-    function rest() {
-        if (selectedPage.current !== restingPage.current) impactAsync(ImpactFeedbackStyle.Light);
-        restingPage.current = selectedPage.current;
-        onRest();
-    }
+    useOnChange(shownDate, () => impactAsync(ImpactFeedbackStyle.Light));
 
     const isInReach = (page: number) => Math.abs(page - shownPage) <= 1;
     const motion = { position, scrolls };
@@ -65,8 +51,9 @@ export function SheetPager({ slots, shownDate, onSwipe, onRest }: Props) {
                 ref={pager}
                 initialPage={shownPage}
                 position={position}
-                onPageSelected={select}
-                onIdle={rest}
+                onMove={() => pad.move({ type: 'motion', pagerKey })}
+                onPageSelected={(page) => pad.move({ type: 'swipe', pagerKey, date: slots[page] })}
+                onRest={() => pad.move({ type: 'rest', pagerKey })}
             >
                 {slots.map((date, page) => (
                     <View

@@ -1,23 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { space } from '@/theme';
 
-type Props = { children?: ReactNode; hidesName?: boolean };
+/** On a screen narrower than this, the name at its usual size does not fit beside four buttons. */
+const FULL_NAME_WIDTH = 350;
+
+type Props = { children?: ReactNode; inPlaceOfName?: ReactNode };
 
 /** The top of every tab: the name, the tab's own buttons, and Settings. */
-export function Masthead({ children, hidesName }: Props) {
+export function Masthead({ children, inPlaceOfName }: Props) {
     const { t } = useTranslation();
+    const { width } = useWindowDimensions();
 
     return (
         <View style={styles.bar}>
-            {!hidesName && (
-                <Text variant="wordmark" color="gold" allowFontScaling={false} style={styles.name}>
-                    {t('common.appName')}
-                </Text>
-            )}
+            <View style={styles.start}>
+                {inPlaceOfName ?? (
+                    <Text
+                        variant={width < FULL_NAME_WIDTH ? 'smallWordmark' : 'wordmark'}
+                        color="gold"
+                        allowFontScaling={false}
+                        style={styles.name}
+                    >
+                        {t('common.appName')}
+                    </Text>
+                )}
+            </View>
             {children}
             <Button
                 variant="round"
@@ -39,5 +50,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
     },
-    name: { flexGrow: 1, paddingLeft: space.xs },
+    start: { flexGrow: 1, flexDirection: 'row' },
+    name: { paddingLeft: space.xs },
 });

@@ -18,6 +18,8 @@ type Props = {
     color?: ColorName;
     disabled?: boolean;
     busy?: boolean;
+    /** For a bar that has to stay on one row. */
+    maxFontSizeMultiplier?: number;
 };
 
 const USUAL_COLOR: Record<Variant, ColorName> = {
@@ -36,6 +38,7 @@ export function Button({
     color,
     disabled,
     busy,
+    maxFontSizeMultiplier,
 }: Props) {
     const ink = color ?? USUAL_COLOR[variant];
 
@@ -58,7 +61,13 @@ export function Button({
             {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
             {icon && !busy && <Icon name={icon} color={ink} size={variant === 'round' ? 20 : 16} />}
             {variant !== 'round' && (
-                <Text variant="strong" color={ink} centered style={styles.label}>
+                <Text
+                    variant="strong"
+                    color={ink}
+                    centered
+                    maxFontSizeMultiplier={maxFontSizeMultiplier}
+                    style={styles.label}
+                >
                     {label}
                 </Text>
             )}

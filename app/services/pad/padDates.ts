@@ -8,12 +8,8 @@ const SLOTS_EACH_WAY = 30;
 
 const EDGE_SLOTS = 7;
 
-function isOnPad(date: CalendarDate, today: CalendarDate): boolean {
+export function isOnPad(date: CalendarDate, today: CalendarDate): boolean {
     return Math.abs(daysBetween(today, date)) <= PAD_REACH_DAYS;
-}
-
-export function canTurn(date: CalendarDate, step: 1 | -1, today: CalendarDate): boolean {
-    return isOnPad(date, today) && isOnPad(addDays(date, step), today);
 }
 
 /** The dates to give the pager. A day beyond the pad is a single sheet. */

@@ -1,7 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-export type PagerHandle = { setPage: (index: number) => void };
+export type PagerHandle = {
+    /** Slides to a page. Only for a pager at rest: during a slide, iOS overwrites it. */
+    setPage: (index: number) => void;
+};
 
 export type PagerProps = {
     ref: Ref<PagerHandle>;
@@ -9,7 +12,9 @@ export type PagerProps = {
     /** The pager writes its scroll position here: 3.25 is a quarter of the way from page 3 to 4. */
     position: SharedValue<number>;
     onPageSelected: (index: number) => void;
-    onIdle: () => void;
+    /** A drag or a slide has begun. iOS does not report the slide that `setPage` starts. */
+    onMove: () => void;
+    onRest: () => void;
     children: ReactElement[];
 };
 

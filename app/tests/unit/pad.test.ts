@@ -1,14 +1,14 @@
 import { addDays } from '@phaseleaf/astro';
 import { isMoving, tornPose } from '@/components/day/tear';
 import { litPath } from '@/services/moon/moonShape';
-import { canTurn, needsNewSlots, slotsAround } from '@/services/pad/padDates';
+import { isOnPad, needsNewSlots, slotsAround } from '@/services/pad/padDates';
 
 const today = '2027-03-18';
 
 describe('the pad', () => {
     it.each([1, -1] as const)('ends 366 days away in direction %i', (step) => {
-        expect(canTurn(addDays(today, 365 * step), step, today)).toBe(true);
-        expect(canTurn(addDays(today, 366 * step), step, today)).toBe(false);
+        expect(isOnPad(addDays(today, 366 * step), today)).toBe(true);
+        expect(isOnPad(addDays(today, 367 * step), today)).toBe(false);
     });
 
     it('has no slot past its end', () => {
@@ -29,8 +29,12 @@ describe('the pad', () => {
 describe('a tearing sheet', () => {
     const pose = (progress: number) => Object.assign({}, ...tornPose(progress, 390));
 
-    it('is at rest on whole pages only', () => {
-        expect([-1, -0.5, 0, 0.5, 1].map(isMoving)).toEqual([false, true, false, true, false]);
+    it.each([-1, 0, 1])('is at rest on the whole page %d', (progress) => {
+        expect(isMoving(progress)).toBe(false);
+    });
+
+    it.each([-0.5, 0.5])('moves between pages, at %d', (progress) => {
+        expect(isMoving(progress)).toBe(true);
     });
 
     it('lies still while the one above it goes', () => {
