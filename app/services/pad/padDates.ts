@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
 
 /** How far from today one can turn the pages. */
-const PAD_REACH_DAYS = 366;
+export const PAD_REACH_DAYS = 366;
 
 /** The native pager mounts a slot for each date, so it gets only about a month each way. */
 const SLOTS_EACH_WAY = 30;
