@@ -45,6 +45,7 @@ export const textStyles = {
     title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 32 },
     heading: { fontFamily: fonts.serif, fontSize: 19, lineHeight: 26 },
     thought: { fontFamily: fonts.serifItalic, fontSize: 18, lineHeight: 26 },
+    smallThought: { fontFamily: fonts.serifItalic, fontSize: 16, lineHeight: 23 },
     note: { fontFamily: fonts.serif, fontSize: 16, lineHeight: 24 },
     noteTitle: { fontFamily: fonts.serifBold, fontSize: 16, lineHeight: 24 },
     prose: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 24 },
