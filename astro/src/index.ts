@@ -29,7 +29,9 @@ export {
 export { lunationVariant } from './lunationVariants';
 export { MOON_DAY_REACH, moonDay, type MoonDay, type PhaseName } from './moonDay';
 export { moonEventsBetween, QUARTER_NAMES, type MoonEvent, type QuarterName } from './moonEvents';
+export { moonRiseAndSet, type RiseAndSet } from './moonRiseAndSet';
 export { isRetrograde, longitudeOf, PLANETS, type Planet } from './planets';
+export { retrogradesOn, type Retrograde } from './retrogrades';
 export { birthTimeForRisingSign, signsRisingOn } from './risingTimes';
 export { signAt, SIGNS, type Sign } from './signs';
 export { skyAt, type Sky } from './sky';

@@ -22,7 +22,7 @@ export type MoonDay = {
     daysToFull: number;
     moonSign: Sign;
     lunation: Lunation | null;
-    signChange: { sign: Sign; moment: Date } | null;
+    signChange: { previousSign: Sign; sign: Sign; moment: Date } | null;
 };
 
 /** How far around its date `moonDay` looks: back to a sign change and on to a full moon. */
@@ -46,8 +46,8 @@ export function moonDay(date: CalendarDate, zone: string, events: readonly MoonE
 
     const fullMoon = firstFrom(nextMoon.at, events, isFullMoon);
     const nextChange = firstFrom(start, events, isSignChange);
-    const changeByNoon =
-        nextChange.at <= noon ? nextChange : lastBefore(start, events, isSignChange);
+    const previousSign = lastBefore(start, events, isSignChange).sign;
+    const signAtNoon = nextChange.at <= noon ? nextChange.sign : previousSign;
 
     return {
         date,
@@ -56,10 +56,12 @@ export function moonDay(date: CalendarDate, zone: string, events: readonly MoonE
         percentLit: lunation ? percent : Math.min(Math.max(percent, 1), 99),
         waxing,
         daysToFull: daysBetween(date, localDate(new Date(fullMoon.at), zone)),
-        moonSign: lunation ? lunation.sign : changeByNoon.sign,
+        moonSign: lunation ? lunation.sign : signAtNoon,
         lunation,
         signChange:
-            nextChange.at < end ? { sign: nextChange.sign, moment: new Date(nextChange.at) } : null,
+            nextChange.at < end
+                ? { previousSign, sign: nextChange.sign, moment: new Date(nextChange.at) }
+                : null,
     };
 }
 

@@ -6,6 +6,7 @@ import {
     isRetrograde,
     longitudeOf,
     PLANETS,
+    retrogradesOn,
     skyAt,
     type Planet,
 } from '../src';
@@ -41,6 +42,26 @@ describe('against the stations of Swiss Ephemeris, 2025 to 2028', () => {
             }),
             QUICK,
         );
+    });
+});
+
+describe('retrogradesOn', () => {
+    it.each([
+        ['2027-05-07', 'Pluto', undefined],
+        ['2027-05-08', 'Pluto', 'begins'],
+        ['2027-05-09', 'Pluto', 'continues'],
+        ['2027-04-13', 'Jupiter', 'ends'],
+        ['2027-04-14', 'Jupiter', undefined],
+    ])('on %s in London gives the retrograde of %s as %s', (date, planet, stage) => {
+        const found = retrogradesOn(date, 'Europe/London').find((row) => row.planet === planet);
+
+        expect(found?.stage).toBe(stage);
+    });
+
+    it('goes by the local date', () => {
+        expect(retrogradesOn('2027-04-12', 'America/Los_Angeles')).toEqual([
+            { planet: 'Jupiter', stage: 'ends' },
+        ]);
     });
 });
 
