@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+    attendeesOf,
     changesFrom,
     legacyPropertiesOf,
     occurrencesOf,
@@ -22,6 +23,7 @@ function lookUpError(iosCode: string): Error {
 }
 
 function requirePermission() {
+    phone.usage.calls += 1;
     if (phone.permission !== 'granted') throw new Error('Calendar permission is required.');
 }
 
@@ -32,12 +34,14 @@ function requireReadable() {
 
 function write<T>(change: () => T): T {
     requirePermission();
+    phone.usage.writes += 1;
     if (!phone.writeFailure) return change();
     if (phone.writeFailure === 'afterSaving') change();
     throw new Error('The calendar could not be written.');
 }
 
 function permissionResponse() {
+    phone.usage.calls += 1;
     const status = phone.permission === 'unasked' ? 'undetermined' : phone.permission;
     return { status, granted: status === 'granted', expires: 'never' };
 }
@@ -47,8 +51,13 @@ function storedEvent(id: string): StoredEvent | undefined {
 }
 
 function eventObject(event: StoredEvent) {
+    phone.usage.eventsRead += 1;
     return {
         ...propertiesOf(event),
+        async getAttendees() {
+            requireReadable();
+            return attendeesOf(event);
+        },
         async update(details: WrittenDetails) {
             const wasAllDay = storedEvent(event.id)?.span.allDay ?? false;
             write(() => systemCalendar.editEvent(event.id, changesFrom(details, wasAllDay)));
@@ -56,22 +65,32 @@ function eventObject(event: StoredEvent) {
         async delete() {
             write(() => systemCalendar.deleteEvent(event.id));
         },
-        async openInCalendar(options?: object) {
+        async openInCalendar(options?: { allowsEditing?: boolean }) {
             if (!isIos && !options) throw new Error('openInCalendar expects one argument.');
             // Android's intent names only the row.
-            phone.opened.push(isIos ? event : { ...event, ...storedEvent(event.id) });
+            const shown = isIos ? event : { ...event, ...storedEvent(event.id) };
+            phone.opened.push({ ...shown, editable: !isIos || options?.allowsEditing === true });
         },
     };
 }
 
-function calendarObject({ id, title, writable, isDefault, visible, synced }: StoredCalendar) {
+function calendarObject(calendar: StoredCalendar) {
+    const { id, title, account, writable, isDefault, visible, synced, listable } = calendar;
     return {
         id,
         title,
+        source: { name: account },
         allowsModifications: writable,
-        ...(!isIos && { name: title, isPrimary: isDefault, isVisible: visible, isSynced: synced }),
+        ...(!isIos && {
+            name: title,
+            ownerAccount: account,
+            isPrimary: isDefault,
+            isVisible: visible,
+            isSynced: synced,
+        }),
         async listEvents(from: Date, to: Date) {
             requireReadable();
+            if (!listable) throw new Error('A repeat rule could not be parsed.');
             if (!isIos && !(visible && synced)) return [];
             return phone.events
                 .filter((event) => event.calendarId === id)
@@ -91,6 +110,7 @@ function calendarObject({ id, title, writable, isDefault, visible, synced }: Sto
 /** Stands in for `expo-calendar`, as its Swift or Kotlin answers on the platform under test. */
 export const fakeExpoCalendar = {
     EntityTypes: { EVENT: 'event', REMINDER: 'reminder' },
+    AttendeeStatus: { DECLINED: 'declined' },
     EventStatus: { CANCELED: 'canceled' },
 
     async getCalendarPermissions() {

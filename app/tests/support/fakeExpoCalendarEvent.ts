@@ -14,6 +14,7 @@ export type WrittenDetails = Partial<
 };
 
 const isIos = Platform.OS === 'ios';
+const HOST = 'ben@example.com';
 
 function nativeMoments(span: Span): { start: Date; end: Date } {
     if (!span.allDay) return { start: new Date(span.start), end: new Date(span.end) };
@@ -23,9 +24,21 @@ function nativeMoments(span: Span): { start: Date; end: Date } {
     return { start: startOfDay(span.first, phone.zone), end: lastSecond };
 }
 
+const ownerOf = ({ calendarId }: StoredEvent) =>
+    phone.calendars.find(({ id }) => id === calendarId)?.account;
+
+/** Another guest has always declined. iOS marks the user, and Android gives only addresses. */
+export function attendeesOf(event: StoredEvent) {
+    if (!event.answer) return [];
+    return [
+        { status: 'declined', ...(isIos ? { isCurrentUser: false } : { email: 'cy@example.com' }) },
+        { status: event.answer, ...(isIos ? { isCurrentUser: true } : { email: ownerOf(event) }) },
+    ];
+}
+
 /** After `CalendarNextModule.swift` and `ExpoCalendarEventMapper.kt`. */
 export function propertiesOf(event: StoredEvent) {
-    const { id, calendarId, title, notes, location, alarms, span, detachedFrom } = event;
+    const { id, calendarId, title, notes, location, alarms, span, detachedFrom, answer } = event;
     const { start, end } = nativeMoments(span);
     const usualStatus = isIos ? 'none' : null;
     return {
@@ -41,8 +54,11 @@ export function propertiesOf(event: StoredEvent) {
         recurrenceRule: event.weekly ? { frequency: 'weekly' } : null,
         status: event.canceled ? 'canceled' : usualStatus,
         ...(isIos
-            ? { isDetached: detachedFrom !== null }
-            : { originalId: detachedFrom?.seriesId ?? null }),
+            ? { isDetached: detachedFrom !== null, organizer: answer && { isCurrentUser: false } }
+            : {
+                  originalId: detachedFrom?.seriesId ?? null,
+                  organizerEmail: answer ? HOST : ownerOf(event),
+              }),
     };
 }
 
@@ -77,7 +93,7 @@ function isDetached(series: StoredEvent, week: number): boolean {
 export function changesFrom(details: WrittenDetails, wasAllDay: boolean) {
     const { allDay, startDate, endDate, endTimeZone, ...others } = details;
     const span = isIos ? iosSpanFrom(details, wasAllDay) : androidSpanFrom(details);
-    return { ...others, span };
+    return { ...others, span, ...(others.notes && { notes: phone.storeNotes(others.notes) }) };
 }
 
 function iosSpanFrom({ allDay, startDate, endDate }: WrittenDetails, wasAllDay: boolean): Span {

@@ -6,12 +6,15 @@ import type { Permission } from '@/services/ports/permission';
 export type StoredCalendar = {
     id: string;
     title: string;
+    account: string;
     writable: boolean;
     /** iOS's default calendar, or Android's primary one. */
     isDefault: boolean;
     /** Only Android reports these two. */
     visible: boolean;
     synced: boolean;
+    /** False where listing fails, as it does on Android after a malformed repeat rule. */
+    listable: boolean;
 };
 
 export type StoredEvent = {
@@ -25,6 +28,8 @@ export type StoredEvent = {
     location: string | null;
     alarms: { relativeOffset: number }[];
     canceled: boolean;
+    /** The user's answer, if someone else invited them. */
+    answer: 'accepted' | 'declined' | null;
     weekly: boolean;
     /** Set on an occurrence that was edited on its own. The first week is 0. */
     detachedFrom: { seriesId: string; week: number } | null;
@@ -36,11 +41,15 @@ type WriteFailure = boolean | 'afterSaving';
 const MAIN_CALENDAR: StoredCalendar = {
     id: idFrom(1),
     title: 'Personal',
+    account: 'ana@example.com',
     writable: true,
     isDefault: true,
     visible: true,
     synced: true,
+    listable: true,
 };
+
+const noUsage = () => ({ calls: 0, eventsRead: 0, writes: 0 });
 
 function newPhone() {
     return {
@@ -50,10 +59,13 @@ function newPhone() {
         zone: 'UTC',
         calendars: [{ ...MAIN_CALENDAR }],
         events: [] as StoredEvent[],
-        opened: [] as StoredEvent[],
+        opened: [] as (StoredEvent & { editable: boolean })[],
         readFailure: false,
         writeFailure: false as WriteFailure,
         lastId: 1,
+        /** What the account makes of notes that the app writes. */
+        storeNotes: (notes: string) => notes,
+        usage: noUsage(),
     };
 }
 
@@ -110,6 +122,9 @@ export const systemCalendar = {
     failWrites(failure: WriteFailure = true) {
         phone.writeFailure = failure;
     },
+    mangleNotes(mangle: (notes: string) => string) {
+        phone.storeNotes = mangle;
+    },
 
     mainCalendarId: MAIN_CALENDAR.id,
     addCalendar(details: Partial<StoredCalendar> & { title: string }): string {
@@ -135,6 +150,7 @@ export const systemCalendar = {
             location: null,
             alarms: [],
             canceled: false,
+            answer: null,
             weekly: false,
             detachedFrom: null,
             ...details,
@@ -172,9 +188,21 @@ export const systemCalendar = {
             event.id = id;
         }
     },
+    /** Takes events off the phone, as if the account had not sent them yet. Returns what sends them. */
+    holdBack(ids = phone.events.map(({ id }) => id)): () => void {
+        const held = phone.events.filter(({ id }) => ids.includes(id));
+        phone.events = phone.events.filter((event) => !held.includes(event));
+        return () => void phone.events.push(...held);
+    },
 
+    /** What the app asks of the library during `task`. */
+    async usageOf(task: () => Promise<unknown>) {
+        phone.usage = noUsage();
+        await task();
+        return { ...phone.usage };
+    },
     events: (): StoredEvent[] => phone.events.map((event) => ({ ...event })),
     /** What the app had the system show. iOS shows the occurrence, Android its series. */
-    opened: (): StoredEvent[] => [...phone.opened],
+    opened: () => [...phone.opened],
     promptCount: (): number => phone.prompts,
 };
