@@ -9,6 +9,7 @@ import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReminderTarget } from '@/services/ports/notifier';
 import { planReminders } from '@/services/reminders/planReminders';
+import { useRemovedFromCalendar } from './useCalendar';
 import { useObservable } from './useObservable';
 import { useOpenDay } from './useOpenDay';
 
@@ -23,12 +24,12 @@ export function useReminders() {
     const openDay = useOpenDay();
     const preferences = useObservable(diary.preferences);
     const entries = useObservable(diary.entries);
-    const links = useObservable(diary.links);
-    const removedCount = links.all().filter(({ state }) => state === 'removed').length;
+    const removed = useRemovedFromCalendar();
 
     const schedule = useEffectEvent(() => {
         if (!preferences || entries.status !== 'ready') return;
-        const standing = entries.all().filter(({ id }) => links.byId(id)?.state !== 'removed');
+        const removedIds = new Set(removed.map(({ id }) => id));
+        const standing = entries.all().filter(({ id }) => !removedIds.has(id));
         const situation = { now: new Date(), zone, preferences, moon, entries: standing };
         notifier
             .replaceAll(planReminders(situation))
@@ -43,7 +44,7 @@ export function useReminders() {
     useEffect(() => {
         schedule();
         return onForeground(() => schedule());
-    }, [zone, preferences, entries, removedCount]);
+    }, [zone, preferences, entries, removed]);
 
     useEffect(() => notifier.onOpen((target) => open(target)), [notifier]);
 }

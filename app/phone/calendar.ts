@@ -1,7 +1,5 @@
-import { DAY_MS } from '@phaseleaf/astro';
 import {
     EntityTypes,
-    EventStatus,
     ExpoCalendar,
     ExpoCalendarEvent,
     getCalendarPermissions,
@@ -11,16 +9,13 @@ import {
 } from 'expo-calendar';
 import { getEventAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { isSameSpan, momentsOf, type Span } from '@/services/entries/span';
+import { isSameSpan } from '@/services/entries/span';
 import type { CalendarInfo, PhoneCalendar, PhoneEvent } from '@/services/ports/phoneCalendar';
-import { createQueue } from '@/services/state/queue';
 import { fromNativeEvent, toNativeEvent } from './calendarEvent';
+import { enqueueRead, eventsAround, listEventsIn } from './calendarListing';
 import { permissionFrom } from './permission';
 
 const NOT_FOUND_CODE = Platform.OS === 'ios' ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND';
-
-// Android's module reads on many threads with one date formatter, which is not thread-safe.
-const readInTurn = createQueue();
 
 export const phoneCalendar: PhoneCalendar = {
     async permission() {
@@ -32,37 +27,24 @@ export const phoneCalendar: PhoneCalendar = {
     },
 
     async calendars() {
-        return (await eventCalendars()).map(infoOf);
-    },
-
-    async defaultCalendar() {
-        const usable = (await eventCalendars()).filter(
-            (calendar) => calendar.allowsModifications && isVisible(calendar),
-        );
-        if (usable.length === 0) return null;
-        return infoOf(usable.find(isSystemDefault) ?? usable[0]);
-    },
-
-    async eventsBetween(from, to, zone) {
         const calendars = await eventCalendars();
-        const lists = await Promise.all(calendars.map((each) => eventsAround(each, from, to)));
-        return lists
-            .flat()
-            .filter((event) => event.status !== EventStatus.CANCELED)
-            .map((event) => fromNativeEvent(event, zone))
-            .filter((event) => overlaps(event.span, from, to, zone));
+        const defaultId = defaultIdAmong(calendars);
+        return calendars.map((calendar) => infoOf(calendar, defaultId));
+    },
+
+    async listEvents(query, zone) {
+        const wanted = (await eventCalendars()).filter(({ id }) => query.calendarIds.includes(id));
+        return listEventsIn(wanted, query, zone);
     },
 
     async findEvent(id, zone) {
-        // Android fails on an id that is not a row number, such as one that came from an iPhone.
-        if (Platform.OS === 'android' && !/^\d+$/.test(id)) return null;
-        try {
-            // Only the legacy look-up tells a missing event from a failure on both platforms.
-            return fromNativeEvent(await readInTurn(() => getEventAsync(id)), zone);
-        } catch (error) {
-            if (isNotFound(error)) return null;
-            throw error;
-        }
+        const found = await lookUp(id);
+        if (!found) return null;
+        const event = fromNativeEvent(found, zone);
+        if (found.endDate) return event;
+        // Android stores no end for a recurring event, but lists each occurrence with one.
+        const listed = (await handlesAround(event, zone)).at(0);
+        return listed ? fromNativeEvent(listed, zone) : event;
     },
 
     async createEvent(calendarId, fields, zone) {
@@ -88,64 +70,71 @@ export const phoneCalendar: PhoneCalendar = {
 
     async openEvent(event, zone) {
         const handle = await handleOf(event, zone);
-        // Android requires the argument, though its type is optional.
-        await handle.openInCalendar({});
+        await handle.openInCalendar({ allowsEditing: true });
     },
 };
 
-/** Without the entity type, iOS also demands the Reminders permission. */
-function eventCalendars(): Promise<ExpoCalendar[]> {
-    return getCalendars(EntityTypes.EVENT);
+async function eventCalendars(): Promise<ExpoCalendar[]> {
+    // Without the entity type, iOS also demands the Reminders permission.
+    const calendars = await getCalendars(EntityTypes.EVENT);
+    // Android still names a calendar whose sync is off, but holds none of its events.
+    return calendars.filter((calendar) => calendar.isSynced !== false);
 }
 
-function infoOf(calendar: ExpoCalendar): CalendarInfo {
-    // Android's title can be null, whatever its type says.
-    const name = calendar.title ?? calendar.name ?? '';
-    return { id: calendar.id, name, visible: isVisible(calendar) };
+function infoOf(calendar: ExpoCalendar, defaultId: string | undefined): CalendarInfo {
+    return {
+        id: calendar.id,
+        // On Android the title and the source can be null, whatever their types say.
+        name: calendar.title ?? calendar.name ?? '',
+        account: calendar.source?.name ?? '',
+        visible: calendar.isVisible !== false,
+        writable: calendar.allowsModifications,
+        isDefault: calendar.id === defaultId,
+    };
 }
 
-/** Android lists no events of a calendar that is hidden or not synced. iOS has neither flag. */
-function isVisible(calendar: ExpoCalendar): boolean {
-    return calendar.isVisible !== false && calendar.isSynced !== false;
-}
-
-function isSystemDefault(calendar: ExpoCalendar): boolean {
-    if (Platform.OS === 'android') return calendar.isPrimary === true;
+function defaultIdAmong(calendars: ExpoCalendar[]): string | undefined {
+    if (Platform.OS === 'android') {
+        return calendars.find((calendar) => calendar.isPrimary && calendar.isVisible)?.id;
+    }
     try {
-        return getDefaultCalendarSync().id === calendar.id;
+        return getDefaultCalendarSync().id;
     } catch {
         // It throws when the phone has no default calendar.
-        return false;
+        return undefined;
     }
 }
 
-/** Reaches a day further each way, because Android places all-day events in UTC. */
-function eventsAround(calendar: ExpoCalendar, from: Date, to: Date): Promise<ExpoCalendarEvent[]> {
-    const dayBefore = new Date(from.getTime() - DAY_MS);
-    const dayAfter = new Date(to.getTime() + DAY_MS);
-    return readInTurn(() => calendar.listEvents(dayBefore, dayAfter));
-}
-
-function overlaps(span: Span, from: Date, to: Date, zone: string): boolean {
-    const { from: start, to: end } = momentsOf(span, zone);
-    // An event without length counts where it starts.
-    return start < to && (end > from || start >= from);
+async function lookUp(id: string) {
+    // Android fails on an id that is not a row number, such as one that came from an iPhone.
+    if (Platform.OS === 'android' && !/^\d+$/.test(id)) return null;
+    try {
+        // Only the legacy look-up tells a missing event from a failure on both platforms.
+        return await enqueueRead(() => getEventAsync(id));
+    } catch (error) {
+        if (isNotFound(error)) return null;
+        throw error;
+    }
 }
 
 function isNotFound(error: unknown): boolean {
     return error instanceof Object && 'code' in error && error.code === NOT_FOUND_CODE;
 }
 
+/** The library's objects for the event's occurrences on and next to its days. */
+async function handlesAround(event: PhoneEvent, zone: string): Promise<ExpoCalendarEvent[]> {
+    const nearby = await eventsAround(await ExpoCalendar.get(event.calendarId), event.span, zone);
+    return nearby.filter(({ id }) => id === event.id);
+}
+
 /** The library's object for an event, through which it is changed or opened. */
 async function handleOf(event: PhoneEvent, zone: string): Promise<ExpoCalendarEvent> {
     // Unlike a listing, this also reaches into hidden calendars.
-    if (Platform.OS === 'android') return readInTurn(() => ExpoCalendarEvent.get(event.id));
+    if (Platform.OS === 'android') return enqueueRead(() => ExpoCalendarEvent.get(event.id));
 
     // On iOS, `get` takes another kind of id than the library hands out.
-    const { from, to } = momentsOf(event.span, zone);
-    const nearby = await eventsAround(await ExpoCalendar.get(event.calendarId), from, to);
-    const handle = nearby.find(
-        (each) => each.id === event.id && isSameSpan(fromNativeEvent(each, zone).span, event.span),
+    const handle = (await handlesAround(event, zone)).find((each) =>
+        isSameSpan(fromNativeEvent(each, zone).span, event.span),
     );
     if (!handle) throw new Error('The event has changed since it was read.');
     return handle;

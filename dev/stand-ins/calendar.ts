@@ -1,22 +1,41 @@
-import { momentsOf } from '@/services/entries/span';
+import { datesOf } from '@/services/entries/span';
 import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
 import type { Permission } from '@/services/ports/permission';
-import type { PhoneCalendar, PhoneEvent } from '@/services/ports/phoneCalendar';
+import type { CalendarInfo, PhoneCalendar, PhoneEvent } from '@/services/ports/phoneCalendar';
 
-type State = { permission: Permission; events: PhoneEvent[]; lastId: number };
+type State = {
+    permission: Permission;
+    calendars: CalendarInfo[];
+    events: PhoneEvent[];
+    lastId: number;
+};
 
-const KEY = 'stand-in-calendar';
-const EMPTY: State = { permission: 'unasked', events: [], lastId: 0 };
-const PERSONAL = { id: 'personal', name: 'Personal', visible: true };
+/** Whatever part of the state is stored under this key replaces that of a new phone. */
+export const CALENDAR_KEY = 'stand-in-calendar';
 
-/** A phone with one calendar, kept in `storage`. `allows` answers the permission prompt. */
+const USUAL = { account: 'ana@example.com', visible: true, writable: true, isDefault: false };
+
+const NEW_PHONE: State = {
+    permission: 'unasked',
+    calendars: [
+        { ...USUAL, id: 'personal', name: 'Personal', isDefault: true },
+        { ...USUAL, id: 'family', name: 'Family' },
+        { ...USUAL, id: 'holidays', name: 'Holidays', account: 'Subscribed', writable: false },
+    ],
+    events: [],
+    lastId: 0,
+};
+
+/** A phone's calendars, kept in `storage`. `allows` answers the permission prompt. */
 export function createStandInCalendar(
     storage: KeyValueStorage,
     allows: () => boolean,
 ): PhoneCalendar {
-    const read = async (): Promise<State> =>
-        JSON.parse((await storage.getItem(KEY)) ?? 'null') ?? EMPTY;
-    const write = (state: State) => storage.setItem(KEY, JSON.stringify(state));
+    const read = async (): Promise<State> => ({
+        ...NEW_PHONE,
+        ...JSON.parse((await storage.getItem(CALENDAR_KEY)) ?? '{}'),
+    });
+    const write = (state: State) => storage.setItem(CALENDAR_KEY, JSON.stringify(state));
 
     async function readAllowed() {
         const state = await read();
@@ -43,13 +62,15 @@ export function createStandInCalendar(
             await write({ ...state, permission });
             return permission;
         },
-        calendars: () => readAllowed().then(() => [PERSONAL]),
-        defaultCalendar: () => readAllowed().then(() => PERSONAL),
-        async eventsBetween(from, to, zone) {
-            return (await readAllowed()).events.filter(({ span }) => {
-                const moments = momentsOf(span, zone);
-                return moments.from < to && moments.to > from;
+        calendars: async () => (await readAllowed()).calendars,
+        async listEvents({ first, last, calendarIds }, zone) {
+            const events = (await readAllowed()).events.filter(({ calendarId, span }) => {
+                const dates = datesOf(span, zone);
+                return (
+                    calendarIds.includes(calendarId) && dates.first <= last && dates.last >= first
+                );
             });
+            return { events, failures: [] };
         },
         findEvent: async (id) =>
             (await readAllowed()).events.find((event) => event.id === id) ?? null,

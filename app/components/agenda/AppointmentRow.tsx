@@ -5,16 +5,16 @@ import { useSpanWords } from '@/hooks/useSpanWords';
 import type { Appointment } from '@/services/entries/entry';
 import { AgendaLine } from './AgendaLine';
 
-type Props = { appointment: Appointment; date: CalendarDate; isRemoved: boolean };
+type Props = { appointment: Appointment; date: CalendarDate };
 
-export function AppointmentRow({ appointment, date, isRemoved }: Props) {
+export function AppointmentRow({ appointment, date }: Props) {
     const { id, title, span } = appointment;
     const { start, until } = useSpanWords(span, date);
 
     return (
         <>
             <AgendaLine margin={start} title={title} detail={until} onPress={() => openEntry(id)} />
-            {isRemoved && <RemovedChoice entryId={id} />}
+            <RemovedChoice entryId={id} />
         </>
     );
 }

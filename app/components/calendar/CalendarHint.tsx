@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { useDiary } from '@/contexts/DiaryContext';
-import { useObservable } from '@/hooks/useObservable';
+import { useCalendars, useLinkState } from '@/hooks/useCalendar';
 import { space } from '@/theme';
 
 type Props = { entryId: string };
@@ -10,21 +9,20 @@ type Props = { entryId: string };
 /** Says what saving this appointment will do in the phone's calendar. */
 export function CalendarHint({ entryId }: Props) {
     const { t } = useTranslation();
-    const { calendarView, links } = useDiary();
-    const { permission, defaultName } = useObservable(calendarView);
-    const link = useObservable(links).byId(entryId);
+    const { permission, target } = useCalendars();
+    const state = useLinkState(entryId) ?? 'new';
 
     function situation() {
         if (permission !== 'granted') return permission;
-        if (link?.eventId) return link.state;
-        return defaultName === null ? 'noCalendar' : 'named';
+        if (state !== 'new' && state !== 'unconfirmed') return state;
+        return target ? 'named' : 'noCalendar';
     }
 
     return (
         <View style={styles.hint}>
             <Icon name="calendar" size={14} />
             <Text variant="small" color="muted" style={styles.text}>
-                {t(`calendar.hint.${situation()}`, { name: defaultName })}
+                {t(`calendar.hint.${situation()}`, { name: target?.name })}
             </Text>
         </View>
     );

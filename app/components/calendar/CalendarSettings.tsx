@@ -1,44 +1,40 @@
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Card, Row, Section, SwitchRow } from '@/components/ui';
+import { Card, Row, Section } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useObservable } from '@/hooks/useObservable';
-import { usePreference } from '@/hooks/usePreference';
+import { useCalendars } from '@/hooks/useCalendar';
+import { CalendarGone } from './CalendarGone';
+import { OtherEventsSwitch } from './OtherEventsSwitch';
 
 export function CalendarSettings() {
     const { t } = useTranslation();
     const { calendar } = useServices();
-    const { calendarView, refresh } = useDiary();
-    const { permission } = useObservable(calendarView);
-    const [showsEvents, setShowsEvents] = usePreference('showPhoneEvents');
+    const { calendarSync } = useDiary();
+    const { permission } = useCalendars();
 
     const access = {
-        granted: { detail: t('settings.accessDetail.granted') },
+        granted: { detail: t('calendar.settings.accessDetail.granted') },
         unasked: {
-            detail: t('settings.accessDetail.unasked'),
-            onPress: () => calendar.requestPermission().then(refresh),
+            detail: t('calendar.settings.accessDetail.unasked'),
+            onPress: () => calendar.requestPermission().then(calendarSync.syncAll),
         },
         denied: {
-            detail: t(
-                `settings.accessDetail.${Platform.OS === 'android' ? 'deniedAndroid' : 'deniedIos'}`,
-            ),
+            detail:
+                Platform.OS === 'android'
+                    ? t('calendar.settings.accessDetail.deniedAndroid')
+                    : t('calendar.settings.accessDetail.deniedIos'),
             onPress: openSettings,
         },
     }[permission];
 
     return (
-        <Section title={t('settings.calendar')}>
+        <Section title={t('calendar.settings.title')}>
+            <CalendarGone />
             <Card variant="rows">
-                <Row icon="calendar" title={t('settings.access')} {...access} />
-                <SwitchRow
-                    icon="layers"
-                    title={t('settings.showPhoneEvents')}
-                    detail={t('settings.showPhoneEventsDetail')}
-                    value={showsEvents}
-                    onChange={setShowsEvents}
-                />
+                <Row icon="calendar" title={t('calendar.settings.access')} {...access} />
+                <OtherEventsSwitch />
             </Card>
         </Section>
     );

@@ -1,71 +1,62 @@
-import { addDays, addMonths, type CalendarDate } from '@phaseleaf/astro';
+import type { CalendarDate } from '@phaseleaf/astro';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Permission } from '../ports/permission';
-import type { PhoneCalendar, PhoneEvent } from '../ports/phoneCalendar';
+import type { CalendarInfo } from '../ports/phoneCalendar';
 import { createObservable } from '../state/observable';
-import { createQueue } from '../state/queue';
+import { EMPTY_DAY, type CalendarDay } from './calendarDay';
+import { datesIn, type DateRange } from './dateRanges';
 
-export type NamedEvent = PhoneEvent & { calendarName: string };
+export type CalendarDays = Partial<Record<CalendarDate, CalendarDay>>;
 
-type CalendarView = {
-    permission: Permission;
-    /** The name of the calendar that new appointments go to. */
-    defaultName: string | null;
-    /** By the first day of their month. */
-    events: Partial<Record<CalendarDate, NamedEvent[]>>;
-};
+type View = { permission: Permission; calendars: CalendarInfo[]; days: CalendarDays };
 
-/** What the screens show of the phone's calendar, read a month at a time. */
-export function createCalendarView(calendar: PhoneCalendar, zone: () => string) {
-    const view = createObservable<CalendarView>({
-        permission: 'unasked',
-        defaultName: null,
-        events: {},
-    });
-    const watchers = new Set<{ month: CalendarDate }>();
-    const enqueue = createQueue();
+export type CalendarView = ReturnType<typeof createCalendarView>;
 
-    async function readMonth(month: CalendarDate): Promise<NamedEvent[]> {
-        // A day more at each end covers the month in any zone.
-        const from = new Date(addDays(month, -1));
-        const to = new Date(addDays(addMonths(month, 1), 1));
-        const calendars = await calendar.calendars();
-        return (await calendar.eventsBetween(from, to, zone())).flatMap((event) => {
-            const home = calendars.find(({ id }) => id === event.calendarId);
-            return home?.visible ? [{ ...event, calendarName: home.name }] : [];
-        });
+/**
+ * What the screens show of the phone's calendar, and which days they are looking at. Each part
+ * stays the same object until it changes, so that a sync redraws only what it has to.
+ */
+export function createCalendarView() {
+    const view = createObservable<View>({ permission: 'unasked', calendars: [], days: {} });
+    const watched = new Set<DateRange>();
+    const freshDates = new Set<CalendarDate>();
+
+    function publish(changes: Partial<View>) {
+        const next = replaceEqualDeep(view.get(), { ...view.get(), ...changes });
+        if (next !== view.get()) view.set(next);
     }
-
-    async function readAll() {
-        const permission = await calendar.permission();
-        if (permission !== 'granted')
-            return view.set({ permission, defaultName: null, events: {} });
-
-        view.set({ ...view.get(), permission });
-        const events: CalendarView['events'] = {};
-        for (const { month } of watchers) events[month] ??= await readMonth(month);
-        const defaultName = (await calendar.defaultCalendar())?.name ?? null;
-        view.set({ permission, defaultName, events });
-    }
-
-    async function readIfMissing(month: CalendarDate) {
-        const { permission, events } = view.get();
-        if (permission !== 'granted' || events[month]) return;
-        view.set({ ...view.get(), events: { ...events, [month]: await readMonth(month) } });
-    }
-
-    // After a failed read the sheet keeps what it showed, and the next refresh tries again.
-    const keepLastView = () => {};
 
     return {
         get: view.get,
         subscribe: view.subscribe,
-        refresh: () => enqueue(readAll).catch(keepLastView),
-        /** Keeps a month's events in the view until the returned function is called. */
-        watch(month: CalendarDate): () => void {
-            const watcher = { month };
-            watchers.add(watcher);
-            enqueue(() => readIfMissing(month)).catch(keepLastView);
-            return () => void watchers.delete(watcher);
+
+        setAccess(permission: Permission, calendars: CalendarInfo[]) {
+            const days = permission === 'granted' ? view.get().days : {};
+            publish({ permission, calendars, days });
+        },
+
+        setDays(read: Record<CalendarDate, CalendarDay>) {
+            const days = { ...view.get().days };
+            for (const [date, day] of Object.entries(read)) {
+                days[date] = replaceEqualDeep(days[date] ?? EMPTY_DAY, day);
+                freshDates.add(date);
+            }
+            publish({ days });
+        },
+
+        /** Returns a function that stops watching. */
+        watch(range: DateRange): () => void {
+            watched.add(range);
+            return () => void watched.delete(range);
+        },
+
+        /** Each day goes on showing what it has until it is read again. */
+        markStale: () => freshDates.clear(),
+
+        /** The days that are being looked at and have to be read. */
+        staleDates(): CalendarDate[] {
+            const dates = new Set([...watched].flatMap(datesIn));
+            return [...dates].filter((date) => !freshDates.has(date));
         },
     };
 }

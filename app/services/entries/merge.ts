@@ -1,36 +1,32 @@
 import { contentOf, isSameContent, isSameText, type Content, type Entry } from './entry';
+import { keepWords } from './keptWords';
 import { isSameSpan } from './span';
 
 /**
- * Brings into `entry` what was edited elsewhere. `base` is what both sides last had, as far as
- * that is known. Where both changed, our title and time win and their text joins the body.
- * Returns `entry` itself when there is nothing to bring in.
+ * Brings into `entry` what was edited in the calendar since `base`, which both sides last had.
+ * Where both changed a field, the entry's value stays. Whichever words lose are kept with the
+ * entry. Returns `entry` itself when there is nothing to bring in.
  */
-export function mergeInto(entry: Entry, theirs: Content, base: Partial<Content> | null): Entry {
+export function mergeInto(entry: Entry, theirs: Content, base: Content): Entry {
+    if (isSameContent(theirs, base)) return entry;
     const ours = contentOf(entry);
-    // An entry needs a title, so a title cleared elsewhere is not taken over.
-    const title = mergeText(ours.title, theirs.title.trim() || ours.title, base?.title);
-    const body = mergeText(ours.body, theirs.body, base?.body);
-    const onlyTheyMoved = base?.span !== undefined && isSameSpan(ours.span, base.span);
-    const text = { title: title.kept, body: append(append(body.kept, title.rival), body.rival) };
+    const merged = withContent(entry, {
+        // An appointment needs a title, so one that was cleared in the calendar is not taken.
+        title: isSameText(ours.title, base.title) ? theirs.title.trim() || ours.title : ours.title,
+        body: isSameText(ours.body, base.body) ? theirs.body : ours.body,
+        span: isSameSpan(ours.span, base.span) ? theirs.span : ours.span,
+    });
 
-    const merged: Entry =
-        entry.type === 'appointment' && onlyTheyMoved
-            ? { ...entry, ...text, span: theirs.span }
-            : { ...entry, ...text };
-    if (isSameContent(contentOf(merged), ours)) return entry;
-    return { ...merged, updatedAt: new Date().toISOString() };
+    const isLostEdit = (field: 'title' | 'body') =>
+        !isSameText(theirs[field], base[field]) && !isSameText(theirs[field], merged[field]);
+    const hasLostEdit = isLostEdit('title') || isLostEdit('body');
+    return hasLostEdit ? keepWords(merged, theirs, 'fromCalendar') : merged;
 }
 
-/** `rival` is their wording where both sides changed the text, and empty otherwise. */
-function mergeText(ours: string, theirs: string, base: string | undefined) {
-    const isUnchanged = (text: string) => base !== undefined && isSameText(text, base);
-    if (isUnchanged(theirs) || isSameText(ours, theirs)) return { kept: ours, rival: '' };
-    if (isUnchanged(ours)) return { kept: theirs, rival: '' };
-    return { kept: ours, rival: theirs };
-}
-
-function append(body: string, addition: string): string {
-    if (body.includes(addition)) return body;
-    return body === '' ? addition : `${body}\n\n${addition}`;
+function withContent(entry: Entry, { span, ...words }: Content): Entry {
+    const changes = { ...words, updatedAt: new Date().toISOString() };
+    const changed: Entry =
+        entry.type === 'appointment' ? { ...entry, ...changes, span } : { ...entry, ...changes };
+    if (isSameContent(contentOf(changed), contentOf(entry))) return entry;
+    return keepWords(changed, entry, 'replacedByCalendar');
 }

@@ -1,7 +1,7 @@
 import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
 import { contentOf, spanOf, type Entry } from './entry';
 import type { EntryStore } from './entryStore';
-import { covers } from './keptWords';
+import { covers, keepWords } from './keptWords';
 import { mergeInto } from './merge';
 import { timedSpan, type Span } from './span';
 
@@ -10,8 +10,10 @@ export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
     return entries.update(draft.id, (current) => {
         const entry = entryOf(draft, current);
         if (!current) return entry;
+        // The draft of a new entry meets a stored one if it was also saved on another phone.
+        if (!draft.original) return keepWords(entry, current, 'fromImport');
         // An edit from the phone's calendar may have arrived while the editor was open.
-        return mergeInto(entry, contentOf(current), draft.original && contentOf(draft.original));
+        return mergeInto(entry, contentOf(current), contentOf(draft.original));
     });
 }
 

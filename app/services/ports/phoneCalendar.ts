@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@phaseleaf/astro';
 import type { Span } from '../entries/span';
 import type { Permission } from './permission';
 
@@ -7,30 +8,47 @@ export type PhoneEvent = EventFields & {
     /** Shared by a recurring event's occurrences. It can change, or come to name another event. */
     id: string;
     calendarId: string;
-    /** True for every occurrence of a series, also one that was edited on its own. */
+    /** True for every occurrence of a recurring event, also one that was edited on its own. */
     recurring: boolean;
 };
 
 export type CalendarInfo = {
     id: string;
     name: string;
-    /** False for a calendar that the user has hidden in the system's calendar app. */
+    /** The name of the account that holds it, such as "iCloud" or an e-mail address. */
+    account: string;
+    /** False for a calendar that is hidden in the system's calendar app. It lists no events. */
     visible: boolean;
+    writable: boolean;
+    /** Whether the system prefers it for new events. */
+    isDefault: boolean;
+};
+
+export type EventQuery = {
+    first: CalendarDate;
+    last: CalendarDate;
+    calendarIds: string[];
+    /** Leaves out invitations that the user declined, at the cost of a call for each invitation. */
+    skipDeclined?: boolean;
+};
+
+export type Listing = {
+    events: PhoneEvent[];
+    /** The calendars that could not be read in full, so that some of their events may be missing. */
+    failures: { calendarId: string; error: unknown }[];
 };
 
 /**
- * The phone's calendar. `zone` is the phone's present zone, which all-day events are read and
- * written in. A call that cannot do its work rejects; it never answers "nothing there" instead.
+ * The phone's calendar. `zone` is the phone's present zone, which dates are read and written in.
+ * A call that cannot do its work says so; it never answers "nothing there" instead.
  */
 export type PhoneCalendar = {
     permission(): Promise<Permission>;
     requestPermission(): Promise<Permission>;
     calendars(): Promise<CalendarInfo[]>;
-    /** Where new events go, or null if the phone has no calendar that can be written to. */
-    defaultCalendar(): Promise<CalendarInfo | null>;
-    /** Every occurrence that overlaps the two moments, in all calendars. */
-    eventsBetween(from: Date, to: Date, zone: string): Promise<PhoneEvent[]>;
-    /** Null if the phone has no event with this id, or the user has deleted it. */
+    /** Every occurrence that touches the dates. */
+    listEvents(query: EventQuery, zone: string): Promise<Listing>;
+    /** Null if the phone has no event with this id. Of a recurring event, the first occurrence. */
     findEvent(id: string, zone: string): Promise<PhoneEvent | null>;
     /** Returns the new event's id. */
     createEvent(calendarId: string, fields: EventFields, zone: string): Promise<string>;
@@ -41,6 +59,6 @@ export type PhoneCalendar = {
     updateEvent(event: PhoneEvent, fields: EventFields, zone: string): Promise<void>;
     /** Refuses the same events as `updateEvent`. */
     deleteEvent(event: PhoneEvent, zone: string): Promise<void>;
-    /** Shows the event in the system's calendar: this occurrence on iOS, the series on Android. */
+    /** Opens the event in the system's calendar: this occurrence on iOS, the first on Android. */
     openEvent(event: PhoneEvent, zone: string): Promise<void>;
 };

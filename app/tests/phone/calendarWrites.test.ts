@@ -1,7 +1,7 @@
 import { momentAt } from '@phaseleaf/astro';
 import { Platform } from 'react-native';
 import { phoneCalendar } from '@/phone/calendar';
-import { momentsOf, timedSpan, wholeDay, type Span } from '@/services/entries/span';
+import { timedSpan, wholeDay, type Span } from '@/services/entries/span';
 import type { PhoneEvent } from '@/services/ports/phoneCalendar';
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import type { StoredEvent } from '../support/fakeSystemCalendar';
@@ -15,9 +15,8 @@ const morningOf = (date: string) =>
 const DENTIST = { title: 'Dentist', notes: 'Bring the card', span: morningOf('2027-03-01') };
 
 async function eventOn(date: string): Promise<PhoneEvent> {
-    const { from, to } = momentsOf(wholeDay(date), ZONE);
-    const [event] = await phoneCalendar.eventsBetween(from, to, ZONE);
-    return event;
+    const query = { first: date, last: date, calendarIds: [mainCalendarId] };
+    return (await phoneCalendar.listEvents(query, ZONE)).events[0];
 }
 
 function addAndRead(details: Partial<StoredEvent> = {}): Promise<PhoneEvent> {
@@ -159,10 +158,10 @@ describe.each([
 });
 
 describe('opening an event', () => {
-    test('shows it in the system calendar', async () => {
+    test('shows it in the system calendar, where it can be edited', async () => {
         const event = await addAndRead({ span: wholeDay('2027-03-01') });
         await phoneCalendar.openEvent(event, ZONE);
-        expect(systemCalendar.opened()).toMatchObject([{ id: event.id }]);
+        expect(systemCalendar.opened()).toMatchObject([{ id: event.id, editable: true }]);
     });
 
     test('shows the occurrence on iOS, and its series on Android', async () => {

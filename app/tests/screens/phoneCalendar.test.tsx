@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { wholeDay } from '@/services/entries/span';
+import { eventTitles } from '../support/calendarPhone';
+import { allowLogged } from '../support/errorLog';
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import { createPhone, openApp } from '../support/phone';
 import { between } from '../support/records';
 import { addAppointment, addNote, startAppointment, tap, type } from '../support/user';
-
-const eventTitles = () => systemCalendar.events().map(({ title }) => title);
 
 async function openWithDentist() {
     const phone = await openApp();
@@ -91,6 +91,7 @@ describe('with calendar permission', () => {
 
     it('tells the user when the calendar write fails, and keeps the entry', async () => {
         await openApp();
+        allowLogged(/could not be written/);
         systemCalendar.failWrites(true);
 
         await addAppointment('Dentist', '15:00');
@@ -103,6 +104,7 @@ describe('with calendar permission', () => {
         'retries a failed write (%s) without a duplicate',
         async (failure) => {
             const phone = await openApp();
+            allowLogged(/could not be written/);
             systemCalendar.failWrites(failure);
             await addAppointment('Dentist', '15:00');
 

@@ -1,40 +1,62 @@
 import { createStandInCalendar } from '@phaseleaf/dev-stand-ins/calendar';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
+import { EMPTY_DAY, withCalendar } from '@/services/calendar/calendarDay';
 import { createDiary } from '@/services/diary/diary';
+import { entriesOn } from '@/services/entries/entryStore';
 import { logError } from './errorLog';
 
-const KEY = 'stand-in-calendar';
+const standInCalendar = () => createStandInCalendar(createMemoryStorage(), () => true);
 
-/** A diary beside a calendar whose events a test can change as the phone's owner would. */
-export async function createSyncedDiary() {
-    const phoneSide = createMemoryStorage();
-    const calendar = createStandInCalendar(phoneSide, () => true);
-    const storage = createMemoryStorage();
-    const open = () =>
-        createDiary({ storage, logError, calendar, readRegion: () => ({ zone: 'UTC' }) }, 'ana');
-    const read = async () => JSON.parse(await phoneSide.getItem(KEY));
-    const write = async (changes) =>
-        phoneSide.setItem(KEY, JSON.stringify({ ...(await read()), ...changes }));
-    await calendar.requestPermission();
+/** A phone in UTC without its screens. Two that are given the same calendar share it. */
+export async function createSyncedDiary({
+    calendar = standInCalendar(),
+    storage = createMemoryStorage(),
+    userId = 'ana',
+} = {}) {
+    const services = { storage, logError, calendar, readRegion: () => ({ zone: 'UTC' }) };
 
-    const world = {
-        calendar,
+    async function change(task: (entries) => Promise<void>) {
+        const before = phone.diary.entries.get();
+        await task(phone.diary.entries);
+        return phone.diary.calendarSync.sendChangesSince(before);
+    }
+
+    const phone = {
         storage,
-        diary: open(),
-        restart: () => (world.diary = open()),
-        events: async () => (await read()).events,
-        changeEvents: async (change) => write({ events: change(await world.events()) }),
-        setPermission: (permission) => write({ permission }),
-        entry: (id) => world.diary.entries.get().byId(id),
-        sync: () => world.diary.calendarSync.syncAll(),
-        async save(entry) {
-            await world.diary.entries.save(entry);
-            return world.diary.calendarSync.entryChanged(entry.id);
+        diary: createDiary(services, userId),
+        entry: (id) => phone.diary.entries.get().byId(id),
+        linkState: (id) => phone.diary.links.get().byId(id)?.state,
+        foreground: () => phone.diary.calendarSync.syncAll(),
+        restart() {
+            phone.diary = createDiary(services, userId);
+            return phone.diary.refresh();
         },
-        async remove(id) {
-            await world.diary.entries.remove(id);
-            return world.diary.calendarSync.entryChanged(id);
+        save: (...saved) => change((entries) => storeAll(entries, saved)),
+        remove: (id) => change((entries) => entries.remove(id)),
+        /** Stores entries as an import or a repeat's top-up does, without the editor. */
+        async receive(...received) {
+            await storeAll(phone.diary.entries, received);
+            return phone.foreground();
+        },
+        async lookAt(first: string, last = first) {
+            const stop = phone.diary.calendarSync.watch({ first, last });
+            // Syncs run in order, so one with nothing to send waits for the look.
+            await change(async () => {});
+            stop();
+        },
+        async titlesOn(date: string) {
+            await phone.lookAt(date);
+            const day = phone.diary.calendarView.get().days[date] ?? EMPTY_DAY;
+            const own = entriesOn(phone.diary.entries.get(), date, 'UTC');
+            const { entries, events } = withCalendar(own, day);
+            return [...entries, ...events].map(({ title }) => title);
         },
     };
-    return world;
+    await phone.diary.refresh();
+    return phone;
+}
+
+function storeAll(store, records) {
+    const byId = new Map(records.map((record) => [record.id, record]));
+    return store.updateEach([...byId.keys()], (_, id) => byId.get(id));
 }
