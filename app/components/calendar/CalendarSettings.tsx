@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Card, Row, Section } from '@/components/ui';
@@ -12,7 +13,7 @@ export function CalendarSettings() {
     const { t } = useTranslation();
     const { calendar } = useServices();
     const { calendarSync } = useDiary();
-    const { permission } = useCalendars();
+    const { permission, calendars, target } = useCalendars();
 
     const access = {
         granted: { detail: t('calendar.settings.accessDetail.granted') },
@@ -35,6 +36,14 @@ export function CalendarSettings() {
             <Card variant="rows">
                 <Row icon="calendar" title={t('calendar.settings.access')} {...access} />
                 <OtherEventsSwitch />
+                {calendars.length > 0 && (
+                    <Row
+                        icon="sliders"
+                        title={t('calendar.choices.title')}
+                        detail={target && t('calendar.settings.target', { name: target.name })}
+                        onPress={() => router.navigate('/calendars')}
+                    />
+                )}
             </Card>
         </Section>
     );
