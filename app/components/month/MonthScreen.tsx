@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LunationLine } from '@/components/moon/LunationLine';
 import { Masthead } from '@/components/navigation/Masthead';
-import { Button, Card, Screen, Text } from '@/components/ui';
+import { Button, Card, Screen } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useMonthDays } from '@/hooks/useMonthDays';
 import { isCovered } from '@/services/entries/span';
 import { MonthGrid } from './MonthGrid';
+import { MonthTitle } from './MonthTitle';
 
 export function MonthScreen() {
     const { t } = useTranslation();
@@ -22,6 +23,10 @@ export function MonthScreen() {
 
     useAnnounceChange(format.month(month));
 
+    function show(target: CalendarDate) {
+        if (isCovered(target)) setOtherMonth(target === thisMonth ? null : target);
+    }
+
     function stepButton(step: 1 | -1) {
         const target = addMonths(month, step);
         return (
@@ -30,7 +35,7 @@ export function MonthScreen() {
                 icon={step === 1 ? 'chevron-right' : 'chevron-left'}
                 label={step === 1 ? t('month.next') : t('month.previous')}
                 disabled={!isCovered(target)}
-                onPress={() => setOtherMonth(target === thisMonth ? null : target)}
+                onPress={() => show(target)}
             />
         );
     }
@@ -42,7 +47,7 @@ export function MonthScreen() {
                     variant="soft"
                     color="gold"
                     label={t('month.thisMonth')}
-                    onPress={() => setOtherMonth(null)}
+                    onPress={() => show(thisMonth)}
                 />
             )}
         </Masthead>
@@ -52,15 +57,7 @@ export function MonthScreen() {
         <Screen header={header}>
             <View style={styles.titleRow}>
                 {stepButton(-1)}
-                <Text
-                    role="heading"
-                    variant="title"
-                    centered
-                    maxFontSizeMultiplier={1.4}
-                    style={styles.title}
-                >
-                    {format.month(month)}
-                </Text>
+                <MonthTitle month={month} onPick={show} />
                 {stepButton(1)}
             </View>
             <MonthGrid days={days} />
@@ -81,5 +78,4 @@ export function MonthScreen() {
 
 const styles = StyleSheet.create({
     titleRow: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1 },
 });
