@@ -12,6 +12,7 @@ import { useMonthDays } from '@/hooks/useMonthDays';
 import { isCovered } from '@/services/entries/span';
 import { MonthGrid } from './MonthGrid';
 import { MonthTitle } from './MonthTitle';
+import { SwipeArea } from './SwipeArea';
 
 export function MonthScreen() {
     const { t } = useTranslation();
@@ -60,7 +61,9 @@ export function MonthScreen() {
                 <MonthTitle month={month} onPick={show} />
                 {stepButton(1)}
             </View>
-            <MonthGrid days={days} />
+            <SwipeArea onSwipe={(step) => show(addMonths(month, step))}>
+                <MonthGrid days={days} />
+            </SwipeArea>
             {days.map(
                 ({ lunation }) =>
                     lunation && (
