@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { openEntry } from '@/components/entries/openEntry';
 import { Icon, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
@@ -7,7 +8,7 @@ import { spanOf, type Entry } from '@/services/entries/entry';
 import { JournalCard } from './JournalCard';
 import { Marked } from './Marked';
 
-const ICONS = { todo: 'circle', note: 'edit-3', appointment: 'clock' } as const;
+const ICONS = { todo: 'check-circle', note: 'edit-3', appointment: 'clock' } as const;
 
 type Props = { entry: Entry; date: CalendarDate; words: string[] };
 
@@ -22,7 +23,7 @@ export function EntryCard({ entry, date, words }: Props) {
     const head = (
         <>
             {entry.title !== '' && (
-                <Text variant="strong">
+                <Text variant="strong" style={isDone && styles.done}>
                     <Marked text={entry.title} words={words} />
                 </Text>
             )}
@@ -35,13 +36,7 @@ export function EntryCard({ entry, date, words }: Props) {
 
     return (
         <JournalCard
-            picture={
-                <Icon
-                    name={isDone ? 'check-circle' : ICONS[entry.type]}
-                    color="lavender"
-                    size={20}
-                />
-            }
+            picture={<Icon name={ICONS[entry.type]} color="lavender" size={20} />}
             head={head}
             text={entry.body}
             words={words}
@@ -49,3 +44,7 @@ export function EntryCard({ entry, date, words }: Props) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    done: { textDecorationLine: 'line-through' },
+});

@@ -1,12 +1,14 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
 import { Icon, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { pieceFor } from '@/services/moon/dayTexts';
 import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import type { Reflection } from '@/services/moon/reflections';
+import { fonts } from '@/theme';
 import { JournalCard, PICTURE_SIZE } from './JournalCard';
 import { Marked } from './Marked';
 
@@ -19,7 +21,7 @@ export function ReflectionCard({ reflection, date, words }: Props) {
 
     const head = (
         <>
-            <Text variant="heading">
+            <Text variant="prose" style={styles.title}>
                 {pieceFor({ id, kind, sign, moment: new Date(moment) }).title}
             </Text>
             <Text variant="small" color="muted">
@@ -44,3 +46,7 @@ export function ReflectionCard({ reflection, date, words }: Props) {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    title: { fontFamily: fonts.serif },
+});
