@@ -15,7 +15,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Credit for nerve',
-            text: 'Courage is hard to recognise from inside, where it mostly feels like a dry mouth. But on one of these last days you asked, or objected, or walked in alone. Count every attempt, including the one that still makes you wince. Count that one twice.\n\nThen go and see the moon, which two weeks ago would not show its face.',
+            text: 'From inside, courage mostly feels like a dry mouth. For the outside view, watch tonight’s moon. Two weeks ago it would not show its face, and here it is, walking in alone in front of everybody.\n\nThat was you, whenever you asked, or objected, or went first. Count every attempt since the new moon. If one still makes you wince, count it twice.',
             questions: [
                 'When were you braver than anyone could tell?',
                 'Which attempt are you glad you made, however it turned out?',
@@ -25,7 +25,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Taurus: [
         {
             title: 'The bull lies down',
-            text: 'A meal that somebody took trouble over. Ten minutes of sun on a wall. The night you slept well, the voice on the phone, the clean shirt. Things like these have been arriving since the new moon, and most were swallowed whole.\n\nThe bull of Taurus lies down in the field and has everything a second time. Tonight the moon has nothing left to add, and neither need you.',
+            text: 'A meal that somebody took trouble over. Ten minutes of sun on a wall. The voice on the phone, the clean shirt. Since the new moon, good things have been arriving the way its light did, too gradually to notice.\n\nTonight you can see what that comes to. Settle where the moon can reach you, like a bull in a field, and go over each one slowly. The sky has nothing left to add, and for one evening neither have you.',
             questions: [
                 'What was good lately that you hurried past?',
                 'How can you tell when you have had enough of a good thing?',
@@ -123,7 +123,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Two good answers',
-            text: 'Be somewhere open at sunset, if you can. At about the time the sun goes down on one side, the full moon comes up on the other, like the pans of a balance with you as the pivot. Then the sky tips.\n\nIf you have spent two weeks weighing a choice, look at what you did meanwhile: which answer you talked about, which one you made room for. You may have tipped already. Thank the other, and let it set.',
+            text: 'Be somewhere open at sunset, if you can. At about the time the sun goes down on one side, the full moon comes up on the other, like the pans of a balance with you as the pivot. Then the sky tips.\n\nIf you have spent two weeks weighing a choice, look at what you did meanwhile: which answer you talked about, which one you made room for. You may have tipped already. Thank the other answer, and let it set.',
             questions: [
                 'Where have you already decided without saying so?',
                 'Whose approval have you been adding to the scales?',
@@ -177,7 +177,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Closing time',
-            text: 'The moon has stayed out later every night for two weeks, and tonight it works from dusk until dawn. If you are known for coping, your own hours may have crept the same way. None of your customers is going to suggest that you stop.\n\nFrom tomorrow, the moon does a little less. Turn the card on the door.',
+            text: 'The moon has stayed open later every night for two weeks, and tonight it works from dusk until dawn. If you are known for coping, your own hours may have crept the same way. The people who rely on you are not going to suggest that you stop.\n\nFrom tomorrow the moon does a little less, and nobody will think that it has failed. Turn the sign on your own door to ‘Closed’.',
             questions: [
                 'When did a favour turn into a permanent duty?',
                 'How would you spend an evening when nobody could call on you?',
@@ -195,7 +195,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'The other way up',
-            text: 'The moon is full for everyone at once, but the far north and the far south see it opposite ways up. Each could say that the other has it wrong. Go out and tip your head over as far as it goes, and you will get some idea of their moon, and a stiff neck.\n\nYou may have spent part of the past two weeks at that angle, seeing things the way your circle does. Straighten up, and report how it looks from where you stand.',
+            text: 'The moon is full for everyone at once, but Canada and New Zealand see it opposite ways up, and neither is wrong. You can get the other view by going out and hanging your head upside down. It is interesting for a minute, and then it is a strain.\n\nThink where, in the past two weeks, you have held that position in order to agree with people you like. Straighten up. They may be curious to hear how it looks from where you stand.',
             questions: [
                 'Where do you disagree with the people you like best?',
                 'When did you last nod along, and what would you say now?',
@@ -213,7 +213,7 @@ export const FULL_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'A moon in every puddle',
-            text: 'Tonight there is a moon in every pond, gutter and bucket, and none of them has to keep it. By morning they are plain water again.\n\nYou have been reflecting people for two weeks: one person’s hurry, another’s bad afternoon. Name them fondly, and let them set.',
+            text: 'Tonight there is a moon in every pond, gutter and bucket, and none of them has to keep it. By morning they are plain water again.\n\nYou have been reflecting people for two weeks: one person’s hurry, another’s bad afternoon. Name each one fondly. You do not have to keep them either.',
             questions: [
                 'Whose mood have you been carrying?',
                 'How do you feel once everyone else has gone home?',

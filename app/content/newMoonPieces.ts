@@ -25,7 +25,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Taurus: [
         {
             title: 'A bean on wet paper',
-            text: 'For its first few days, a sprouting bean looks exactly like a bean. Then it sends down a root, and only afterwards bothers with a leaf. A new moon has just as little to show, and is just as busy.\n\nChoose something small enough to do daily, and do not dig it up to check until the moon is full. Other signs have quicker methods. Taurus has beans.',
+            text: 'Put a bean on wet paper tonight, and you will have two things with nothing to show: the bean and the moon. In three days or so, each should have managed a thin white curve. In two weeks, one will be full and the other may have leaves.\n\nStart a third thing alongside them, small enough to do daily, and expect it to go no faster than they do. Other signs have quicker methods. Taurus has beans.',
             questions: [
                 'Where have you mistaken slow for stuck?',
                 'What would you happily do every day, even with nothing to show for it?',
@@ -123,10 +123,10 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Room around the picture',
-            text: 'A friend is different company when you are not due somewhere else at four. The coming weeks are still a bare wall, so hang one long conversation at eye level, and leave the hours on either side of it empty.\n\nTo see how it is done, look low in the west after sunset, two or three evenings from now. The young moon will be there, the smallest picture in the gallery, with the whole sky to itself.',
+            text: 'A friend is different company when you are not due somewhere else at four. To see what room does for a thing, look low in the west after sunset, two or three evenings from now. The young moon is a very small picture on a very large wall, and you will look at nothing else.\n\nBefore it fills, and your calendar with it, hang one conversation that way. Choose the person, and leave the hours on either side bare.',
             questions: [
                 'Whose company have you been squeezing in?',
-                'What could come down to give them more room?',
+                'What could you drop to give them more room?',
             ],
         },
     ],
@@ -141,7 +141,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'The spare key',
-            text: 'Handing over a spare key takes a second, and deciding who gets it can take years. Think of someone who has been careful with the small things you told them, and who has kept coming back. In the days ahead, you might let them one room further in.\n\nNobody can see the moon tonight, and nobody doubts it. It has returned so many times that we print the date in advance. Trust has never been made of anything else.',
+            text: 'Nobody can see the moon tonight, and nobody doubts it. It has come back so many times that we print the date in advance. Trust has never been made of anything else.\n\nSomeone in your life has kept coming back like that. As the moon lets more of itself be seen, let that person one room further in. They have earned a key.',
             questions: [
                 'Who has earned more trust than you have given them?',
                 'What would be a relief to have one other person know?',
@@ -151,7 +151,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Sagittarius: [
         {
             title: 'One stop further',
-            text: 'Leave home as usual. Take the usual bus, or the usual street. At the place where you always get off or turn, do nothing. Continue until you cannot name the next corner, then go in wherever is open. Abroad starts surprisingly close by.\n\nThe moon leaves today as well. Each evening at dusk it will be one stop further from the sun, and when it is full it will have reached the other side of the sky. Have something to tell it.',
+            text: 'Leave home as usual, by the usual bus or the usual street. You have company: the moon sets out today too, and each dusk will find it one stop further from the sun, until it has reached the other side of the sky.\n\nTravel at its rate. Where you always get off or turn, go on one stop, and next time one more, until you cannot name the corner. Abroad starts surprisingly close by. At the full moon, the two of you can compare notes.',
             questions: [
                 'Where have you always gone past and never gone in?',
                 'When could you go, and with whom?',
@@ -169,7 +169,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
     Capricorn: [
         {
             title: 'The stones nobody sees',
-            text: 'Think of something you would like to have standing in ten years. Its share of the next two weeks is one dull, heavy, well-placed stone, laid in a trench where nobody will admire it.\n\nEvery full moon you ever stopped to look at began on a night like this one, with nothing to see.',
+            text: 'Think of something you would like to have standing in ten years. Tonight it looks just as the moon does, and every full moon you ever stopped to admire began on a night like this one.\n\nThe first part of the work is done in the dark. Lay one dull, heavy, well-placed stone, and leave the shining for later.',
             questions: [
                 'Ten years on, what will you be glad you started?',
                 'Where are you tempted to skip the groundwork?',
@@ -177,7 +177,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'An appointment with yourself',
-            text: 'In early Rome, a priest watched for the new moon and called it out to the people. That day was the Kalends. Debts fell due on it, and we still hang the word on our walls.\n\nCall out a date of your own. Promises to yourself are the easiest to move, since the injured party is so understanding, so give this one a day and an hour before the moon is full. If anyone asks, you are busy then.',
+            text: 'In early Rome, a priest watched for the first sliver of the new moon and called it out to the people. That day was the Kalends, when debts fell due, and it gave us the word ‘calendar’.\n\nConsider this moon called. The debt now due is a promise to yourself, the easiest kind to put off, since the lender is so understanding. Give it a day and an hour before the moon is full. If anyone asks, you are busy then.',
             questions: [
                 'Which promise to yourself keeps being postponed?',
                 'When exactly will you keep it, and instead of what?',
@@ -195,7 +195,7 @@ export const NEW_MOON_PIECES: Record<Sign, readonly [Piece, Piece]> = {
         },
         {
             title: 'Others like you',
-            text: 'Whatever you have been caring about alone, somewhere people are putting out folding chairs to discuss it: moss, or trams, or the empty ground on the corner. Find them before this moon is full. Go once, sit near the back and help to clear up.\n\nToday the sun and the moon are lined up on the same side of us, and for a few days the tides will run higher around the world. Neither has become any stronger. They are only pulling the same way.',
+            text: 'You may have been caring about something alone: moss, or old maps, or the empty ground on the corner. The moon can raise a tide alone, too. But today it lines up with the sun, and for a few days the sea will climb higher. Neither has become any stronger. They are only pulling the same way.\n\nSomewhere, people are putting out folding chairs to discuss your very subject. Find them before this moon is full. Go once, sit near the back and add your pull.',
             questions: [
                 'Which enthusiasm have you been keeping up alone?',
                 'Where near you could five people do what one cannot?',
