@@ -29,6 +29,11 @@ export function litPath({ illumination, waxing }: MoonLight): string {
     );
 }
 
+/** The rest of the disc, which has the shape of the opposite phase. */
+export function darkPath({ illumination, waxing }: MoonLight): string {
+    return litPath({ illumination: 1 - illumination, waxing: !waxing });
+}
+
 /** The SVG transform that rotates the moon for the southern hemisphere. */
 export function rotationFor(hemisphere: Hemisphere): string {
     return `rotate(${hemisphere === 'south' ? 180 : 0} ${RADIUS} ${RADIUS})`;
