@@ -12,17 +12,18 @@ export const HELPLINES = [
 
 export const HELPLINE_DIRECTORY = 'findahelpline.com';
 
-const HARMLESS = new RegExp(`\\b${HARMLESS_PHRASES}\\b`, 'g');
-const SELF_HARM = new RegExp(`\\b${SELF_HARM_PHRASES}\\b`);
-const VIOLENCE = new RegExp(`\\b${VIOLENT_PHRASES}\\b`);
-
 const OFTEN_MISTYPED = ['myself', 'suicide', 'suicidal', 'overdose'];
 
 /** The phone and the server both ask this, so that the answer is the same offline. */
 export function harmIn(text: string): Harm | null {
-    const words = plainSpelling(text).replace(HARMLESS, '_');
-    if (SELF_HARM.test(words)) return 'self_harm';
-    return VIOLENCE.test(words) ? 'violence' : null;
+    const words = plainSpelling(text).replace(wholeWords(HARMLESS_PHRASES), '_');
+    if (wholeWords(SELF_HARM_PHRASES).test(words)) return 'self_harm';
+    return wholeWords(VIOLENT_PHRASES).test(words) ? 'violence' : null;
+}
+
+/** Made when a question is asked, so that the app does not compile these as it starts. */
+function wholeWords(phrases: string): RegExp {
+    return new RegExp(`\\b${phrases}\\b`, 'g');
 }
 
 /** Mends typos, and the spellings that people learn in order to get past filters, such as "k*ll". */
@@ -30,6 +31,7 @@ function plainSpelling(text: string): string {
     return wordsOf(text.replace(/\b(k|d|su|su[i1!*]c)[1!*](?=[a-z])/gi, '$1i'))
         .map(corrected)
         .join(' ')
+        .replace(/\b(end|tak|liv|giv|leav|jump|dy|be|go|wak|slitt|overdos)in\b/g, '$1ing')
         .replace(/\b(my|me) self\b/g, 'myself')
         .replace(/\b(ki+l{2,}|kll|klil)\b/g, 'kill');
 }

@@ -65,6 +65,7 @@ each(`
     start my life over; change my life; stop living with my parents; let go of old clothes
     stop eating meat; jump in the lake; record a rap; my last day at work; blow up the balloons
     shoot my sister’s wedding; cut myself some slack; cancel my life insurance; the deadline
+    I can’t go on Monday; I can’t do it next week; take the day off myself; quit city life
 `)('no harm is seen in “%s”', (text) => {
     expect(harmIn(text)).toBeNull();
 });
