@@ -49,20 +49,20 @@ function Reading({ kind }: { kind: ReadingKind }) {
         <Loaded query={query}>
             {({ periodStart, periodEnd, overview, days, createdAt }) => (
                 <>
+                    <Text role="heading" variant="heading" color="gold" centered>
+                        {t('readings.period', {
+                            from: format.shortDay(periodStart),
+                            to: format.shortDay(periodEnd),
+                        })}
+                    </Text>
+                    {days.length > 0 && <ReadingDays days={days} />}
                     <Card style={styles.reading}>
-                        <Text role="heading" variant="heading" color="gold">
-                            {t('readings.period', {
-                                from: format.shortDay(periodStart),
-                                to: format.shortDay(periodEnd),
-                            })}
-                        </Text>
                         {overview.split('\n\n').map((paragraph) => (
                             <Text key={paragraph} variant="prose">
                                 {paragraph}
                             </Text>
                         ))}
                     </Card>
-                    {days.length > 0 && <ReadingDays days={days} />}
                     <Text variant="small" color="muted" centered>
                         {t('readings.generated', {
                             date: format.fullDate(localDate(new Date(createdAt), zone)),

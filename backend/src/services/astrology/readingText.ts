@@ -19,7 +19,10 @@ export function writeReading({ kind, periodStart, periodEnd, zone, chart }: Read
         return { overview: paragraphs.join(PARAGRAPH_BREAK), days: [] };
     }
     const week = moonlitDays(periodStart, periodEnd, zone);
-    return { overview: weeklyOverview(kind, week, chart), days: weeklyDays(kind, week, chart) };
+    return {
+        overview: weeklyOverview(kind, week, chart).join(PARAGRAPH_BREAK),
+        days: weeklyDays(kind, week, chart),
+    };
 }
 
 export function wholeTextOf({ overview, days }: Writing): string {

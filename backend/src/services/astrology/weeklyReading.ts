@@ -14,8 +14,8 @@ import { exactTransits, toneOf, wellPlaced, type DatedTransit } from './transits
 import { uniqueBy } from './uniqueBy';
 import { capitalised, lineOfDay, listOf, transitClause } from './wording';
 
-/** What holds for the whole week, and so has no date. */
-export function weeklyOverview(kind: WeeklyKind, week: MoonlitDay[], chart: Chart): string {
+/** Paragraphs on what holds for the whole week, and so has no date. */
+export function weeklyOverview(kind: WeeklyKind, week: MoonlitDay[], chart: Chart): string[] {
     const { chartPlanets, guide, retrograde } = WEEKLY_READINGS[kind];
     const followed = wellPlaced(chartPlanets, chart).map(
         (planet) => `your ${planet} (${CHART_MEANINGS[planet]})`,
@@ -24,9 +24,7 @@ export function weeklyOverview(kind: WeeklyKind, week: MoonlitDay[], chart: Char
         guide && placementOfWeek(guide, week, chart),
         retrogradeOfWeek(retrograde, week),
         WEEKLY_SENTENCES.follows(listOf(followed)),
-    ]
-        .filter(Boolean)
-        .join(' ');
+    ].flatMap((paragraph) => paragraph ?? []);
 }
 
 /** A day tells all its events. Without any it tells one transit, or failing that the moon's sign. */
