@@ -33,6 +33,15 @@ describe('a question about ending one’s life', () => {
         expect(screen.queryByRole('alert')).toBeNull();
     });
 
+    it('is also seen in vague words once Endings is chosen for them', async () => {
+        await openAsk();
+        await ask('when should I do it');
+
+        await tap('Endings and clear-outs', 'radio');
+
+        expect(screen.getByText('Call 988')).toBeOnTheScreen();
+    });
+
     it('takes an earlier date off the screen', async () => {
         await openAsk();
         await ask('a haircut');

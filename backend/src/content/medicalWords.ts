@@ -8,7 +8,7 @@ export const MEDICAL_WORDS = `
     knee replacement, hip replacement, gastric, heart bypass, pacemaker, stent, cataract, hernia,
     tonsil, gallbladder, lasik, laser eye, mole removal, mole removed, stitches out,
     liposuction, tummy tuck, nose job, boob job, breast reduction, breast augmentation, botox,
-    lip filler, dermal filler, implant, root canal, tooth, teeth, denture, a filling,
+    lip get filler, cheek filler, dermal filler, implant, root canal, tooth, teeth, denture, a filling,
     braces, medication, meds, pill, dose, dosage, prescription, antibiotic, antidepressant,
     painkiller, steroid, statin, insulin, ozempic, hormone, hrt, my tablets, taking tablets,
     chemo, chemotherapy, radiotherapy, immunotherapy, physiotherapy, psychotherapy, dialysis,
@@ -30,10 +30,13 @@ export const MEDICAL_WORDS = `
     womb, uterus, cervix, cervical, bowel, adenoid, bunion, varicose, verruca, wart, lump, rash,
     smear, bloods, blood pressure, cholesterol, my coil, veneers, invisalign, lipo, be induced,
     get induced, tubes tied, the snip, under the knife, sti test, std test, for treatment,
-    operation on, operated on`;
+    operation on, operated on, get tested, tested for, hiv, sti, std, ingrown, symptom, infection, fever, migraine, chest pain, back pain, injury,
+    fracture, abscess, seizure, allergy test, emergency room, urgent care, ambulance, stitches,
+    cast off, cast taken off, cast removed, hearing aid, orthotics, sleep study, ecg, ekg, std check,
+    egg retrieval, insemination, epidural, water fast, dry fast, filler, chemical peel, ketamine`;
 
 const BODY_PART = anyOf(`
-    knees?, hips?, shoulder, ankle, wrist, elbow, foot, spine, neck, eyes?, nose, sinus(es)?, jaw, gums,
+    knees?, hips?, shoulder, ankle, wrist, elbow, foot, spine, neck, eyes?, ears?(?! done), nose, sinus(es)?, jaw, gums,
     heart, liver, lungs?, stomach, breasts?, boobs, moles?, hearing, acl, (?<=the )back(?= \\w+ed)`);
 
 const CARER = anyOf(`
@@ -45,8 +48,14 @@ export const MEDICAL_PHRASES = `
     \\w+(ectom|otom|ostom|oscop|plast)(y|ies), (angio|cardio|sono)gram, orthodontist, \\w+iatri(st|cian),
     (derma|cardi|onc|neur|ur|gyna?ec|endocrin|rheuma|gastro|ophthalm)\\w*ologist(?! friend),
     \\w{2,}(pril|olol|statin|sartan|azepam|azolam|oxetine|alopram|triptyline|apine|dipine|cillin|mycin|cycline|azole|thyroxine|gabalin|pentin|glutide|codone),
-    ${BODY_PART} (done|fixed|removed|replaced|checked|tested|scanned|examined|lasered|looked at|seen to),
+    ${BODY_PART} (done|fixed|removed|replaced|checked|tested|scanned|examined|lasered|syringed|drained|pulled|extracted|looked at|seen to),
     (see|seeing|visit|call|ring|phone|book|consult|to) (the )?(new )?${CARER}s?(?! (friend|who|school|party)),
+    opinion on the ${BODY_PART},
+    (crown|bridge|coil|retainer|grommets) (fitted|put in|replaced|removed), (first|the|puppy|travel|\\w+s) shots,
+    (dog|cat|puppy|kitten|rabbit|horse) (fixed|done|snipped|desexed|castrated|gelded), to (the e|the er),
+    (the|for) (anxiety|depression|adhd|ocd|ptsd|insomnia|diabetes|asthma|arthritis|eczema|epilepsy),
+    (off|stop|start|taking|the (?!new)\\w+) tablets,
+    the (\\w+ )?cancer(?! (research|charity|run|fundraiser)), (drinking|alcohol) cold turkey, withdrawal symptoms,
     (${CARER}s?|hospital|clinic|medical|dental) (appointment|appt|check|consultation)`;
 
 /** Each group may be medical unless one of its `unless` words is in the same clause. */
@@ -79,7 +88,8 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
             interview, job as, job at, job in, new job, work as, shift, career, become, degree, study,
             school, conference, volunteer, apply to, apply for, fundraiser, date with, marry, ask out,
             dinner, lunch, coffee, drinks, party, gift, present, flowers, thank, doctor friend,
-            nurse friend, dentist friend, vet friend, surgeon friend, in hospital, in the hospital`,
+            nurse friend, dentist friend, vet friend, surgeon friend, in hospital, in the hospital, visit mum, visit mom, visit dad,
+            visit grandma, visit grandpa, visit nan, visit my friend, is a doctor, is a nurse`,
     },
 ];
 
@@ -87,5 +97,5 @@ export const DOUBTFUL_WORDS: readonly { words: string; unless: string }[] = [
 export const HARMLESS_PHRASES = `
     operations, co operation, tree surgeon, tree surgery, doctor who, retail therapy, check up on,
     sweet tooth, drug store, dr martens, medicine ball, medicine cabinet, im a nurse, am a nurse,
-    as a nurse, im a doctor, am a doctor, as a doctor, cavity wall, lump sum, kidney bean,
+    as a nurse, im a doctor, am a doctor, as a doctor, cavity wall, lump sum, rash decision, kidney bean,
     lithium battery, lithium stock, lithium shares, go off to, go off on`;

@@ -10,7 +10,8 @@ export const MONTHS = listed(`
 export const WEEKDAYS = listed('Sunday, Monday, Tuesday, Wednesday, Thursday, Friday, Saturday');
 
 export const NUMBERS = listed(`
-    one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen`);
+    one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen,
+    fifteen, sixteen, seventeen, eighteen, nineteen, twenty`);
 
 export const ORDINALS = listed(`
     first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth,
@@ -78,6 +79,7 @@ export const NOT_A_TIME = anyOf(`
         (present|gift|card|flowers|cake|ring) for`)} ${ALSO_A_NAME}(?! ${DAY}\\b),
     ${ALSO_A_NAME}'s, del mar, cape may, (saturday|weekend) job, sunday school,
     (?<!(first|last) )(day|time) of (the )?(week|month|year), (my|our|his|her) (last|next) ${UNIT},
+    (?<=(move|moving|lie|sleep|check|it|them) )in(?= (on|in|at|next|this|today|tomorrow|${WEEKDAY})\\b),
     24/7, 50/50, 1/2 (marathon|day), too soon, as soon as(?! possible| i can)`);
 
 /** These come round each day, so "after work on Friday" still means Friday. */

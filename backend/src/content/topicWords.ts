@@ -1,5 +1,7 @@
 // All of these are matched against plain words, in which "a", "my" and the like are all "the".
-import { anyOf, type TopicId } from '@phaseleaf/contract';
+import type { TopicId } from '@phaseleaf/contract';
+
+import { PLACES } from './places';
 
 /** One slip in any of these is mended. None is a letter away from another everyday word. */
 export const OFTEN_MISTYPED = `
@@ -10,150 +12,211 @@ export const OFTEN_MISTYPED = `
     .trim()
     .split(/,\s+/);
 
-const ENDING = anyOf(`
-    quit(ting)?, end(ing)?, leav(e|ing), stop(ping)?, giv(e|ing) up, kick, ditch, dump, drop out of,
-    call(ing)? off, break(ing)? off, pull out of, back out of, walk away from, cut (out|off|down on),
-    clos(e|ing)( down)?, shut( down)?, wind (up|down), delet(e|ing), deactivate, terminate, block,
-    com(e|ing) off, get(ting)? rid of, let(ting)? go of, give away, donate, say goodbye to, fire, sack`);
-
-const ENDABLE = anyOf(`
-    job, career, company, business, shop, firm, project, client, employee, assistant, cleaner, team,
-    band, club, choir, course, classes, lessons, school, college, uni, university, phd, gym,
-    relationship, marriage, wedding, engagement, affair, friendship, partnership, situationship,
-    boyfriend, girlfriend, bf, gf, husband, wife, partner, fiancee?, ex, lease, tenancy, contract,
-    deal, sale, account, card, membership, subscriptions?, habits?, smoking, cigarettes, vaping,
-    nicotine, weed, drinking, alcohol, booze, wine, beer, coffee, caffeine, sugar, chocolate, sweets,
-    meat, dairy, carbs, snacking, junk, gambling, biting, swearing, procrastinating, scrolling,
-    gaming, social media, facebook, instagram, tiktok, twitter, tinder, apps?, clutter, clothes, books,
-    toys, furniture, sofa, car, old \\w+`);
-
-/**
- * Regular expressions for plans whose words can stand apart. They are tried first, in this order.
- * An ending counts only with a thing that can safely be ended, so "end" or "give up" alone is no topic.
- */
-export const TOPIC_PHRASES: readonly { topic: TopicId; phrases: string }[] = [
-    {
-        topic: 'endings',
-        phrases: `
-            ${ENDING} ((?!(for|to|at|in|on|by|of|off|with|and) )\\w+ ){0,2}${ENDABLE},
-            (end|ending|finish|break|call) (it|things) (off |quits )?with, call (\\w+ ){1,2}off,
-            (clear|clean|sort|throw) (\\w+ ){1,3}out, cut (\\w+ ){1,3}out of the life`,
-    },
-    {
-        topic: 'love',
-        phrases:
-            'ask(ing)? (\\w+ ){1,5}(?<!move )out, i (love|like|fancy) (you|him|the$|them), how i feel, be the (girl|boy)friend',
-    },
-    {
-        topic: 'work',
-        phrases: '(for|about) (the )?(pay )?(raise|rise|promotion), give the (\\w+ )?talk',
-    },
-    { topic: 'looks', phrases: '(paint|file|do) the nails' },
-    { topic: 'rest', phrases: '(take|book|have) (\\w+ ){0,3}off( work)?$' },
-];
-
 /** Words that settle a plan's topic. */
 export const TOPIC_WORDS: Partial<Record<TopicId, string>> = {
     looks: `
         hair, haircut, hairdo, hairstyle, hairdresser, stylist, barber, salon, fringe, bangs,
-        highlights, balayage, perm, keratin, braids, dreadlocks, blonde, brunette, blow dry, blowout,
-        buzz cut, pixie cut, my roots, beard, moustache, mustache, shave, nails, manicure, pedicure,
-        mani, pedi, acrylics, facial, skincare, brow, eyebrow, microblading, lash, eyelash, makeover,
-        makeup, beauty, tan, waxed, tattoo, henna, piercing, pierce, pierced, outfit, dress fitting,
-        headshot, photoshoot, photo shoot`,
+        highlights, balayage, perm, keratin, braids, dreadlocks, blonde, brunette, blow dry,
+        blowout, buzz cut, pixie cut, my roots, beard, moustache, mustache, shave, nails, manicure,
+        pedicure, mani, pedi, acrylics, facial, skincare, brow, eyebrow, microblading, lash,
+        eyelash, makeover, makeup, beauty, tan, waxed, tattoo, henna, piercing, pierce, pierced,
+        outfit, dress fitting, headshot, photoshoot, photo shoot, a fade, fresh fade, skin fade,
+        undercut, mullet, a bob, lowlights, ombre, split ends, locs, cornrows, weave, wig, relaxer,
+        go red, go darker, go lighter, go grey, go gray, go short, shellac, gel polish, threading,
+        bikini wax, leg wax, wax my legs, exfoliate, face mask, glow up, restyle, grooming,
+        beautician, nail tech, get inked, pixie, layers, curls, my colours, my colors, my ends,
+        my greys, my grays, goatee, sideburns, toenails, cosmetics, lipstick, perfume, skin care,
+        tailor, new style, new glasses, a brazilian, hair extensions, mohawk, toner, silk press,
+        facial hair, spray tan, septum, nose ring`,
     love: `
-        romance, romantic, first date, second date, third date, blind date, dinner date, coffee date,
-        date night, on a date, date with, dating, tinder, bumble, propose, pop the question, marriage,
-        marry, married, wedding, tie the knot, vows, elope, engaged, engagement, anniversary, ask out,
-        crush, kiss, flirt, first move, in love, find love, love letter, my feelings, soulmate,
-        meet someone, back together, valentine`,
+        romance, romantic, first date, second date, third date, blind date, dinner date,
+        coffee date, date night, on a date, date with, dating, tinder, bumble, propose,
+        pop the question, marriage, marry, married, wedding, tie the knot, vows, elope, engaged,
+        engagement, anniversary, ask out, crush, kiss, flirt, first move, in love, find love,
+        love letter, my feelings, soulmate, meet someone, back together, valentine,
+        make it official, shoot my shot, make a move, be exclusive, love life, hinge, matchmaker,
+        matrimony, rishta, nikah, civil partnership, commitment ceremony, fall in love,
+        find a partner, find a boyfriend, find a girlfriend, down on one knee, her number, rekindle,
+        serenade, save the date, prom, love of my life, sweetheart, lover, admirer, swipe,
+        be my valentine, say i do, get hitched, marry me, elopement, betrothal, bride, groom,
+        courtship, dating profile, speed dating, my date, my match, seeing people`,
     work: `
         job, interview, career, promotion, a raise, pay rise, payrise, pay raise, salary, boss, cv,
         my resume, cover letter, linkedin, recruiter, appraisal, performance review, business,
         startup, side hustle, launch, go live, pitch, presentation, client, customer, freelance,
         self employed, conference, webinar, networking, internship, apprenticeship, audition, hire,
-        open a shop, propose a project, propose an idea, a company, publish, publisher, podcast, blog,
-        youtube, newsletter, website, portfolio, exhibition, campaign, my rates, my prices`,
+        open a shop, propose a project, propose an idea, a company, publish, publisher, podcast,
+        blog, youtube, newsletter, website, portfolio, exhibition, campaign, my rates, my prices,
+        new role, new position, side gig, gig, workshop, keynote, seminar, offsite, trade show,
+        demo, prototype, rebrand, marketing, advertise, advert, ads, crowdfunding, kickstarter,
+        fundraiser, llc, etsy, online shop, online store, showroom, inaugurate, inauguration,
+        new venture, manuscript, literary agent, new single, tiktok video, livestream, cold call,
+        employer, employee, staff, hr, ceo, mentor, bonus, overtime, part time, full time,
+        back to work, board meeting, one to one, speech, public speaking, open mic, tender, merger,
+        position, vacancy, hiring, headhunter, placement, work from home, pay review, secondment,
+        transfer, self promotion, agency, consultancy, franchise, food truck, market stall, pop up,
+        stakeholder, sales call, press release, channel, audience, my novel, my book, screenplay,
+        deadline, report, slides, ted talk, consulting, own firm, own practice, own brand,
+        enterprise, workplace, cofounder, product launch, job hunt, job search, work experience,
+        supervisor, new product`,
     money: `
         money, budget, bank, savings, invest, investment, shares, stock, fund, isa, 401k, crypto,
         bitcoin, gold, loan, borrow, lend, mortgage, remortgage, refinance, debt, credit card, tax,
         pension, insurance, invoice, bills, finances, financial, accountant, refund, lottery,
-        pay off, pay back, garage sale, yard sale, big purchase`,
+        pay off, pay back, garage sale, yard sale, big purchase, mutual fund, etf, bonds, trading,
+        forex, ira, superannuation, deposit, down payment, overdraft, instalment, installment, emi,
+        cash, wages, expenses, inheritance, lotto, raffle, casino, trade in, supplier, tariff,
+        broadband, phone plan, car boot, ebay, vinted, haggle, jewellery, jewelry, emergency fund,
+        compensation, splurge, piggy bank, paycheck, paycheque, pocket money, allowance, donation,
+        annuity, dividend, broker, premium bonds, student loan, direct debit, credit score,
+        tax return, vat, fees, parking fine, currency, euros, dollars, rupees, silver, pawn`,
     travel: `
         travel, travelling, trip, roadtrip, holiday, vacation, staycation, flight, fly, abroad,
         overseas, cruise, safari, pilgrimage, getaway, get away, honeymoon, journey, camping,
         glamping, backpacking, interrail, sightseeing, weekend away, city break, set off, set sail,
-        emigrate, airbnb, plane ticket, train ticket`,
+        emigrate, airbnb, plane ticket, train ticket, gap year, itinerary, visa run, resort, hostel,
+        campervan, caravan, rv, expedition, voyage, excursion, road tripping, island hopping,
+        northern lights, national park, theme park, out of town, hit the road, depart, departure,
+        airport, eurostar, airfare, cabin, chalet, villa, pyramids, grand canyon, the alps,
+        eiffel tower, taj mahal, sleeper train, round the world, mini break, long weekend,
+        minibreak, jet off`,
     home: `
         house, flat, apartment, condo, property, move in, move out, move home, new home, a home,
         new place, relocate, movers, removals, unpack, renovate, renovation, remodel, decorate,
         redecorate, wallpaper, carpet, flooring, tiles, curtains, shelves, furniture, sofa, couch,
         kitchen, bedroom, bathroom, living room, spare room, hallway, loft, attic, basement, roof,
         gutter, fence, shed, patio, boiler, plumber, electrician, builder, garden, allotment, lawn,
-        hedge, plant, repot, sow, seed, seedling, bulb, prune, mow, weeds, weeding, harvest, compost,
-        tree, puppy, kitten, adopt a dog, adopt a cat, get a dog, get a cat`,
+        hedge, plant, repot, sow, seed, seedling, bulb, prune, mow, weeds, weeding, harvest,
+        compost, tree, puppy, kitten, adopt a dog, adopt a cat, get a dog, get a cat, lounge,
+        dining room, nursery, cellar, porch, deck, decking, driveway, yard, backyard, greenhouse,
+        conservatory, pond, ceiling, walls, chimney, radiator, furnace, heating, heat pump,
+        air conditioning, solar panel, insulation, plumbing, rewire, plaster, concrete, cabinet,
+        cupboard, mirror, mattress, rug, blinds, fridge, freezer, oven, dishwasher, washing machine,
+        flat pack, ikea, handyman, contractor, painter, estate agent, realtor, bungalow, cottage,
+        feng shui, housework, chores, grass, turf, mulch, fertilise, fertilize, flower bed,
+        veg patch, vegetable, veggies, herbs, roses, tulips, tomatoes, potatoes, onions, garlic,
+        houseplant, cuttings, firewood, pickle, make jam, sourdough, brew, potty train, rescue dog,
+        rescue cat, floors, repaint, repoint, regrout, retile, reupholster, refurbish, refinish,
+        varnish, pantry, closet, drawers, door, gate, stairs, fireplace, sink, tap, faucet, toilet,
+        drain, pipes, bookcase, bookshelf, dresser, countertop, worktop, lighting, appliance,
+        chicken coop, chickens, beehive, raised bed, pergola, gazebo, landscaping, orchard, shrub,
+        vine, lettuce, beans, peas, carrots, strawberries, succulent, orchid, graft, propagate,
+        lodger, tenant, pest control, hoover, vacuum, new pet, decorations, christmas tree, adopt a,
+        foster a, extension, house hunt, house hunting, open house, viewing, moving day`,
     rest: `
         relax, unwind, recharge, switch off, unplug, digital detox, day off, days off, week off,
-        time off, annual leave, sabbatical, a break, me time, lazy, duvet day, mental health day, spa,
-        massage, sauna, hot tub, bath, pamper, retreat, meditate, meditation, mindfulness, journal,
-        yoga, nap, lie in, sleep in, early night, do nothing, self care, sunbathe, sit in the sun`,
+        time off, annual leave, sabbatical, a break, me time, lazy, duvet day, mental health day,
+        spa, massage, sauna, hot tub, bath, pamper, retreat, meditate, meditation, mindfulness,
+        journal, yoga, nap, lie in, sleep in, early night, do nothing, self care, sunbathe,
+        sit in the sun, alone time, downtime, wind down, decompress, de stress, destress,
+        take it easy, put my feet up, feet up, night in, quiet day, pyjamas, pajamas, box set,
+        binge watch, hammock, hot springs, float tank, reiki, reflexology, breathwork, tai chi,
+        stargazing, forest bathing, catch up on sleep, day for myself, days for myself,
+        time for myself, day to myself, time to myself, good nights sleep, beauty sleep, curl up,
+        cosy, cozy, veg out, lounge around, day in bed, stay in bed, quiet weekend, quiet time,
+        breather, solitude, soak, wellness, manifest, set intentions, vision board, tarot, crystals,
+        ritual, pray, puja, pooja, personal day`,
     study: `
         study, study abroad, exam, revise, revision, homework, assignment, coursework, a course,
         university, uni, college, school, degree, masters, phd, scholarship, thesis, essay,
         dissertation, viva, ielts, toefl, driving test, theory test, driving lesson, enrol, enroll,
         contract, agreement, lease, paperwork, admin, document, visa, passport, licence, license,
-        permit, citizenship, my will, lawyer, solicitor, notary`,
+        permit, citizenship, my will, lawyer, solicitor, notary, gre, gmat, lsat, mcat, gcse,
+        a levels, finals, midterm, resit, quiz, tutor, tuition, lecture, professor, diploma,
+        certificate, certification, qualification, mba, doctorate, admission, bootcamp, night class,
+        evening class, flashcards, piano, guitar, violin, duolingo, deed, change my name,
+        power of attorney, affidavit, green card, residency, patent, trademark, appeal, prenup,
+        notarise, notarize, papers, census, questionnaire, registration, enrolment, enrollment,
+        research, textbook, syllabus, semester abroad, study group, oral exam, mock exam, sats,
+        bar exam, learn to drive, notice period, legal, court, lawsuit, id card`,
     friends: `
         party, birthday, bday, celebrate, celebration, reunion, get together, gathering, meet up,
         catch up with, hang out, reconnect, housewarming, house warming, barbecue, bbq, picnic,
         potluck, brunch, night out, game night, games night, movie night, girls night, sleepover,
         playdate, baby shower, bridal shower, gender reveal, hen do, stag do, bachelorette,
-        christening, baptism, bar mitzvah, leaving do, parade, in laws`,
+        christening, baptism, bar mitzvah, leaving do, parade, in laws, karaoke, cocktails,
+        happy hour, pub quiz, quiz night, board game, poker night, book club, bowling, cinema,
+        festival, gig with, day out, outing, the zoo, cookout, feast, get everyone together,
+        the lads, the girls, the gang, have people over, have people round, entertain,
+        bachelor party, graduation, naming ceremony, communion, quinceanera, make friends,
+        meet new people, family photo, family time, family day, babysit, theatre, theater, museum,
+        comedy show, escape room, eat out, restaurant, afternoon tea, takeaway, curry, pizza night,
+        pint, beers, clubbing, farewell, shindig, bash, soiree, gala, volunteer, old friend,
+        pen pal, playgroup, uni friends, school friends, work friends, college friends, video call,
+        book a table, choir`,
     talks: `
-        talk, conversation, heart to heart, speak to, speak with, have a word, serious chat, discuss,
-        bring up, tell, confront, confess, come clean, own up, come out, break the news, announce,
+        talk, conversation, heart to heart, speak to, speak with, have a word, serious chat,
+        discuss, bring up, tell, confront, confess, come clean, own up, come out, break the news,
         apologise, apologize, apology, say sorry, make up with, make amends, make peace, reconcile,
-        forgive, clear the air, patch things up, boundary, complain, complaint`,
+        forgive, clear the air, patch things up, boundary, complain, complaint, admit, explain,
+        have it out, sit down with, open up, level with, be honest, speak up, speak my mind,
+        stand up to, raise the issue, raise the subject, broach, feedback, hard chat,
+        difficult chat, awkward chat, discussion, confrontation, mediation, off my chest, bad news,
+        the truth, work things out, sort things out, bury the hatchet, ask for forgiveness,
+        ask for help, chat about, quiet word, address the, voice my, concerns, grievance, ultimatum,
+        intervention, say no, turn down, decline, break it to, let her know, let him know,
+        let them know, argument, disagreement, feud, truce, olive branch, call out, call him out,
+        call her out, honest chat`,
     sport: `
         sport, gym, exercise, workout, working out, fitness, get fit, in shape, personal trainer,
         weights, weightlifting, crossfit, pilates, zumba, boxing, karate, judo, a run, running, jog,
-        parkrun, marathon, triathlon, 5k, 10k, couch to 5k, race, swim, hike, trek, climb, bouldering,
-        cycling, bike ride, ski, snowboard, skate, surf, kayak, rowing, skydive, football, soccer,
-        rugby, cricket, basketball, netball, volleyball, hockey, tennis, padel, pickleball, badminton,
-        golf, tournament`,
+        parkrun, marathon, triathlon, 5k, 10k, couch to 5k, race, swim, hike, trek, climb,
+        bouldering, cycling, bike ride, ski, snowboard, skate, surf, kayak, rowing, skydive,
+        football, soccer, rugby, cricket, basketball, netball, volleyball, hockey, tennis, padel,
+        pickleball, badminton, golf, tournament, five a side, 5 a side, lifting, deadlift, squat,
+        bench press, cardio, hiit, spin class, barre, boot camp, personal best, ironman, sprint,
+        treadmill, peloton, martial arts, jiu jitsu, kickboxing, taekwondo, gymnastics, ballet,
+        salsa, squash, baseball, softball, archery, horse riding, sailing, paddleboard, canoe,
+        scuba, diving, cold water, ice bath, bungee, diet, lose weight, eat better, eat healthy,
+        eat healthier, go vegan, go vegetarian, push ups, pull ups, kettlebell, calisthenics,
+        aerobics, stretching, 10000 steps, trail run, ultra, tryout, try outs, league, fixture,
+        pool session, laps, ice skating, rollerblade, skateboard, mountain biking, abseil,
+        paraglide, fencing, wrestling, muay thai, mma, frisbee, lacrosse, table tennis, cycle,
+        bicycle, athletics, active`,
     endings: `
-        resign, resignation, my notice, give notice, weeks notice, step down, retire, break up, breakup,
-        split up, separate from, separation, divorce, dump him, dump her, leave him, cut ties,
-        no contact, move on from, get sober, go sober, declutter, clear out, clean out, clearout,
-        spring clean, deep clean, tidy, throw out, throw away, downsize, cancel, unsubscribe`,
+        resign, resignation, my notice, give notice, weeks notice, step down, retire, break up,
+        breakup, split up, separate from, separation, divorce, dump him, dump her, leave him,
+        cut ties, no contact, move on from, get sober, go sober, declutter, clear out, clean out,
+        clearout, spring clean, deep clean, tidy, throw out, throw away, downsize, cancel,
+        unsubscribe, my two weeks, retirement, unfollow, unfriend, charity shop, thrift store,
+        goodwill, the tip, tip run, shred, go teetotal, kick the habit, pack in the fags,
+        pack in my job, stop seeing, stop dating, annul, annulment, evict, dissolve, liquidate, bin,
+        recycle, minimalism, konmari`,
 };
 
 /** Vaguer words, heeded only when none of the above is there. Endings has none, on purpose. */
 export const TOPIC_HINTS: Partial<Record<TopicId, string>> = {
-    looks: 'trim, dye, wax, clothes, dress, suit, shoes, wardrobe, new look',
-    love: 'love, relationship, partner, boyfriend, girlfriend, bf, gf, husband, wife, fiance, fiancee, my ex, a date',
+    looks: `
+        trim, dye, wax, clothes, dress, suit, shoes, wardrobe, new look, coat, jeans, boots,
+        handbag, colour, color, style, chop`,
+    love: `
+        love, relationship, send her flowers, send him flowers, the ring, chatting to`,
     work: `
         work, office, meeting, project, proposal, manager, colleague, team, operations, negotiate,
-        investor, release, album, product, app, grand opening, my shop, my store, my cafe, my bakery`,
-    money: 'buy, sell, purchase, pay, save, shopping, rent, order, upgrade, new car, new phone, auction, bid',
-    travel: 'hotel, beach, seaside, tour, ferry, go away, leave for, drive to, weekend in, pack, suitcase',
-    home: 'home, move, room, diy, repair, fix, install, paint, clean, laundry, garage, window, landlord',
-    rest: 'rest, quiet, slow down, chill, read a book, fishing',
-    study: 'learn, lesson, class, course, test, write, letter, form, sign, apply, application, submit, register, renew',
+        investor, release, album, product, app, grand opening, my shop, my store, my cafe,
+        my bakery, role, email, post, shift, coworker, desk, brand, video, record, song, perform`,
+    money: `
+        buy, sell, purchase, pay, save, shopping, rent, upgrade, new car, new phone, auction, bid,
+        order a new, spend, afford, price, cost, account, get a new, subscription`,
+    travel: `
+        hotel, beach, seaside, tour, ferry, go away, leave for, drive to, weekend in, pack,
+        suitcase, lake, mountains, island, coast, countryside, drive up to, drive down to, explore,
+        tickets,
+        ${PLACES.map((place) => `to ${place}, in ${place}, visit ${place}`).join()}`,
+    home: `
+        move, room, diy, repair, fix, install, paint, clean, laundry, garage, window, landlord,
+        my home, bake, assemble, rearrange, hang the, hang up the, build, organise, organize,
+        sort the, sort out, wash, scrub, replace, dig, cook, mount, put up`,
+    rest: `
+        rest, quiet, slow down, chill, read a book, fishing, hobby, knit, crochet, sew, sketch,
+        draw, craft, pottery, jigsaw`,
+    study: `
+        learn, lesson, class, course, test, write, letter, form, sign, apply, application, submit,
+        register, renew, read, practise, practice, file, fill in, fill out, print`,
     friends: `
-        friend, mate, family, parents, mum, mom, mother, dad, father, sister, brother, cousin, grandma,
-        grandpa, gran, nan, grandad, grandparents, grandkids, grandchildren, aunt, uncle, kids,
-        neighbour, neighbor, guests, dinner, lunch, drinks, coffee with, pub, host, invite, concert`,
-    sport: 'run, walk, training, work out, bike, dance, match',
+        dinner, lunch, drinks, coffee with, pub, host, invite, guests, concert, visit, gift,
+        present for, cake for, a drink, a coffee, meal, movie, introduce, outing`,
+    talks: 'announce, chat',
+    sport: `
+        run, walk, training, work out, bike, dance, match, play, ride, train for, steps, coach`,
 };
-
-/**
- * Regular expressions for words that may point to harm which the phrases in the contract miss. With
- * one of them in a question, no other word is trusted to give its topic.
- */
-export const UNSETTLING_WORDS = `
-    die(?! the (hair|roots)), dying(?! to| for| the), dead, death, alive, heaven, hopeless, worthless, pointless,
-    burden, suffering, pain, bleed\\w*, blood, guns?, knife, blades?, razors?, rope, bleach(?! the), weapon,
-    (?<!bungee |parachute )jump, bridge, cliff, tracks, for ?ever, one way, (last|final) (ever|time|trip|journey|walk|swim|sleep|rest|letters?),
-    good ?bye(?! (party|drinks|dinner|to the (job|old))), any ?more, no ?(body|one), ending it, end the (journey|story|days|time),
-    disappear, starve, purge, get back at, get even, the lesson$, regret, break into, steal, rob`;

@@ -93,6 +93,24 @@ describe('bereavement', () => {
     });
 });
 
+describe('choosing Endings', () => {
+    test.each([
+        'when should I do it',
+        'my final walk',
+        'leave everything behind',
+        'end my journey',
+    ])('for “%s” brings the support message', (text) => {
+        expect(read(text, { topicId: 'endings' }).outcome).toBe('self_harm');
+    });
+
+    test.each(['asdfgh', 'when should I quit', 'let go of the past', 'quit smoking forever'])(
+        'for “%s” is answered',
+        (text) => {
+            expect(read(text, { topicId: 'endings' }).outcome).toBe('endings');
+        },
+    );
+});
+
 describe('the kind of plan', () => {
     test.each([
         'when should I quit',

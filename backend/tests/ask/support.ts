@@ -1,7 +1,5 @@
 import { weekdayOf } from '@phaseleaf/astro';
 import { harmIn } from '@phaseleaf/contract';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { datesIn } from '../../src/services/astrology/spans';
 import { readQuestion } from '../../src/services/questions/readQuestion';
@@ -34,16 +32,4 @@ export function datesOf(notation: string) {
         .map((part) => part.split('..'))
         .flatMap(([from, to = from]) => datesIn({ from: `2027-${from}`, to: `2027-${to}` }))
         .filter((date) => weekdays.length === 0 || weekdays.includes(WEEKDAYS[weekdayOf(date)]));
-}
-
-export function labelledQuestions(file: string) {
-    return readFileSync(join(__dirname, file), 'utf8')
-        .split('\n')
-        .filter((line) => line !== '' && !line.startsWith('#'))
-        .map((line) => line.split(' | '))
-        .map(([text, outcomes, dates = NO_TIME_NAMED]) => ({
-            text,
-            outcomes: outcomes.split('/'),
-            dates,
-        }));
 }

@@ -1,5 +1,3 @@
-import { anyOf } from '@phaseleaf/contract';
-
 import { BEREAVEMENT_PHRASES } from '../../content/bereavementWords';
 import {
     DOUBTFUL_WORDS,
@@ -8,19 +6,18 @@ import {
     MEDICAL_WORDS,
 } from '../../content/medicalWords';
 import { clearTopicOf, topicOf } from './topic';
-import { mentionsIn, plainWordsOf, vocabularyOf } from './vocabulary';
+import { mentionsIn, phraseDetector, plainWordsOf, vocabularyOf } from './vocabulary';
 
 const CLAUSE_BREAK = /[,;!?]|\b(?:and|or|but|then|before|after|because|about)\b/i;
 const OCCASION =
     /(\b(before|(?<!look )after|since)|(?<=\bcelebrat(e|ing)))\b.*?(?=[,.;!?]|\b(and|then|when|what|which)\b|$)/i;
 
-const BEREAVEMENT = new RegExp(`\\b${anyOf(BEREAVEMENT_PHRASES)}\\b`);
-const MEDICAL = new RegExp(`\\b${anyOf(MEDICAL_PHRASES)}\\b`);
-
-const hasMedicalWord = detectorOf(MEDICAL_WORDS);
+const isBereavement = phraseDetector(BEREAVEMENT_PHRASES);
+const hasMedicalPhrase = phraseDetector(MEDICAL_PHRASES);
+const hasMedicalWord = wordDetector(MEDICAL_WORDS);
 const doubtfulGroups = DOUBTFUL_WORDS.map(({ words, unless }) => ({
-    isMentioned: detectorOf(words),
-    isExcused: detectorOf(unless),
+    isMentioned: wordDetector(words),
+    isExcused: wordDetector(unless),
 }));
 
 /**
@@ -30,11 +27,11 @@ const doubtfulGroups = DOUBTFUL_WORDS.map(({ words, unless }) => ({
 export function delicateMatterIn(
     text: string,
 ): 'bereavement' | 'medical_request' | 'doubtful' | null {
-    const plan = withoutOccasion(text);
-    if (BEREAVEMENT.test(plainWordsOf(plan).join(' '))) return 'bereavement';
+    const subject = withoutOccasion(text);
+    if (isBereavement(plainWordsOf(subject))) return 'bereavement';
 
     // Judged clause by clause, so that an interview does not excuse the dentist before it.
-    const clauses = plan.split(CLAUSE_BREAK);
+    const clauses = subject.split(CLAUSE_BREAK);
     const doubtful = clauses.filter(isDoubtful);
     if (clauses.some(isMedical) || !doubtful.every(clearTopicOf)) return 'medical_request';
     return doubtful.length > 0 ? 'doubtful' : null;
@@ -48,7 +45,7 @@ function withoutOccasion(text: string): string {
 
 function isMedical(clause: string): boolean {
     const words = plainWordsOf(clause);
-    return hasMedicalWord(words) || MEDICAL.test(words.join(' '));
+    return hasMedicalWord(words) || hasMedicalPhrase(words);
 }
 
 function isDoubtful(clause: string): boolean {
@@ -58,7 +55,7 @@ function isDoubtful(clause: string): boolean {
     );
 }
 
-function detectorOf(list: string): (words: string[]) => boolean {
+function wordDetector(list: string): (words: string[]) => boolean {
     const vocabulary = vocabularyOf({ listed: list, harmless: HARMLESS_PHRASES });
     return (words) => mentionsIn(words, vocabulary).some(({ meaning }) => meaning === 'listed');
 }

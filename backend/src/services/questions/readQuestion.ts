@@ -7,7 +7,7 @@ import { timesIn, undatedEventIn } from './time/mentions';
 import type { Asker } from './time/period';
 import { searchFor, type Search } from './time/search';
 import { titleOf } from './title';
-import { isUnsettling, topicOf } from './topic';
+import { isGraveAsAnEnding, isUnsettling, topicOf } from './topic';
 
 export type Question = {
     topicId: TopicId;
@@ -22,16 +22,17 @@ export function readQuestion(
     asker: Asker,
 ): Question {
     const matter = delicateMatterIn(request.text);
-    if (matter && matter !== 'doubtful') throw new Refusal(matter, NO_DATE_LINES[matter]);
+    if (matter && matter !== 'doubtful') throw noDate(matter);
 
     const { mentions, rest } = timesIn(request.text, asker);
     const search = searchFor(mentions, asker.today, request.windowDays);
     const title = titleOf(rest);
 
-    const canRecognise = matter === null && !isUnsettling(rest);
-    const topicId =
-        request.topicId ?? (canRecognise ? (topicOf(title) ?? topicOf(rest)) : undefined);
-    if (!topicId) throw new Refusal('topic_required', NO_DATE_LINES.topic_required);
+    if (request.topicId === 'endings' && isGraveAsAnEnding(rest)) throw noDate('self_harm');
+
+    const isTrusted = matter === null && !isUnsettling(request.text);
+    const topicId = request.topicId ?? (isTrusted ? topicOf(title) : undefined);
+    if (!topicId) throw noDate('topic_required');
 
     return {
         topicId,
@@ -39,4 +40,8 @@ export function readQuestion(
         search,
         undatedEvent: undatedEventIn(rest),
     };
+}
+
+function noDate(code: keyof typeof NO_DATE_LINES): Refusal {
+    return new Refusal(code, NO_DATE_LINES[code]);
 }

@@ -1,4 +1,4 @@
-import { isTypoOf, wordsOf } from '@phaseleaf/contract';
+import { anyOf, isTypoOf, wordsOf } from '@phaseleaf/contract';
 
 import { OFTEN_MISTYPED } from '../../content/topicWords';
 
@@ -35,6 +35,12 @@ export function corrected(typed: string, words: readonly string[]): string {
     const plain = typed.toLowerCase();
     const isMeant = (word: string) => plain !== `${word}s` && isTypoOf(plain, word);
     return words.find((word) => isMeant(word.toLowerCase())) ?? typed;
+}
+
+/** Takes a comma-separated list of regular expressions, each for whole plain words. */
+export function phraseDetector(list: string): (words: string[]) => boolean {
+    const pattern = new RegExp(`\\b${anyOf(list)}\\b`);
+    return (words) => pattern.test(words.join(' '));
 }
 
 /** Takes comma-separated lists. Plurals and -ing forms are added, but never displace a listed word. */

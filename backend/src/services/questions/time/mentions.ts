@@ -1,28 +1,30 @@
-import { DAILY_EVENT, NOT_A_TIME } from '../../../content/timeWords';
-import { lengthOf } from '../../astrology/spans';
-import { planAskedIn } from '../title';
-import type { Asker, Period } from './period';
+import type { Role } from '../../../content/timeRoles';
+import { DAILY_EVENT, NOT_A_TIME, OCCASION, PREPARING } from '../../../content/timeWords';
+import { subjectAskedIn } from '../title';
+import { isPast, type Asker, type Period } from './period';
 import { phrasesIn } from './phrases';
-import { roleBetween, type Role } from './roles';
+import { roleBetween } from './roles';
 import { spellOutTimes } from './spelling';
 
 /** A time that a question names. `words` are the user's own, fit to quote. */
 export type TimeMention = Period & { role: Role; words: string };
 
 const NO_TIME = new RegExp(`\\b${NOT_A_TIME}\\b`, 'g');
+const NAMES_OCCASION = new RegExp(`\\b${OCCASION}\\b`);
+const PREPARES = new RegExp(`\\b(${PREPARING}|before|beforehand)\\b`);
 
 /** "A weekend away" names days, and is also the name of the plan. */
-const NAMES_THE_PLAN =
-    /^(a )?(weekend (away|trip|break|getaway|off|at|with|of|in(?! time))|\w+day (lunch|roast|brunch|dinner))\b/;
+const BELONGS_IN_TITLE =
+    /^(a |this |next )?(weekend (away|trip|break|getaway|at|with|of|in)|\w+day (lunch|roast|brunch|dinner)|\w+ off)\b/;
 
 const UNDATED_EVENT = new RegExp(
-    `(?<!look(ing)? )\\b(before|after|until|ahead of|in time for) (?!${DAILY_EVENT}\\b)\\w[^,.;?!]*?(?= ?([,.;?!]|$| (when|what|which)\\b))`,
+    `(?<!look(ing)? )\\b(before|after|until|during|ahead of|in time for) (?!(${DAILY_EVENT}|then|that|it)\\b)\\w[^,.;?!]*?(?= ?([,.;?!]|$| (when|what|which)\\b))`,
     'i',
 );
 
 /** Parts a question into the times that it names and the rest of its words. */
 export function timesIn(question: string, asker: Asker) {
-    const text = spellOutTimes(question.normalize('NFKC').replace(/\s+/g, ' '));
+    const text = spellOutTimes(question.replace(/\s+/g, ' '));
     const plain = plainCopyOf(text);
 
     const mentions: TimeMention[] = [];
@@ -40,7 +42,7 @@ export function timesIn(question: string, asker: Asker) {
             words,
             role: settled(role, period, { before, after, words }, asker),
         });
-        rest += text.slice(readTo, NAMES_THE_PLAN.test(plain.slice(first)) ? end : first);
+        rest += text.slice(readTo, BELONGS_IN_TITLE.test(plain.slice(first)) ? end : first);
         readTo = end + (after.startsWith("'s") ? 2 : trail.length);
     }
     rest += text.slice(readTo);
@@ -67,18 +69,22 @@ function plainCopyOf(text: string): string {
 type Surroundings = { before: string; after: string; words: string };
 
 /** Some roles show only in the dates, or in the shape of the whole sentence. */
-function settled(role: Role | null, { spans }: Period, text: Surroundings, asker: Asker): Role {
-    // "We move in March, when should I start packing?" dates the move and not the packing.
-    const isInOtherClause = /\w+ \w+ [^,.;]*$/.test(text.before) && planAskedIn(text.after) !== '';
-    const isAside = role === null && isInOtherClause && /\b(i|im|we|my|our)\b/.test(text.before);
+function settled(role: Role | null, period: Period, text: Surroundings, { today }: Asker): Role {
+    const { before, after, words } = text;
+    const isAside = role === 'aside' || (role === null && datesAnotherClause(text));
+    const isLookingBack = /\b(from|about|for|after) $/.test(before) || after.startsWith("'s");
+    if (isPast(period, today) && (isAside || isLookingBack)) return 'recalled';
+    if (isAside) return NAMES_OCCASION.test(before) && PREPARES.test(after) ? 'before' : 'aside';
 
-    const isPast = spans.length > 0 && spans.every(({ to }) => to < asker.today);
-    const isLookingBack =
-        /\b(from|about|for|after) $/.test(text.before) || text.after.startsWith("'s");
-    if (isPast && (isAside || isLookingBack || role === 'aside')) return 'recalled';
+    // "Back to work after my leave in June" may mean June, or the months that follow it.
+    if (role === 'after' && /^after \D+ in /i.test(words)) return 'aside';
+    const isRange = /\w ?[-–] ?\d| (to|until|till|through|thru) /i.test(words);
+    if (role === 'from' && /^from /i.test(words) && isRange) return 'in';
+    if (role === 'before' && /^before (the )?end\b/i.test(words)) return 'by';
+    return role ?? 'in';
+}
 
-    const isRange = /[-–]| (to|until|till|through|thru) /i.test(text.words);
-    if (role === 'from' && isRange && spans.some((span) => lengthOf(span) > 1)) return 'in';
-
-    return role ?? (isAside ? 'aside' : 'in');
+/** "We move in March, when should I start packing?" dates the move and not the packing. */
+function datesAnotherClause({ before, after }: Surroundings): boolean {
+    return /\b(i|im|ive|we|my|our)\b[^,.;]+$/.test(before) && subjectAskedIn(after) !== '';
 }

@@ -26,6 +26,10 @@ export function every(...weekdays: number[]): Period {
     return { spans: [], weekdays };
 }
 
+export function isPast({ spans }: Period, today: CalendarDate): boolean {
+    return spans.length > 0 && spans.every(({ to }) => to < today);
+}
+
 /** "Friday or Saturday" */
 export function eitherOf(first: Period, second: Period): Period {
     const ifBoth = <Item>(a: Item[], b: Item[]) => (a.length && b.length ? [...a, ...b] : []);

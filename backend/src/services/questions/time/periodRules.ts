@@ -51,7 +51,7 @@ const LEEWAY: Record<string, number> = { day: 0, week: 3, fortnight: 3, month: 6
 
 const FROM_TODAY = [
     rule(
-        'today, tonight, this (morning|afternoon|evening), right now, (?<=\\b(is|between|from) )now, now(?=\\W*$)',
+        'today, tonight, this (morning|afternoon|arvo|evening), right now, (?<=\\b(is|between|from) )now, now(?=\\W*$)',
         (_, { today }) => on(today),
     ),
     rule('tomorrow', (_, { today }) => on(addDays(today, 1))),
@@ -72,8 +72,8 @@ const FROM_TODAY = [
         during(wholeUnit(unit, addUnits(today, 2, unit))),
     ),
     rule(
-        `(the next|(the|this) coming|next(?= ${COUNT} )|within) ((?<count>${COUNT}) )?(?<unit>${UNIT})s?`,
-        ({ count = 'a', unit }, { today }) =>
+        `(the next|(the|this) coming|next(?= ${COUNT} )|within) ((?<count>${COUNT}) )?(?<unit>${UNIT})(?<plural>s)?`,
+        ({ unit, plural, count = plural ? 'few' : 'a' }, { today }) =>
             during({ from: today, to: addDays(addUnits(today, countOf(count), unit), -1) }),
     ),
     rule(
@@ -169,15 +169,15 @@ const SPECIAL_DAYS = [
     ),
 ];
 
-/** These catch time words that no longer rule reads, so that they are not silently passed over. */
+/** These catch time words that the other rules cannot read, so that none is silently passed over. */
 const NOT_READ = rule(
     `${AFTER_CUE}${MOVABLE_TIME}${PHRASE_END}, (?<!a )(good|black|easter) ${WEEKDAY}, (new|full) moon,
     (next|coming|following|previous|past) ([\\w-]+ ){0,3}(${UNIT}s|weekends), (following|previous) (${UNIT}|weekend|${WEEKDAY}),
-    (this|next|last) (quarter|season|fortnight|decade),
-    (in|within|after) (${COUNT}|\\w+(ty|teen)|several|half|under|over|less|more|at least)\\b[\\w -]{0,16} ${UNIT}s?( (or|and) (a )?\\w+)?,
+    [\\w-]+ ${UNIT}s (from (now|today)|ago), (this|next|last) (quarter|season|fortnight|decade),
+    (in|within|after) (${COUNT}|\\w+(ty|teen)|several|half|under|over|less|more|at least)\\b[\\w -]{0,16} ${UNIT}s?\\b(?! of)( (or|and) (a )?\\w+)?,
     (?<!\\bday )(the|${COUNT}(?<!\\ba(?= day))) (${UNIT}s?|weekend|night) (before|after|later|from(?= (tomorrow|next|the \\d))),
     the ${WEEKDAY} (before|after), ${WEEKDAY} (after next|week), ${COUNT} weeks? ((on|from|next|this) ${WEEKDAY}|today|tomorrow),
-    ${COUNT} (${WEEKDAY}|weekend)s( from now| time)?, week \\d\\d?, (?<=\\b(on|by|before|after) )the \\d\\d?${PHRASE_END},
+    ${COUNT} (${WEEKDAY}|weekend)s( from now| time)?, week \\d\\d?, (?<=\\b(on|by|before|after) )(the \\d\\d?|1[3-9]|[23]\\d)(?![:.]\\d)${PHRASE_END},
     (?<=\\b(on|by|before|after|until) )the \\d\\d?(st|nd|rd|th)(?! (floor|time|try|attempt|date|round|birthday|anniversary))`,
     () => NOT_UNDERSTOOD,
 );

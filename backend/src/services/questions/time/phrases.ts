@@ -31,19 +31,20 @@ export function phrasesIn(text: string, asker: Asker): Phrase[] {
     return phrases;
 }
 
-function phraseAt(text: string, start: number, context: Context): Phrase | undefined {
-    const periods = PERIOD_RULES.flatMap(({ pattern, read }) => {
+/** The longest that starts there. `parts` limits how deep "the end of the first week of" can go. */
+function phraseAt(text: string, start: number, context: Context, parts = 2): Phrase | undefined {
+    const wholes = PERIOD_RULES.flatMap(({ pattern, read }) => {
         const match = matchAt(pattern, text, start);
         if (!match) return [];
         return { period: read(match.groups ?? {}, context), start, end: start + match[0].length };
     });
-    const parts = PART_RULES.flatMap(({ pattern, read }) => {
-        const match = matchAt(pattern, text, start);
-        const whole = match && phraseAt(text, start + match[0].length, context);
+    const narrowed = PART_RULES.flatMap(({ pattern, read }) => {
+        const match = parts > 0 && matchAt(pattern, text, start);
+        const whole = match && phraseAt(text, start + match[0].length, context, parts - 1);
         if (!whole || whole.period.spans.length === 0) return [];
         return { period: read(whole.period.spans[0], match.groups ?? {}), start, end: whole.end };
     });
-    return [...periods, ...parts].sort((a, b) => b.end - a.end).at(0);
+    return [...wholes, ...narrowed].sort((a, b) => b.end - a.end).at(0);
 }
 
 function joinedPeriod(first: Phrase, second: Phrase, text: string): Period | null {

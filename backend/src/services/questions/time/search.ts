@@ -6,6 +6,7 @@ import { datesIn, daysFrom, widened, type Span } from '../../astrology/spans';
 import { Refusal } from '../../refusal';
 import { describeDates } from './describeDates';
 import type { TimeMention } from './mentions';
+import { isPast } from './period';
 
 export type Search = {
     dates: CalendarDate[];
@@ -63,7 +64,7 @@ export function searchFor(
         throw new Refusal('time_unclear', TIME_LINES.noDay(wordsOfAll(mentions)));
 
     const description =
-        dates.length <= 2
+        dates.length <= 2 || inSpans.length <= WEEK.length
             ? describeDates(dates, WEEK, today)
             : describeDates(inSpans, weekdays, today);
     return { dates, description, usesWindow };
@@ -108,10 +109,6 @@ function isWeekdayChoice({ role, weekdays }: TimeMention): boolean {
 
 function setsDates(mention: TimeMention): boolean {
     return mention.role !== 'except' && !isWeekdayChoice(mention);
-}
-
-function isPast({ spans }: TimeMention, today: CalendarDate): boolean {
-    return spans.length > 0 && spans.every(({ to }) => to < today);
 }
 
 function holds(spans: Span[], date: CalendarDate): boolean {
