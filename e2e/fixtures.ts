@@ -18,9 +18,9 @@ export const test = base.extend<{ user: User }>({
             const errors: string[] = [];
             page.on('pageerror', (error) => errors.push(error.message));
             page.on('console', (message) => {
-                // Chromium itself logs each request that a test has cut off.
-                const isCutOff = message.text().includes('ERR_INTERNET_DISCONNECTED');
-                if (message.type() === 'error' && !isCutOff) errors.push(message.text());
+                // Chromium itself logs each request that a test has cut off, and each ask that gets no date.
+                const isExpected = /ERR_INTERNET_DISCONNECTED|status of 422/.test(message.text());
+                if (message.type() === 'error' && !isExpected) errors.push(message.text());
             });
             page.on('dialog', (dialog) => dialog.accept());
 
