@@ -1,7 +1,9 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { createPadStore, type PadStore } from '@/services/pad/padStore';
+import { loadPadStore, type PadStore } from '@/services/pad/padStore';
+import { useAccount } from './AccountContext';
 import { useClock } from './ClockContext';
+import { useDiary } from './DiaryContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
@@ -22,10 +24,16 @@ export function useShowDay() {
 
 export function ShownDayProvider({ children }: { children: ReactNode }) {
     const services = useServices();
+    const userId = useAccount().storageId;
+    const { entries } = useDiary();
     const { today } = useClock();
-    const [pad] = useState(() => createPadStore(services));
+    const [pad, setPad] = useState<PadStore>();
 
-    useEffect(() => pad.move({ type: 'midnight' }), [pad, today]);
+    useEffect(() => {
+        loadPadStore(services, { userId, entries }).then(setPad);
+    }, [services, userId, entries]);
 
-    return <PadContext value={pad}>{children}</PadContext>;
+    useEffect(() => pad?.move({ type: 'midnight' }), [pad, today]);
+
+    return pad && <PadContext value={pad}>{children}</PadContext>;
 }

@@ -14,6 +14,7 @@ import { createErrorLog } from '@/services/errorLog/errorLog';
 import type { Services } from '@/services/services';
 import { browserFiles } from './browserFiles';
 import { DragPager } from './DragPager';
+import './keepFocus';
 import './preview.css';
 
 const errorLog = createErrorLog(AsyncStorage, 'the preview');

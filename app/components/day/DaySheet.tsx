@@ -2,7 +2,6 @@ import type { CalendarDate } from '@phaseleaf/astro';
 import { StyleSheet, View } from 'react-native';
 import { Agenda } from '@/components/agenda/Agenda';
 import { space } from '@/theme';
-import { ADD_BUTTON_SIZE } from './AddButton';
 import { DayContent } from './DayContent';
 
 type Props = { date: CalendarDate };
@@ -20,7 +19,7 @@ const styles = StyleSheet.create({
     sheet: {
         gap: space.md,
         paddingHorizontal: space.lg,
-        paddingTop: space.lg + space.xs,
-        paddingBottom: ADD_BUTTON_SIZE + space.lg,
+        paddingTop: space.lg,
+        paddingBottom: space.xs,
     },
 });

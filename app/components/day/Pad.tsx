@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '@/contexts/ClockContext';
 import { usePad } from '@/contexts/ShownDayContext';
@@ -5,12 +6,14 @@ import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useObservable } from '@/hooks/useObservable';
 import { colors, corners, space } from '@/theme';
 import { Binding } from './Binding';
+import { SheetFoot, USUAL_FOOT_HEIGHT } from './SheetFoot';
 import { SheetPager } from './SheetPager';
 
 /** The tear-off calendar: a gold binding, and under it a sheet for each day. */
 export function Pad() {
     const { format } = useClock();
     const { pagerKey, slots, shownDate, sentTo } = useObservable(usePad());
+    const [footHeight, setFootHeight] = useState(USUAL_FOOT_HEIGHT);
 
     useAnnounceChange(format.day(shownDate));
 
@@ -24,7 +27,9 @@ export function Pad() {
                 slots={slots}
                 shownDate={shownDate}
                 sentTo={sentTo}
+                footHeight={footHeight}
             />
+            <SheetFoot onHeight={setFootHeight} />
         </View>
     );
 }

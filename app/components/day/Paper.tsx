@@ -12,7 +12,7 @@ export const SHEET_FRAME: ViewStyle = {
     top: 0,
     left: SHEET_MARGIN,
     right: SHEET_MARGIN,
-    bottom: space.lg,
+    bottom: SHEET_MARGIN,
     borderBottomLeftRadius: corners.lg,
     borderBottomRightRadius: corners.lg,
 };

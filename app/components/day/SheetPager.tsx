@@ -7,16 +7,15 @@ import { usePad } from '@/contexts/ShownDayContext';
 import { useOnChange } from '@/hooks/useOnChange';
 import type { PadState } from '@/services/pad/padMoves';
 import type { PagerHandle } from '@/services/ports/controls';
-import { AddButton } from './AddButton';
 import { RestingSheet, TearingSheet, type SheetScrolls } from './TearingSheet';
 
-type Props = Pick<PadState, 'pagerKey' | 'slots' | 'shownDate' | 'sentTo'>;
+type Props = Pick<PadState, 'pagerKey' | 'slots' | 'shownDate' | 'sentTo'> & { footHeight: number };
 
 /**
  * The native pager owns the gesture and the sheet at rest, but it can only slide pages side by
  * side. So while it moves its pages turn invisible, and copies behind it act out the tear.
  */
-export function SheetPager({ pagerKey, slots, shownDate, sentTo }: Props) {
+export function SheetPager({ pagerKey, slots, shownDate, sentTo, footHeight }: Props) {
     const { Pager } = useServices();
     const pad = usePad();
     const tears = !useReducedMotion();
@@ -33,7 +32,7 @@ export function SheetPager({ pagerKey, slots, shownDate, sentTo }: Props) {
     useOnChange(shownDate, () => impactAsync(ImpactFeedbackStyle.Light));
 
     const isInReach = (page: number) => Math.abs(page - shownPage) <= 1;
-    const motion = { position, scrolls };
+    const shared = { position, scrolls, footHeight };
 
     return (
         <View style={styles.pager}>
@@ -42,7 +41,7 @@ export function SheetPager({ pagerKey, slots, shownDate, sentTo }: Props) {
                     {slots.map(
                         (date, page) =>
                             isInReach(page) && (
-                                <TearingSheet key={date} date={date} page={page} {...motion} />
+                                <TearingSheet key={date} date={date} page={page} {...shared} />
                             ),
                     )}
                 </View>
@@ -63,12 +62,11 @@ export function SheetPager({ pagerKey, slots, shownDate, sentTo }: Props) {
                         style={styles.pager}
                     >
                         {isInReach(page) && (
-                            <RestingSheet date={date} page={page} tears={tears} {...motion} />
+                            <RestingSheet date={date} page={page} tears={tears} {...shared} />
                         )}
                     </View>
                 ))}
             </Pager>
-            <AddButton date={shownDate} />
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colors, shadows } from '@/theme';
 import { DaySheet } from './DaySheet';
@@ -14,10 +14,19 @@ type Props = {
     page: number;
     position: SharedValue<number>;
     scrolls: SharedValue<SheetScrolls>;
+    /** The paper that is left blank for the to-do line. */
+    footHeight: number;
 };
 
 /** The sheet that one reads and taps. Unless it `tears`, it simply slides with the pager. */
-export function RestingSheet({ date, page, position, scrolls, tears }: Props & { tears: boolean }) {
+export function RestingSheet({
+    date,
+    page,
+    position,
+    scrolls,
+    footHeight,
+    tears,
+}: Props & { tears: boolean }) {
     const visibility = useAnimatedStyle(() => ({
         opacity: tears && isMoving(position.get() - page) ? 0 : 1,
     }));
@@ -32,6 +41,8 @@ export function RestingSheet({ date, page, position, scrolls, tears }: Props & {
                     onScroll={(event) => noteScroll(event.nativeEvent.contentOffset.y)}
                     scrollEventThrottle={16}
                     indicatorStyle="white"
+                    keyboardShouldPersistTaps="handled"
+                    style={{ marginBottom: footHeight }}
                 >
                     <DaySheet date={date} />
                 </ScrollView>
@@ -41,7 +52,7 @@ export function RestingSheet({ date, page, position, scrolls, tears }: Props & {
 }
 
 /** A sheet's copy, seen only while it is being torn off or uncovered. */
-export function TearingSheet({ date, page, position, scrolls }: Props) {
+export function TearingSheet({ date, page, position, scrolls, footHeight }: Props) {
     const { width } = useWindowDimensions();
 
     const pose = useAnimatedStyle(() => ({
@@ -58,9 +69,11 @@ export function TearingSheet({ date, page, position, scrolls }: Props) {
         <Animated.View testID={`tearing-${date}`} style={[styles.hinged, { zIndex: -page }, pose]}>
             <Animated.View style={[styles.shadow, lifted]} />
             <Paper>
-                <Animated.View style={scrolled}>
-                    <DaySheet date={date} />
-                </Animated.View>
+                <View style={[styles.clipped, { marginBottom: footHeight }]}>
+                    <Animated.View style={scrolled}>
+                        <DaySheet date={date} />
+                    </Animated.View>
+                </View>
                 <Animated.View style={[styles.sheen, lifted]} />
                 <Animated.View style={[styles.shade, shaded]} />
             </Paper>
@@ -70,6 +83,7 @@ export function TearingSheet({ date, page, position, scrolls }: Props) {
 
 const styles = StyleSheet.create({
     hinged: { ...StyleSheet.absoluteFill, transformOrigin: [SHEET_MARGIN, 0, 0] },
+    clipped: { flex: 1, overflow: 'hidden' },
     shadow: { ...SHEET_FRAME, boxShadow: shadows.lifted },
     sheen: { ...StyleSheet.absoluteFill, backgroundColor: colors.sheen },
     shade: { ...StyleSheet.absoluteFill, backgroundColor: colors.shade },
