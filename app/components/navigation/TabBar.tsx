@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
+import { usePad } from '@/contexts/ShownDayContext';
 import { colors, corners, space } from '@/theme';
 
 const TABS = [
@@ -17,6 +18,14 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const { t } = useTranslation();
+    const pad = usePad();
+    const openRoute = state.routes[state.index].name;
+
+    function press(route: string) {
+        const isTodayAgain = route === 'index' && openRoute === 'index';
+        if (isTodayAgain) pad.move({ type: 'button', date: pad.today() });
+        else navigation.navigate(route);
+    }
 
     return (
         <View
@@ -24,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
         >
             {TABS.map(({ route, label, icon }) => {
-                const isOpen = state.routes[state.index].name === route;
+                const isOpen = route === openRoute;
                 const color = isOpen ? 'gold' : 'muted';
                 return (
                     <Tappable
@@ -32,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                         role={TAB_ROLE}
                         aria-label={t(label)}
                         aria-selected={isOpen}
-                        onPress={() => navigation.navigate(route)}
+                        onPress={() => press(route)}
                         style={styles.tab}
                     >
                         <View style={[styles.halo, isOpen && styles.lit]}>

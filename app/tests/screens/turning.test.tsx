@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import * as dayTexts from '@/services/moon/dayTexts';
 import { openApp } from '../support/phone';
-import { sheetFor, swipe, tap, tearingSheets } from '../support/user';
+import { openTab, sheetFor, swipe, tap, tearingSheets } from '../support/user';
 
 it('shows the date two days ahead with its own moon after two swipes to the left', async () => {
     await openApp();
@@ -54,7 +54,7 @@ it('offers the way back to today only when away from it', async () => {
     expect(screen.queryByRole('button', { name: 'Back to today' })).toBeNull();
 });
 
-it('ends a swipe with one light tick', async () => {
+it('gives one light tick as a sheet comes off', async () => {
     await openApp();
 
     await swipe('left');
@@ -89,4 +89,25 @@ it('has the shown sheet and its neighbours ready to tear', async () => {
     await openApp();
 
     expect(tearingSheets()).toHaveLength(3);
+});
+
+describe('the Today tab', () => {
+    it('returns to today when it is tapped again', async () => {
+        await openApp();
+        await swipe('left');
+
+        fireEvent.press(screen.getByLabelText('Today'));
+
+        expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
+    });
+
+    it('keeps its sheet when it is opened from another tab', async () => {
+        await openApp();
+        await swipe('left');
+        await openTab('Sky');
+
+        await openTab('Today');
+
+        expect(sheetFor('Friday 19 March')).toBeOnTheScreen();
+    });
 });
