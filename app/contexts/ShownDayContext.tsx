@@ -1,7 +1,9 @@
 import type { CalendarDate } from '@phaseleaf/astro';
+import { usePathname } from 'expo-router';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { loadPadStore, type PadStore } from '@/services/pad/padStore';
 import { useAccount } from './AccountContext';
+import { onBackground, onForeground } from './appState';
 import { useClock } from './ClockContext';
 import { useDiary } from './DiaryContext';
 import { useRequired } from './required';
@@ -22,18 +24,25 @@ export function useShowDay() {
     return (date: CalendarDate) => pad.move({ type: 'jump', date });
 }
 
+/** It waits for storage, so that today's sheet does not show before the one that covers it. */
 export function ShownDayProvider({ children }: { children: ReactNode }) {
     const services = useServices();
     const userId = useAccount().storageId;
     const { entries } = useDiary();
     const { today } = useClock();
+    const [isFromLink] = useState(usePathname() !== '/');
     const [pad, setPad] = useState<PadStore>();
 
     useEffect(() => {
-        loadPadStore(services, { userId, entries }).then(setPad);
-    }, [services, userId, entries]);
+        loadPadStore(services, { userId, entries, isFromLink }).then(setPad);
+    }, [services, userId, entries, isFromLink]);
 
-    useEffect(() => pad?.move({ type: 'midnight' }), [pad, today]);
+    useEffect(() => pad?.move({ type: 'midnight', isWriting: pad.isWriting() }), [pad, today]);
+    useEffect(() => onBackground(() => pad?.move({ type: 'leave' })), [pad]);
+    useEffect(
+        () => onForeground(() => pad?.move({ type: 'return', isWriting: pad.isWriting() })),
+        [pad],
+    );
 
     return pad && <PadContext value={pad}>{children}</PadContext>;
 }

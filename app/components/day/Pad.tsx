@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '@/contexts/ClockContext';
 import { usePad } from '@/contexts/ShownDayContext';
@@ -12,10 +12,15 @@ import { SheetPager } from './SheetPager';
 /** The tear-off calendar: a gold binding, and under it a sheet for each day. */
 export function Pad() {
     const { format } = useClock();
-    const { pagerKey, slots, shownDate, sentTo } = useObservable(usePad());
+    const pad = usePad();
+    const { pagerKey, slots, shownDate, lastToday, sentTo, intro } = useObservable(pad);
     const [footHeight, setFootHeight] = useState(USUAL_FOOT_HEIGHT);
 
     useAnnounceChange(format.day(shownDate));
+
+    useEffect(() => {
+        pad.remember({ shownDate, lastToday });
+    }, [pad, shownDate, lastToday]);
 
     return (
         <View style={styles.pad}>
@@ -27,6 +32,7 @@ export function Pad() {
                 slots={slots}
                 shownDate={shownDate}
                 sentTo={sentTo}
+                intro={intro}
                 footHeight={footHeight}
             />
             <SheetFoot onHeight={setFootHeight} />

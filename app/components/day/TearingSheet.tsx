@@ -4,7 +4,7 @@ import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-nativ
 import { colors, shadows } from '@/theme';
 import { DaySheet } from './DaySheet';
 import { Paper, SHEET_FRAME, SHEET_MARGIN } from './Paper';
-import { isMoving, tornPose } from './tear';
+import { isBetweenPages, tornPose } from './tear';
 
 /** How far each sheet is scrolled, by date, so that its copy shows the same part. */
 export type SheetScrolls = Partial<Record<CalendarDate, number>>;
@@ -28,7 +28,7 @@ export function RestingSheet({
     tears,
 }: Props & { tears: boolean }) {
     const visibility = useAnimatedStyle(() => ({
-        opacity: tears && isMoving(position.get() - page) ? 0 : 1,
+        opacity: tears && isBetweenPages(position.get()) ? 0 : 1,
     }));
 
     const noteScroll = (y: number) => scrolls.set({ ...scrolls.get(), [date]: y });
@@ -56,7 +56,7 @@ export function TearingSheet({ date, page, position, scrolls, footHeight }: Prop
     const { width } = useWindowDimensions();
 
     const pose = useAnimatedStyle(() => ({
-        opacity: isMoving(position.get() - page) ? 1 : 0,
+        opacity: Math.abs(position.get() - page) < 1 ? 1 : 0,
         transform: tornPose(position.get() - page, width),
     }));
     const lifted = useAnimatedStyle(() => ({ opacity: clamp((position.get() - page) * 8, 0, 1) }));

@@ -1,17 +1,15 @@
 /** Scroll positions this close to a whole page count as at rest. */
 const AT_REST = 0.002;
 
-/**
- * `progress` is the pager's position less a sheet's page. From 0 to 1 the sheet is being torn off,
- * and from -1 to 0 the one above it is.
- */
-export function isMoving(progress: number): boolean {
+export function isBetweenPages(position: number): boolean {
     'worklet';
-    const distance = Math.abs(progress);
-    return distance > AT_REST && distance < 1 - AT_REST;
+    return Math.abs(position - Math.round(position)) > AT_REST;
 }
 
 /**
+ * `progress` is the pager's position less a sheet's page. From 0 to 1 the sheet is being torn off,
+ * and from -1 to 0 the one above it is.
+ *
  * The perforation gives way from the right, so the sheet first swings from its top left corner.
  * Then the corner lets go, and the sheet drops as it is pulled off the screen.
  */

@@ -1,20 +1,6 @@
 import { daysBetween, type CalendarDate } from '@phaseleaf/astro';
 import { isOnPad, needsNewSlots, slotsAround } from './padDates';
-
-export type PadState = {
-    /** The day on the top sheet. */
-    shownDate: CalendarDate;
-    /** The last date that was shown as today. */
-    lastToday: CalendarDate;
-    /** The dates that the pager holds. */
-    slots: CalendarDate[];
-    /** On iOS a pager's children cannot change safely, so new slots come with a new pager. */
-    pagerKey: number;
-    /** The day that a button has sent the pager to, until it comes to rest. */
-    sentTo: CalendarDate | null;
-    /** Whether the pager has reported a drag or a slide since it last came to rest. */
-    isMoving: boolean;
-};
+import { tearOff, type PadState } from './padState';
 
 type PagerMove = { pagerKey: number } & (
     { type: 'motion' } | { type: 'swipe'; date: CalendarDate } | { type: 'rest' }
@@ -24,18 +10,9 @@ export type PadMove =
     | PagerMove
     | { type: 'button'; date: CalendarDate }
     | { type: 'jump'; date: CalendarDate }
-    | { type: 'midnight' };
-
-export function padOn(today: CalendarDate): PadState {
-    return {
-        shownDate: today,
-        lastToday: today,
-        slots: slotsAround(today, today),
-        pagerKey: 0,
-        sentTo: null,
-        isMoving: false,
-    };
-}
+    | { type: 'midnight' | 'return'; isWriting: boolean }
+    | { type: 'leave' }
+    | { type: 'introPlayed' };
 
 export function movePad(pad: PadState, move: PadMove, today: CalendarDate): PadState {
     const next = afterMove(pad, move, today);
@@ -46,22 +23,34 @@ function afterMove(pad: PadState, move: PadMove, today: CalendarDate): PadState 
     // A pager that has been replaced may still have events on their way.
     if ('pagerKey' in move && move.pagerKey !== pad.pagerKey) return pad;
 
+    const wasOnToday = pad.shownDate === pad.lastToday;
+
     switch (move.type) {
         case 'motion':
-            return { ...pad, isMoving: true };
+            return { ...pad, isMoving: true, intro: null };
         case 'swipe':
             // Android's new pager reports its first page late, perhaps after a button has sent it on.
             return pad.sentTo && !pad.isMoving ? pad : { ...pad, shownDate: move.date };
         case 'rest':
             return withEnoughSlots({ ...pad, sentTo: null, isMoving: false }, today);
         case 'button':
-            return turnTo(pad, move.date, today);
-        case 'jump':
-            return jumpTo(pad, move.date, today);
+            return turnTo({ ...pad, intro: null }, move.date, today);
+        case 'jump': {
+            // A link arrives just before the app returns, and the return must not undo it.
+            const lastToday = pad.isAway ? today : pad.lastToday;
+            return jumpTo({ ...pad, lastToday, intro: null }, move.date, today);
+        }
         case 'midnight':
-            return pad.shownDate === pad.lastToday
-                ? jumpTo(pad, today, today)
-                : withEnoughSlots(pad, today);
+            if (pad.isAway) return pad;
+            return wasOnToday && !move.isWriting ? landOn(pad, today) : withEnoughSlots(pad, today);
+        case 'leave':
+            return { ...pad, isAway: true };
+        case 'return': {
+            const lands = (wasOnToday || today > pad.lastToday) && !move.isWriting;
+            return { ...(lands ? landOn(pad, today) : pad), isAway: false };
+        }
+        case 'introPlayed':
+            return { ...pad, intro: null };
     }
 }
 
@@ -72,6 +61,10 @@ function turnTo(pad: PadState, date: CalendarDate, today: CalendarDate): PadStat
     const isNextSlot = pad.slots.includes(date) && Math.abs(daysBetween(pad.shownDate, date)) === 1;
     if (isAtRest && isNextSlot) return { ...pad, shownDate: date, sentTo: date };
     return jumpTo(pad, date, today);
+}
+
+function landOn(pad: PadState, today: CalendarDate): PadState {
+    return { ...jumpTo(pad, today, today), intro: tearOff(pad, today) ?? pad.intro };
 }
 
 function jumpTo(pad: PadState, date: CalendarDate, today: CalendarDate): PadState {

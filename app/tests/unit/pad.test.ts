@@ -1,5 +1,5 @@
 import { addDays } from '@phaseleaf/astro';
-import { isMoving, tornPose } from '@/components/day/tear';
+import { isBetweenPages, tornPose } from '@/components/day/tear';
 import { litPath } from '@/services/moon/moonShape';
 import { isOnPad, needsNewSlots, slotsAround } from '@/services/pad/padDates';
 
@@ -29,12 +29,12 @@ describe('the pad', () => {
 describe('a tearing sheet', () => {
     const pose = (progress: number) => Object.assign({}, ...tornPose(progress, 390));
 
-    it.each([-1, 0, 1])('is at rest on the whole page %d', (progress) => {
-        expect(isMoving(progress)).toBe(false);
+    it.each([0, 2.999, 3.001])('is at rest at %d', (position) => {
+        expect(isBetweenPages(position)).toBe(false);
     });
 
-    it.each([-0.5, 0.5])('moves between pages, at %d', (progress) => {
-        expect(isMoving(progress)).toBe(true);
+    it.each([0.5, 3.01])('moves between pages, at %d', (position) => {
+        expect(isBetweenPages(position)).toBe(true);
     });
 
     it('lies still while the one above it goes', () => {
