@@ -9,12 +9,12 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
     ground: [colors.glow, colors.ground],
     sheet: [colors.sheetTop, colors.sheetBottom],
+    sheetEdge: [colors.sheetClear, colors.sheetBottom],
     gold: [colors.goldLight, colors.goldDark],
     goldWash: [colors.goldWash, colors.clear],
 } as const;
 
 export const shadows = {
-    goldGlow: `0 0 24px ${colors.goldWash}`,
     focusGlow: `0 0 10px ${colors.hairline}`,
     lifted: `8px 10px 28px ${colors.shade}`,
 };
