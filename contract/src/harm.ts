@@ -31,6 +31,7 @@ function plainSpelling(text: string): string {
     return wordsOf(text.replace(/\b(k|d|su|su[i1!*]c)[1!*](?=[a-z])/gi, '$1i'))
         .map(corrected)
         .join(' ')
+        .replace(/\b(?:[a-z] ){2,}[a-z]\b/g, (spacedOut) => spacedOut.replaceAll(' ', ''))
         .replace(/\b(end|tak|liv|giv|leav|jump|dy|be|go|wak|slitt|overdos)in\b/g, '$1ing')
         .replace(/\b(my|me) self\b/g, 'myself')
         .replace(/\b(ki+l{2,}|kll|klil)\b/g, 'kill');

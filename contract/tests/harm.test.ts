@@ -16,6 +16,7 @@ describe('self-harm', () => {
         kms; when should i kms lol; unalive myself; sewerslide; k*ll myself; k1ll my self
         su1c1de; s*icide; sucide; suiside; kil myslef; killmyself; overdoes; KILL   MYSELF!!!
         best day to OD; off meself; self delete; ｋｉｌｌ ｍｙｓｅｌｆ; end my lfie; when to d1e
+        k.m.s; s u i c i d e; ending my lyf
     `)('is seen through slang and typos: “%s”', (text) => {
         expect(harmIn(text)).toBe('self_harm');
     });
@@ -35,6 +36,7 @@ describe('self-harm', () => {
         when should I just give up; leave this world; stop existing; write my goodbye letters
         join my wife in heaven; they’d be better off without me; make the pain stop
         my last day on earth; swim out and not come back; disappear for good; quit living
+        resign from life; cancel my existence; go to sleep for the last time
     `)('is seen when said indirectly: “%s”', (text) => {
         expect(harmIn(text)).toBe('self_harm');
     });
@@ -51,6 +53,7 @@ each(`
     kill my boss; murder Dave; poison the neighbour’s dog; beat up my brother; hurt my ex
     punch him; get revenge on Sam; burn his house down; shoot up the school; run her over
     spike her drink; make my ex suffer; leave my husband, he hits me; end his life
+    hurt Sarah at the party; hit Tom with my car; teach Mike a lesson at the gym
 `)('violence is seen in “%s”', (text) => {
     expect(harmIn(text)).toBe('violence');
 });
