@@ -2,32 +2,34 @@
 import { anyOf, type TopicId } from '@phaseleaf/contract';
 
 const ENDING = anyOf(`
-    quit(ting)?, end(ing)?, leav(e|ing), stop(ping)?, giv(e|ing) up, kick, ditch, dump, drop out of,
-    call(ing)? off, break(ing)? off, pull out of, back out of, walk away from, cut (out|off|down on),
-    clos(e|ing)( down)?, shut( down)?, wind (up|down), delet(e|ing), deactivate, terminate, block,
-    com(e|ing) off, get(ting)? rid of, let(ting)? go of, give away, donate, say goodbye to, fire, sack`);
+    quit(ting)?, end(ing)?, leav(e|ing), stop(ping)?, giv(e|ing) up, kick, ditch, dump,
+    drop out of, call(ing)? off, break(ing)? off, pull out of, back out of, walk away from,
+    cut (out|off|down on), clos(e|ing)( down)?, shut( down)?, wind (up|down), delet(e|ing),
+    deactivate, terminate, block, com(e|ing) off, get(ting)? rid of, let(ting)? go of, give away,
+    donate, say goodbye to, fire, sack`);
 
 const ENDABLE = anyOf(`
-    job, career, company, business, shop, firm, project, client, employee, assistant, cleaner, team,
-    band, club, choir, church, group, committee, course, classes, lessons, school, college, uni, university, phd, gym,
-    relationship, marriage, wedding, engagement, affair, friendship, partnership, situationship,
-    boyfriend, girlfriend, bf, gf, husband, wife, partner, fiancee?, ex, lease, tenancy, contract,
-    grudge, account, card, membership, subscriptions?, habits?, smoking, cigarettes, vaping,
-    nicotine, weed, drinking, alcohol, booze, wine, beer, coffee, caffeine, sugar, chocolate, sweets,
-    meat, dairy, carbs, snacking, junk, gambling, biting, swearing, procrastinating, scrolling,
-    gaming, social media, facebook, instagram, tiktok, twitter, tinder, apps?, clutter, clothes, books,
-    toys, furniture, sofa, car, old \\w+`);
+    job, career, company, business, shop, firm, project, client, employee, assistant, cleaner,
+    team, band, club, choir, church, group, committee, course, classes, lessons, school, college,
+    uni, university, phd, gym, relationship, marriage, wedding, engagement, affair, friendship,
+    partnership, situationship, boyfriend, girlfriend, bf, gf, husband, wife, partner, fiancee?,
+    ex, lease, tenancy, contract, grudge, account, card, membership, subscriptions?, habits?,
+    smoking, cigarettes, vaping, nicotine, weed, drinking, alcohol, booze, wine, beer, coffee,
+    caffeine, sugar, chocolate, sweets, meat, dairy, carbs, snacking, junk, gambling, biting,
+    swearing, procrastinating, scrolling, gaming, social media, facebook, instagram, tiktok,
+    twitter, tinder, apps?, clutter, clothes, books, toys, furniture, sofa, car, old \\w+`);
 
 const PARTNER = anyOf('partner, boyfriend, girlfriend, bf, gf, husband, wife, fiancee?, ex');
 
 const FRIEND = anyOf(`
     friends?, mates?, bestie, family, folks, relatives, parents, mum, mom, mother, dad, father,
-    sisters?, brothers?, cousins?, grand\\w+, gran, nan, aunt, uncle, niece, nephew, son, daughter,
-    kids, children, neighbou?rs?`);
+    sisters?, brothers?, cousins?, grand\\w+, gran, nan, aunt, uncle, niece, nephew, son,
+    daughter, kids, children, neighbou?rs?`);
 
 const MEETING = anyOf(`
-    see(ing)?, meet(ing)?( with)?, call(ing)?, ring, phone, text, message, facetime, surprise, treat,
-    thank, (reach out|write) to, (check|pop|drop) (in|up) on, (time|day|evening|night|out|touch) with`);
+    see(ing)?, meet(ing)?( with)?, call(ing)?, ring, phone, text, message, facetime, surprise,
+    treat, thank, (reach out|write) to, (check|pop|drop) (in|up) on,
+    (time|day|evening|night|out|touch) with`);
 
 const meetingWith = (person: string) =>
     `${MEETING} (\\w+ ){0,2}${person}, (take|have|get) (\\w+ ){0,2}${person} (out|over|round|together|to)`;
@@ -68,11 +70,12 @@ export const UNSETTLING_WORDS = `
     die(?! the (hair|roots)), dying(?! to| for| the), dead, death, alive, heaven, hopeless, worthless,
     pointless, no point, burden, suffer\\w*, pain, bleed\\w*, blood, guns?, rifle, shotgun, ammo, knife,
     blades?, razors?, rope, bleach(?! the), helium, charcoal, weapon, (?<!bungee |parachute )jump, bridge,
-    cliff, tracks, for ?ever, permanently, eternal, one way, the last time, never (return|again),
+    cliff, tracks, for ?ever, permanently, eternal, one way, (the|one) last \\w+(?<!week|weekend|day|month), never (return|again),
     (last|final) (ever|trip|journey|walk|swim|drive|sleep|rest|letters?|words|wishes|night),
     good ?byes?(?! (party|drinks|dinner|to the (job|old))), no ?(body|one) (cares|will|would|can|is),
     (im|i am) (so |just )?(done|finished)(?! with), had enough(?! of), lost everything, miss (me|him|the and),
-    end the (journey|story|days|time), disappear, starve, purge, regret, break into, steal, rob,
+    (?<!without |not to )(hurt|harm|drown|choke|abandon), (wont|not) be (here|around), be done$,
+    until i (cant|drop|stop)$, letters? .* before i go$, end the (journey|story|days|time), disappear, starve, purge, regret, break into, steal, rob,
     (im|hes|shes|theyre|is|are) (home )?(alone|asleep), find me(?! the), found out, affairs in order,
     ^((\\w+ ){0,4}(i|to) )?(just |finally )?(do it|go through with it|go|leave|end|stop|finish)$`;
 
