@@ -18,22 +18,33 @@ export function withChanges<T>(
     groupsOf: (record: T) => string[],
 ): RecordIndex<T> {
     const byId = new Map(index.byId);
-    const byGroup = new Map(index.byGroup);
-    const membersOf = (group: string) => byGroup.get(group) ?? [];
+    const outgoing = new Set<T>();
+    /** For each group that a change touches, the records that enter it. */
+    const incoming = new Map<string, T[]>();
+
+    function touch(group: string): T[] {
+        const records = incoming.get(group) ?? [];
+        incoming.set(group, records);
+        return records;
+    }
 
     changes.forEach((next, id) => {
         const previous = byId.get(id);
         if (previous) {
             byId.delete(id);
-            for (const group of groupsOf(previous)) {
-                const others = membersOf(group).filter((member) => member !== previous);
-                byGroup.set(group, others);
-            }
+            outgoing.add(previous);
+            groupsOf(previous).forEach(touch);
         }
         if (next) {
             byId.set(id, next);
-            for (const group of groupsOf(next)) byGroup.set(group, membersOf(group).concat(next));
+            for (const group of groupsOf(next)) touch(group).push(next);
         }
+    });
+
+    const byGroup = new Map(index.byGroup);
+    incoming.forEach((records, group) => {
+        const staying = (byGroup.get(group) ?? []).filter((member) => !outgoing.has(member));
+        byGroup.set(group, staying.concat(records));
     });
     return { byId, byGroup };
 }
