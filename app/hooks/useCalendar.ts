@@ -1,6 +1,6 @@
 import { addDays, addMonths, type CalendarDate } from '@phaseleaf/astro';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
@@ -9,13 +9,8 @@ import type { CalendarDays } from '@/services/calendar/calendarView';
 import { NO_CHOICES, targetAmong } from '@/services/calendar/choices';
 import { removedLinks } from '@/services/calendar/links';
 import type { SyncOutcome } from '@/services/calendar/syncContext';
-import type { Observable } from '@/services/state/observable';
 import { useObservable } from './useObservable';
-
-/** Renders again only when the selected part changes. */
-function usePart<T, Part>({ subscribe, get }: Observable<T>, select: (value: T) => Part): Part {
-    return useSyncExternalStore(subscribe, () => select(get()));
-}
+import { useSelector } from './useSelector';
 
 /** Brings the day in step with the phone's calendar, and gives what that adds to it. */
 export function useCalendarDay(date: CalendarDate): CalendarDay {
@@ -23,7 +18,7 @@ export function useCalendarDay(date: CalendarDate): CalendarDay {
 
     useEffect(() => calendarSync.watch({ first: date, last: date }), [calendarSync, date]);
 
-    return usePart(calendarView, ({ days }) => days[date] ?? EMPTY_DAY);
+    return useSelector(calendarView, ({ days }) => days[date] ?? EMPTY_DAY);
 }
 
 /** The same for the month that starts on `month`, which is read only while its screen is in front. */
@@ -37,31 +32,31 @@ export function useCalendarMonth(month: CalendarDate): CalendarDays {
         ),
     );
 
-    return usePart(calendarView, ({ days }) => days);
+    return useSelector(calendarView, ({ days }) => days);
 }
 
 export function useCalendars() {
     const { calendarView, calendarChoices } = useDiary();
-    const permission = usePart(calendarView, (view) => view.permission);
-    const calendars = usePart(calendarView, (view) => view.calendars);
+    const permission = useSelector(calendarView, (view) => view.permission);
+    const calendars = useSelector(calendarView, (view) => view.calendars);
     const choices = useObservable(calendarChoices) ?? NO_CHOICES;
 
     return { permission, calendars, choices, target: targetAmong(calendars, choices) };
 }
 
 export function useLinkState(entryId: string) {
-    return usePart(useDiary().links, (links) => links.byId(entryId)?.state);
+    return useSelector(useDiary().links, (links) => links.byId(entryId)?.state);
 }
 
 export function useHasLostCalendar(entryIds: string[]): boolean {
-    return usePart(useDiary().links, (links) =>
+    return useSelector(useDiary().links, (links) =>
         entryIds.some((id) => links.byId(id)?.state === 'calendarGone'),
     );
 }
 
 /** The appointments that the user called off by deleting their event. They get no reminder. */
 export function useRemovedFromCalendar(): readonly { id: string }[] {
-    return usePart(useDiary().links, removedLinks);
+    return useSelector(useDiary().links, removedLinks);
 }
 
 /** Returns a function that tells the user when their change has not reached the phone's calendar. */
