@@ -18,6 +18,11 @@ export function createUser(page: Page, lastCode: (email: string) => string) {
         await tap('Done');
     }
 
+    async function choose(title: string, option: string) {
+        await tap(new RegExp(`^${title},`));
+        await tap(option, 'radio');
+    }
+
     async function askForCode(email: string) {
         await type('Your e-mail', email);
         await tap('Send me a code');
@@ -29,7 +34,7 @@ export function createUser(page: Page, lastCode: (email: string) => string) {
         await tap('Sign in');
     }
 
-    /** With a time it is an appointment, and without one a note. */
+    /** With a time it is an appointment, and without one a to-do. */
     async function startEntry(title: string, time?: string) {
         await tap('Add an entry');
         await type('Title', title);
@@ -42,6 +47,8 @@ export function createUser(page: Page, lastCode: (email: string) => string) {
         find,
         tap,
         type,
+        pick,
+        choose,
         askForCode,
         enterCode,
         startEntry,

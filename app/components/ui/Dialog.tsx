@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, space } from '@/theme';
 import { Button } from './Button';
@@ -18,7 +18,13 @@ export function Dialog({ title, dismissLabel, onDismiss, children }: Props) {
                 <Text role="heading" variant="heading" centered>
                     {title}
                 </Text>
-                {children}
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    {children}
+                </ScrollView>
                 <Button variant="plain" label={dismissLabel} onPress={onDismiss} />
             </View>
         </Modal>
@@ -29,10 +35,12 @@ const styles = StyleSheet.create({
     backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.shade },
     panel: {
         marginTop: 'auto',
+        maxHeight: '90%',
         gap: space.sm,
         padding: space.lg,
         borderTopLeftRadius: corners.lg,
         borderTopRightRadius: corners.lg,
         backgroundColor: colors.card,
     },
+    content: { gap: space.sm },
 });

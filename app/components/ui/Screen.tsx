@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/theme';
 import { NightSky } from './NightSky';
@@ -29,10 +32,13 @@ export function useContentStyle() {
     return [styles.content, { paddingBottom: bottom + space.xl }];
 }
 
-export function Screen({ header, children }: Props) {
+type ScreenProps = Props & { scrollRef?: Ref<KeyboardAwareScrollViewRef> };
+
+export function Screen({ header, scrollRef, children }: ScreenProps) {
     return (
         <FixedScreen header={header}>
             <KeyboardAwareScrollView
+                ref={scrollRef}
                 bottomOffset={KEYBOARD_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={useContentStyle()}

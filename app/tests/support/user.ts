@@ -35,6 +35,11 @@ export async function pick(title: string, value: string) {
     await tap('Done');
 }
 
+export async function choose(title: string, option: string) {
+    await tap(new RegExp(`^${title},`));
+    await tap(option, 'radio');
+}
+
 export async function swipe(direction: 'left' | 'right') {
     act(() => nativePager().swipe(direction === 'left' ? 1 : -1));
     await settle();
