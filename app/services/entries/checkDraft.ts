@@ -1,24 +1,38 @@
-import { momentsAt, type CalendarDate } from '@phaseleaf/astro';
+import { daysBetween } from '@phaseleaf/astro';
 import { characterCount } from '@phaseleaf/contract';
-import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
+import { frequenciesFor, LONGEST_GAP_DAYS } from '../series/repeatDates';
+import { keepsRepeat, keepsTiming, type Draft } from './draft';
+import { endsAfterStart, onFirstRepeat } from './editTiming';
 import { isCovered } from './span';
+import { isSkippedByClocks } from './timing';
 
 export const TITLE_LIMIT = 120;
 export const BODY_LIMIT = 2000;
 
 export type DraftProblems = {
     title?: 'missing' | 'tooLong';
+    timing?:
+        | 'startSkipped'
+        | 'endSkipped'
+        | 'endsTooSoon'
+        | 'endsTooLate'
+        | 'repeatsTooOften'
+        | 'outlastsRepeat'
+        | 'untilTooSoon';
     body?: 'tooLong';
-    timing?: 'startSkipped' | 'endSkipped' | 'endsTooSoon' | 'endsTooLate';
 };
 
 export function checkDraft(draft: Draft): DraftProblems {
-    return { title: titleProblem(draft), body: bodyProblem(draft), timing: timingProblem(draft) };
+    return {
+        title: titleProblem(draft),
+        timing: spanProblem(draft) ?? repeatProblem(draft),
+        body: bodyProblem(draft),
+    };
 }
 
 // Text read back from the phone's calendar can be over the limits. Left as it is, it passes.
-function titleProblem({ title, original }: Draft): DraftProblems['title'] {
-    if (title.trim() === '') return 'missing';
+function titleProblem({ title, body, original }: Draft): DraftProblems['title'] {
+    if ((title + body).trim() === '') return 'missing';
     if (title !== original?.title && characterCount(title.trim()) > TITLE_LIMIT) return 'tooLong';
 }
 
@@ -26,17 +40,22 @@ function bodyProblem({ body, original }: Draft): DraftProblems['body'] {
     if (body !== original?.body && characterCount(body) > BODY_LIMIT) return 'tooLong';
 }
 
-function timingProblem(draft: Draft): DraftProblems['timing'] {
-    if (draft.type !== 'appointment') return;
-    if (draft.original && keepsTimingOf(draft, draft.original)) return;
-    if (!isCovered(draft.endDate)) return 'endsTooLate';
-    if (draft.allDay) return draft.endDate < draft.startDate ? 'endsTooSoon' : undefined;
+function spanProblem(draft: Draft): DraftProblems['timing'] {
+    const { type, allDay, startDate, startTime, endDate, endTime, zone } = draft;
+    if (type !== 'appointment' || keepsTiming(draft)) return;
+    if (!isCovered(endDate)) return 'endsTooLate';
+    if (!allDay && isSkippedByClocks(startDate, startTime, zone)) return 'startSkipped';
+    if (!allDay && isSkippedByClocks(endDate, endTime, zone)) return 'endSkipped';
+    if (!endsAfterStart(draft)) return 'endsTooSoon';
+}
 
-    const isSkipped = (date: CalendarDate, time: string) =>
-        momentsAt(date, time, draft.zone).length === 0;
-    if (isSkipped(draft.startDate, draft.startTime)) return 'startSkipped';
-    if (isSkipped(draft.endDate, draft.endTime)) return 'endSkipped';
+function repeatProblem(draft: Draft): DraftProblems['timing'] {
+    const { type, repeat, startDate, endDate } = draft;
+    if (!repeat) return;
+    const length = type === 'appointment' ? daysBetween(startDate, endDate) : 0;
+    if (length > LONGEST_GAP_DAYS[repeat.frequency]) return 'outlastsRepeat';
 
-    const { start, end } = momentsOfDraft(draft);
-    if (end <= start) return 'endsTooSoon';
+    if (keepsRepeat(draft)) return;
+    if (!frequenciesFor(type).includes(repeat.frequency)) return 'repeatsTooOften';
+    if (repeat.until && repeat.until < onFirstRepeat(draft).startDate) return 'untilTooSoon';
 }

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import type { Format } from '../storage/format';
 import { entryToVersion2 } from '../storage/upgrades/entryToVersion2';
-import { dateSchema, isSameSpan, momentSchema, spanSchema, wholeDay, type Span } from './span';
+import {
+    dateSchema,
+    datesOf,
+    isSameSpan,
+    momentSchema,
+    spanSchema,
+    wholeDay,
+    type Span,
+} from './span';
 
 /** Far above what the editor accepts, because text from a calendar or an import is never cut. */
 export const storedTextSchema = z.string().max(100_000);
@@ -67,6 +75,8 @@ const common = {
     updatedAt: momentSchema,
 };
 
+export const entryTypeSchema = z.enum(['todo', 'note', 'appointment']);
+
 export const entrySchema = z.discriminatedUnion('type', [
     z.object({ ...common, type: z.literal('todo'), date: dateSchema, done: z.boolean() }),
     z.object({ ...common, type: z.literal('note'), date: dateSchema }),
@@ -77,6 +87,7 @@ export type Entry = z.infer<typeof entrySchema>;
 export type Todo = Extract<Entry, { type: 'todo' }>;
 export type Note = Extract<Entry, { type: 'note' }>;
 export type Appointment = Extract<Entry, { type: 'appointment' }>;
+export type Occurrence = Entry & { series: SeriesLink };
 
 export const entryFormat: Format<Entry> = { schema: entrySchema, upgrades: [entryToVersion2] };
 
@@ -91,6 +102,22 @@ export type Content = z.infer<typeof contentSchema>;
 
 export function spanOf(entry: Entry): Span {
     return entry.type === 'appointment' ? entry.span : wholeDay(entry.date);
+}
+
+type EntryFields = Pick<Entry, keyof typeof common> & { done?: boolean };
+
+/** An entry of the given type at `span`, which for a to-do or a note is one whole day. */
+export function placedAt(fields: EntryFields, type: Entry['type'], span: Span): Entry {
+    const { id, title, body, reminder, series, keptWords, createdAt, updatedAt } = fields;
+    const shared = { id, title, body, reminder, series, keptWords, createdAt, updatedAt };
+    if (type === 'appointment') return { ...shared, type, span };
+    const date = datesOf(span, 'UTC').first;
+    if (type === 'note') return { ...shared, type, date };
+    return { ...shared, type, date, done: fields.done ?? false };
+}
+
+export function isOccurrence(entry: Entry): entry is Occurrence {
+    return entry.series !== null;
 }
 
 export function contentOf(entry: Entry): Content {

@@ -2,22 +2,34 @@ import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
 import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type Records, type RecordStore } from '../storage/recordStore';
-import { entryFormat, spanOf, type Entry } from './entry';
+import { entryFormat, spanOf, type Entry, type Occurrence, type Todo } from './entry';
 import { datesOf, spansTouching } from './span';
 
 export type EntryStore = RecordStore<Entry>;
+
+const UNTICKED = 'unticked';
+const WITH_REMINDER = 'withReminder';
 
 export function createEntryStore(services: StorageServices, userId: string): EntryStore {
     return createRecordStore(services, {
         name: userKey(userId, 'entry'),
         format: entryFormat,
-        groupsOf: utcDatesOf,
+        groupsOf,
     });
+}
+
+function groupsOf(entry: Entry): string[] {
+    const groups = utcDatesOf(entry);
+    if (entry.series) groups.push(entry.series.id);
+    if (entry.type === 'todo' && !entry.done) groups.push(UNTICKED);
+    if (entry.reminder !== 'never') groups.push(WITH_REMINDER);
+    return groups;
 }
 
 /** Entries are filed under UTC dates, so that a zone change needs no refiling. */
 function utcDatesOf(entry: Entry): CalendarDate[] {
     const { first, last } = datesOf(spanOf(entry), 'UTC');
+    if (first === last) return [first];
     return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
 }
 
@@ -25,4 +37,16 @@ export function entriesOn(entries: Records<Entry>, date: CalendarDate, zone: str
     const touchesDate = spansTouching(date, zone);
     const nearby = [-1, 0, 1].flatMap((days) => entries.inGroup(addDays(date, days)));
     return [...new Set(nearby)].filter((entry) => touchesDate(spanOf(entry)));
+}
+
+export function occurrencesOf(entries: Records<Entry>, seriesId: string) {
+    return entries.inGroup(seriesId) as readonly Occurrence[];
+}
+
+export function untickedTodos(entries: Records<Entry>) {
+    return entries.inGroup(UNTICKED) as readonly Todo[];
+}
+
+export function entriesWithReminder(entries: Records<Entry>): readonly Entry[] {
+    return entries.inGroup(WITH_REMINDER);
 }

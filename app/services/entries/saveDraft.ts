@@ -1,14 +1,18 @@
-import { keepsTimingOf, momentsOfDraft, type Draft } from './draft';
-import { contentOf, spanOf, type Entry } from './entry';
+import { keepsTiming, type Draft } from './draft';
+import { contentOf, placedAt, spanOf, type Entry, type Words } from './entry';
 import type { EntryStore } from './entryStore';
 import { covers, keepWords } from './keptWords';
 import { mergeInto } from './merge';
-import { timedSpan, type Span } from './span';
+import { timedSpan, wholeDay, type Span } from './span';
+import { momentsOfTiming } from './timing';
+import { titleOf } from './title';
 
-/** Stores a draft that `checkDraft` has passed. */
-export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
+type Relink = Partial<Pick<Entry, 'series'>>;
+
+/** Stores a draft that `checkDraft` has passed. Unless told otherwise, it stays in its series. */
+export function saveDraft(entries: EntryStore, draft: Draft, relink: Relink = {}): Promise<void> {
     return entries.update(draft.id, (current) => {
-        const entry = entryOf(draft, current);
+        const entry = { ...entryOf(draft, current), ...relink };
         if (!current) return entry;
         // The draft of a new entry meets a stored one if it was also saved on another phone.
         if (!draft.original) return keepWords(entry, current, 'fromImport');
@@ -17,33 +21,32 @@ export function saveDraft(entries: EntryStore, draft: Draft): Promise<void> {
     });
 }
 
+/** An appointment is always stored with a title, because its event in the calendar needs one. */
+export function wordsToSave(draft: Draft): Words {
+    const title = draft.type === 'appointment' ? titleOf(draft) : draft.title.trim();
+    return { title, body: draft.body };
+}
+
+export function spanOfDraft(draft: Draft): Span {
+    if (draft.type !== 'appointment') return wholeDay(draft.startDate);
+    // The fields cannot tell the two halves of a repeated hour apart, but the stored span can.
+    if (draft.original && keepsTiming(draft)) return spanOf(draft.original);
+    if (draft.allDay) return { allDay: true, first: draft.startDate, last: draft.endDate };
+    const { start, end } = momentsOfTiming(draft);
+    return timedSpan(start, end);
+}
+
 function entryOf(draft: Draft, current: Entry | undefined): Entry {
     const now = new Date().toISOString();
-    const done = current?.type === 'todo' && current.done;
-    const common = {
+    const fields = {
         id: draft.id,
-        title: draft.title.trim(),
-        body: draft.body,
+        ...wordsToSave(draft),
         reminder: draft.reminder,
+        done: current?.type === 'todo' && current.done,
         series: current?.series ?? null,
         keptWords: current?.keptWords.filter((words) => !covers(draft, words)) ?? [],
         createdAt: current?.createdAt ?? now,
         updatedAt: now,
     };
-    switch (draft.type) {
-        case 'todo':
-            return { ...common, type: 'todo', date: draft.startDate, done };
-        case 'note':
-            return { ...common, type: 'note', date: draft.startDate };
-        case 'appointment':
-            return { ...common, type: 'appointment', span: spanOfDraft(draft) };
-    }
-}
-
-function spanOfDraft(draft: Draft): Span {
-    // The fields cannot tell the two halves of a repeated hour apart, but the stored span can.
-    if (draft.original && keepsTimingOf(draft, draft.original)) return spanOf(draft.original);
-    if (draft.allDay) return { allDay: true, first: draft.startDate, last: draft.endDate };
-    const { start, end } = momentsOfDraft(draft);
-    return timedSpan(start, end);
+    return placedAt(fields, draft.type, spanOfDraft(draft));
 }

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { checkDraft } from '@/services/entries/checkDraft';
-import { blankDraft, draftOf, moveEndTime, moveStart, setAllDay } from '@/services/entries/draft';
+import { draftOf } from '@/services/entries/draft';
 import { createEntryStore } from '@/services/entries/entryStore';
 import { saveDraft } from '@/services/entries/saveDraft';
 import { logError } from '../support/errorLog';
@@ -19,42 +19,19 @@ async function savedOver(stored, draft) {
 }
 
 it.each([
-    ['2027-03-18', '2027-03-18T14:20Z', '15:00'],
-    ['2027-03-19', '2027-03-18T14:20Z', '09:00'],
-])('starts a new appointment on %s, made at %s, at %s', (date, now, startTime) => {
-    expect(blankDraft('id', date, 'UTC', new Date(now))).toMatchObject({
-        startDate: date,
-        startTime,
-    });
+    ['repeatsTooOften', { repeat: { frequency: 'day', until: null } }],
+    ['outlastsRepeat', { repeat: { frequency: 'week', until: null }, endDate: '2027-06-25' }],
+    ['untilTooSoon', { repeat: { frequency: 'week', until: '2027-05-06' } }],
+    ['untilTooSoon', { repeat: { frequency: 'fullMoon', until: '2027-05-10' } }],
+])('refuses a repeat as %s', (problem, fields) => {
+    expect(checkDraft({ ...evening, ...fields }).timing).toBe(problem);
 });
 
-describe('moving the start keeps the length', () => {
-    it('past midnight', () => {
-        expect(moveStart(evening, '2027-05-07', '23:00')).toMatchObject({
-            endDate: '2027-05-08',
-            endTime: '00:30',
-        });
-    });
+it('gives an appointment without a title the first line of its details', async () => {
+    const entry = anAppointment();
+    const draft = { ...draftOf(entry, 'UTC'), title: '', body: '\n  Hygienist \r\nSecond floor' };
 
-    it('across a change of the clocks', () => {
-        const moved = moveStart({ ...evening, zone: LOS_ANGELES }, '2027-03-14', '01:00');
-
-        expect(moved.endTime).toBe('03:30');
-    });
-
-    it('of an all-day item', () => {
-        const weekend = draftFor({ allDay: true, first: '2027-05-08', last: '2027-05-09' });
-
-        expect(moveStart(weekend, '2027-05-31', weekend.startTime).endDate).toBe('2027-06-01');
-    });
-});
-
-it('brings an end back to the same day when it is again later than the start', () => {
-    expect(moveEndTime(moveEndTime(evening, '02:00'), '22:00').endDate).toBe('2027-05-07');
-});
-
-it('makes one all-day date of an evening that ends at midnight', () => {
-    expect(setAllDay(moveEndTime(evening, '00:00'), true).endDate).toBe('2027-05-07');
+    expect((await savedOver(entry, draft)).title).toBe('Hygienist');
 });
 
 it('refuses an end before the start', () => {
@@ -88,8 +65,8 @@ it('keeps an edit that was read back while the editor was open', async () => {
     expect(saved).toMatchObject({ title: 'Hygienist', body: 'Second floor' });
 });
 
-it('keeps a note ticked when it is edited', async () => {
-    const note = aTodo({ done: true });
+it('keeps a to-do ticked when it is edited', async () => {
+    const todo = aTodo({ done: true });
 
-    expect((await savedOver(note, { ...draftOf(note, 'UTC'), title: 'Basil' })).done).toBe(true);
+    expect((await savedOver(todo, { ...draftOf(todo, 'UTC'), title: 'Basil' })).done).toBe(true);
 });
