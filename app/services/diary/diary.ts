@@ -5,7 +5,10 @@ import { createLinkStore } from '../calendar/links';
 import { createDraftStore } from '../entries/draft';
 import { createEntryStore } from '../entries/entryStore';
 import { createReflectionStore } from '../moon/reflections';
+import { createSeriesStore } from '../series/series';
+import { topUp } from '../series/topUp';
 import type { Services } from '../services';
+import { NotRead } from '../storage/recordStore';
 import { createPreferences } from './preferences';
 
 export type Diary = ReturnType<typeof createDiary>;
@@ -17,6 +20,7 @@ export function createDiary(
 ) {
     const stores = {
         entries: createEntryStore(services, userId),
+        series: createSeriesStore(services, userId),
         links: createLinkStore(services, userId),
         drafts: createDraftStore(services, userId),
         reflections: createReflectionStore(services, userId),
@@ -26,12 +30,24 @@ export function createDiary(
     const calendarView = createCalendarView();
     const calendarSync = createCalendarSync({ ...stores, services, userId, calendarView });
 
-    /** Loads what has not loaded yet, and catches up with the phone's calendar. */
+    async function topUpSeries(): Promise<'done' | 'notRead' | 'failed'> {
+        try {
+            await topUp(stores, services.readRegion().zone);
+            return 'done';
+        } catch (error) {
+            if (error instanceof NotRead) return 'notRead';
+            services.logError(error, 'A series could not be topped up');
+            return 'failed';
+        }
+    }
+
+    /** Loads what has not loaded yet, tops up the repeats, and catches up with the phone's calendar. */
     async function refresh() {
         // A store that fails to load says so in its own status.
         await Promise.allSettled(Object.values(stores).map((store) => store.load()));
+        await topUpSeries();
         await calendarSync.syncAll();
     }
 
-    return { ...stores, calendarSync, calendarView, refresh };
+    return { ...stores, calendarSync, calendarView, topUpSeries, refresh };
 }
