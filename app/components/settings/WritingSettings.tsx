@@ -9,8 +9,11 @@ export function WritingSettings() {
     const { exporting, importing } = useBackup();
     const diary = useDiary();
     const entries = useObservable(diary.entries);
+    const series = useObservable(diary.series);
     const reflections = useObservable(diary.reflections);
-    const unreadable = entries.damagedIds.length + reflections.damagedIds.length;
+    const unreadable = [entries, series, reflections].flatMap(
+        ({ damagedIds }) => damagedIds,
+    ).length;
 
     return (
         <Section title={t('settings.writing')}>

@@ -4,6 +4,7 @@ import { draftFormat, type Draft } from '../entries/draft';
 import { entryFormat, type Entry } from '../entries/entry';
 import { reflectionFormat, type Reflection } from '../moon/reflections';
 import type { PickedFile } from '../ports/files';
+import { seriesFormat, type Series } from '../series/series';
 import { upgrade, versionOf, type Format } from '../storage/format';
 import { parseJson } from '../storage/parseJson';
 
@@ -13,7 +14,12 @@ const FILE_VERSION = 2;
 export const SIZE_LIMIT_MB = 50;
 const SIZE_LIMIT = SIZE_LIMIT_MB * 1_000_000;
 
-export type Writing = { entries: Entry[]; reflections: Reflection[]; drafts: Draft[] };
+export type Writing = {
+    entries: Entry[];
+    series: Series[];
+    reflections: Reflection[];
+    drafts: Draft[];
+};
 
 type ListName = keyof Writing;
 
@@ -47,9 +53,10 @@ const headerSchema = z.looseObject({
 });
 
 const listsSchema = z.object({
-    /** The version of each list's records. A file of version 1 has neither this nor drafts. */
+    /** The version of each list's records. A file of version 1 has only entries and reflections. */
     recordVersions: z.record(z.string(), z.int().positive()).default({}),
     entries: z.array(z.unknown()),
+    series: z.array(z.unknown()).default([]),
     reflections: z.array(z.unknown()),
     drafts: z.array(z.unknown()).default([]),
 });
@@ -61,6 +68,7 @@ const DATE_FIELDS: unknown[] = ['date', 'span', 'moment', 'createdAt', 'updatedA
 export function writeBackup(writing: Writing): string {
     const recordVersions: Record<ListName, number> = {
         entries: versionOf(entryFormat),
+        series: versionOf(seriesFormat),
         reflections: versionOf(reflectionFormat),
         drafts: versionOf(draftFormat),
     };
@@ -91,6 +99,7 @@ export async function readBackup(file: PickedFile): Promise<Writing> {
 
     return {
         entries: read('entries', entryFormat),
+        series: read('series', seriesFormat),
         reflections: read('reflections', reflectionFormat),
         drafts: read('drafts', draftFormat),
     };

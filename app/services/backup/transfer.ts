@@ -1,6 +1,7 @@
 import type { Diary } from '../diary/diary';
 import type { Draft } from '../entries/draft';
 import { covers } from '../entries/keptWords';
+import { importSeries } from '../series/importSeries';
 import type { RecordStore } from '../storage/recordStore';
 import type { Writing } from './backupFile';
 import { mergeDrafts, mergeEntries, mergeReflections } from './mergeCopies';
@@ -10,10 +11,12 @@ type Stores = Pick<Diary, keyof Writing>;
 export type Tally = { added: number; changed: number };
 
 /** Rejects unless all of it could be read. */
-export async function collectWriting({ entries, reflections, drafts }: Stores): Promise<Writing> {
-    await Promise.all([entries.load(), reflections.load(), drafts.load()]);
+export async function collectWriting(stores: Stores): Promise<Writing> {
+    const { entries, series, reflections, drafts } = stores;
+    await Promise.all([entries.load(), series.load(), reflections.load(), drafts.load()]);
     return {
         entries: entries.get().all(),
+        series: series.get().all(),
         reflections: reflections.get().all(),
         drafts: drafts.get().all(),
     };
@@ -26,29 +29,37 @@ export async function mergeWriting(stores: Stores, writing: Writing) {
         return !(wasSavedSince && covers(entry, draft));
     }
 
+    const before = await collectWriting(stores);
+    await mergeAll(stores.entries, await importSeries(stores, writing), mergeEntries);
+    await mergeAll(stores.reflections, writing.reflections, mergeReflections);
+    await mergeAll(stores.drafts, writing.drafts.filter(isStillUnsaved), mergeDrafts);
     return {
-        entries: await mergeAll(stores.entries, writing.entries, mergeEntries),
-        reflections: await mergeAll(stores.reflections, writing.reflections, mergeReflections),
-        drafts: await mergeAll(stores.drafts, writing.drafts.filter(isStillUnsaved), mergeDrafts),
+        entries: tallySince(before.entries, stores.entries),
+        reflections: tallySince(before.reflections, stores.reflections),
+        drafts: tallySince(before.drafts, stores.drafts),
     };
 }
 
-async function mergeAll<T extends { id: string }>(
+function mergeAll<T extends { id: string }>(
     store: RecordStore<T>,
     records: T[],
     merge: (held: T, offered: T) => T,
-): Promise<Tally> {
+): Promise<void> {
     // A file that was pasted together from two exports can hold a record twice.
     const copies = new Map<string, T[]>();
     for (const record of records) copies.set(record.id, [...(copies.get(record.id) ?? []), record]);
 
-    const tally = { added: 0, changed: 0 };
-    await store.updateEach([...copies.keys()], (held, id) => {
+    return store.updateEach([...copies.keys()], (held, id) => {
         const offered = copies.get(id) ?? [];
-        const merged = (held ? [held, ...offered] : offered).reduce(merge);
-        if (!held) tally.added += 1;
-        else if (merged !== held) tally.changed += 1;
-        return merged;
+        return (held ? [held, ...offered] : offered).reduce(merge);
     });
-    return tally;
+}
+
+/** An occurrence that goes, because the file has it as deleted, counts as changed. */
+function tallySince<T extends { id: string }>(before: T[], store: RecordStore<T>): Tally {
+    const { all, byId } = store.get();
+    return {
+        added: all().length - before.filter(({ id }) => byId(id)).length,
+        changed: before.filter((record) => byId(record.id) !== record).length,
+    };
 }

@@ -6,6 +6,7 @@ import { anAppointment, aTodo, aReflection, fileOf } from '../support/records';
 const writing = {
     entries: [aTodo({ title: 'Café ☕ 月' }), anAppointment()],
     reflections: [aReflection()],
+    series: [],
     drafts: [{ ...draftOf(aTodo(), 'UTC'), body: 'Half a thought' }],
 };
 const exported = writeBackup(writing);
