@@ -9,6 +9,7 @@ import { AuthProvider, useAuth } from '@/contexts/AuthContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { MoonProvider } from '@/contexts/MoonContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
+import { ReminderPermissionProvider } from '@/contexts/ReminderPermissionContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useWidget } from '@/hooks/useWidget';
 import '@/i18n';
@@ -30,7 +31,9 @@ export default function RootLayout() {
                     <MoonProvider>
                         <NoticeProvider>
                             <AuthProvider>
-                                <RootStack />
+                                <ReminderPermissionProvider>
+                                    <RootStack />
+                                </ReminderPermissionProvider>
                             </AuthProvider>
                             <NoticeBanner />
                         </NoticeProvider>

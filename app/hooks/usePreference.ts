@@ -4,7 +4,7 @@ import { useObservable } from './useObservable';
 import { useReportUnsaved } from './useReportUnsaved';
 
 /** A switch is off until the preferences have been read. */
-export function usePreference(name: keyof Preferences) {
+export function usePreference(name: Exclude<keyof Preferences, 'appointmentReminder'>) {
     const { preferences } = useDiary();
     const reportUnsaved = useReportUnsaved();
     const isOn = useObservable(preferences)?.[name] ?? false;

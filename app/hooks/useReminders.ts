@@ -6,34 +6,41 @@ import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useMoon } from '@/contexts/MoonContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
+import { useReminderPermission } from '@/contexts/ReminderPermissionContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { entriesWithReminder } from '@/services/entries/entryStore';
 import type { ReminderTarget } from '@/services/ports/notifier';
-import { planReminders } from '@/services/reminders/planReminders';
+import { upcomingReminders } from '@/services/reminders/upcomingReminders';
 import { useRemovedFromCalendar } from './useCalendar';
 import { useObservable } from './useObservable';
 import { useOpenDay } from './useOpenDay';
+import { useSelector } from './useSelector';
 
 /** Keeps the phone's pending reminders those of the open diary, and opens the one that is tapped. */
 export function useReminders() {
     const { t } = useTranslation();
-    const { notifier } = useServices();
+    const { notifier, logError } = useServices();
     const { zone } = useClock();
+    const { permission } = useReminderPermission();
     const diary = useDiary();
     const moon = useMoon();
     const showNotice = useShowNotice();
     const openDay = useOpenDay();
     const preferences = useObservable(diary.preferences);
-    const entries = useObservable(diary.entries);
+    const isLoaded = useSelector(diary.entries, ({ status }) => status === 'ready');
+    const withReminder = useSelector(diary.entries, entriesWithReminder);
     const removed = useRemovedFromCalendar();
 
     const schedule = useEffectEvent(() => {
-        if (!preferences || entries.status !== 'ready') return;
+        if (!preferences || !isLoaded) return;
         const removedIds = new Set(removed.map(({ id }) => id));
-        const standing = entries.all().filter(({ id }) => !removedIds.has(id));
-        const situation = { now: new Date(), zone, preferences, moon, entries: standing };
+        const entries = withReminder.filter(({ id }) => !removedIds.has(id));
         notifier
-            .replaceAll(planReminders(situation))
-            .catch(() => showNotice(t('reminders.failed')));
+            .replaceAll(upcomingReminders({ now: new Date(), zone, preferences, moon, entries }))
+            .catch((error) => {
+                logError(error, 'Reminders could not be scheduled');
+                showNotice(t('reminders.failed'));
+            });
     });
 
     const open = useEffectEvent((target: ReminderTarget) => {
@@ -41,10 +48,11 @@ export function useReminders() {
         else router.push(`/moon/${target.lunationId}`);
     });
 
+    // The phone takes no reminders without permission, so they are handed over again once it is given.
     useEffect(() => {
         schedule();
         return onForeground(() => schedule());
-    }, [zone, preferences, entries, removed]);
+    }, [zone, permission, preferences, isLoaded, withReminder, removed]);
 
     useEffect(() => notifier.onOpen((target) => open(target)), [notifier]);
 }

@@ -13,7 +13,7 @@ export function createStandInNotifier(allows: () => boolean) {
             if (permission === 'unasked') permission = allows() ? 'granted' : 'denied';
             return permission;
         },
-        replaceAll: async (reminders) => void (pending = reminders),
+        replaceAll: async (reminders) => void (pending = permission === 'granted' ? reminders : []),
         clear: async () => void (pending = []),
         onOpen(handler) {
             handlers.add(handler);
@@ -24,6 +24,8 @@ export function createStandInNotifier(allows: () => boolean) {
     return {
         ...notifier,
         pending: () => pending,
+        /** As Android does to an app that goes unused for months. It may ask again. */
+        withdrawPermission: () => void (permission = 'unasked'),
         tap: (reminder: Reminder) => handlers.forEach((handler) => handler(reminder.opens)),
     };
 }

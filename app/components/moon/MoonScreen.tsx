@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { StackBar } from '@/components/navigation/StackBar';
-import { ReminderSwitch } from '@/components/settings/ReminderSwitch';
+import { MoonReminderSwitch } from '@/components/reminders/MoonReminderSwitch';
 import { Button, Card, Screen } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useObservable } from '@/hooks/useObservable';
@@ -40,7 +40,7 @@ export function MoonScreen({ lunation, seenFrom }: Props) {
             {lunation.kind === 'full' && <NewMoonEcho fullMoon={lunation} />}
             <ComingPhases lunation={lunation} seenFrom={seenFrom} />
             <Card variant="rows">
-                <ReminderSwitch kind="moonReminders" />
+                <MoonReminderSwitch />
             </Card>
         </Screen>
     );

@@ -6,9 +6,9 @@ import { Button, Card, Row, Screen, Section } from '@/components/ui';
 import { useAuth } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { CalendarSettings } from '../calendar/CalendarSettings';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 import { AccountCard } from './AccountCard';
 import { ErrorLogRow } from './ErrorLogRow';
-import { ReminderSwitch } from './ReminderSwitch';
 import { WritingSettings } from './WritingSettings';
 
 export function SettingsScreen() {
@@ -24,12 +24,7 @@ export function SettingsScreen() {
         <Screen header={<StackBar title={t('settings.title')} />}>
             <AccountCard />
             <CalendarSettings />
-            <Section title={t('settings.notifications')}>
-                <Card variant="rows">
-                    <ReminderSwitch kind="moonReminders" />
-                    <ReminderSwitch kind="appointmentReminders" />
-                </Card>
-            </Section>
+            <ReminderSettings />
             <WritingSettings />
             <Section title={t('settings.more')}>
                 <Card variant="rows">

@@ -10,7 +10,7 @@ import {
 import { systemCalendar } from '../support/fakeExpoCalendar';
 import { signIn, signOut } from '../support/flows';
 import { openApp } from '../support/phone';
-import { addAppointment, pick, startAppointment, tap, type } from '../support/user';
+import { addAppointment, choose, pick, startAppointment, tap, type } from '../support/user';
 
 const TODAY = '2027-03-18';
 const REMOVED = 'Removed from your calendar';
@@ -137,7 +137,7 @@ describe('after the calendar’s account was removed', () => {
 
     beforeEach(async () => {
         phone = await openApp({ url: '/settings' });
-        await tap(/^Appointments/, 'switch');
+        await choose('New appointments', '15 minutes before');
         await tap('Back');
         for (const title of ['Dentist', 'Choir']) await addAppointment(title, '15:00');
         systemCalendar.addCalendar({ title: 'Work' });

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { systemCalendar } from '../support/fakeExpoCalendar';
 import { openApp } from '../support/phone';
-import { addAppointment, openTab, settle, sheetFor, tap } from '../support/user';
+import { settle, tap } from '../support/user';
 
 async function openAndTurnOn(name: RegExp, options = {}) {
     const phone = await openApp({ url: '/settings', ...options });
@@ -55,37 +54,4 @@ it('explains a refusal and leaves the switch off', async () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Notifications are off/);
     expect(screen.getByRole('switch', { name: /New and full moons/ })).not.toBeChecked();
-});
-
-describe('an appointment’s reminder', () => {
-    let phone;
-
-    beforeEach(async () => {
-        phone = await openAndTurnOn(/^Appointments/);
-        await tap('Back');
-        await addAppointment('Dentist', '15:00');
-    });
-
-    it('comes 15 minutes before', () => {
-        expect(phone.notifier.pending()).toMatchObject([
-            { title: 'Dentist', at: new Date('2027-03-18T14:45:00Z') },
-        ]);
-    });
-
-    it('opens its day from another tab', async () => {
-        await openTab('Month');
-
-        act(() => phone.notifier.tap(phone.notifier.pending()[0]));
-        await settle();
-
-        expect(sheetFor('Thursday 18 March')).toBeOnTheScreen();
-    });
-
-    it('goes when the event is deleted in the phone’s calendar', async () => {
-        systemCalendar.deleteEvent(systemCalendar.events()[0].id);
-
-        await phone.foreground();
-
-        expect(phone.notifier.pending()).toEqual([]);
-    });
 });

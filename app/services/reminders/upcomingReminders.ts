@@ -1,0 +1,58 @@
+import { localDate } from '@phaseleaf/astro';
+import { i18n } from '@/i18n';
+import type { Preferences } from '../diary/preferences';
+import { spanOf, type Entry } from '../entries/entry';
+import { datesOf } from '../entries/span';
+import { titleOf } from '../entries/title';
+import type { MoonCache } from '../moon/moonCache';
+import type { Reminder } from '../ports/notifier';
+import { leadTimeOfEntry, reminderMoment } from './leadTime';
+import { moonReminders } from './moonReminders';
+
+/** iOS keeps no more pending notifications than this. */
+const PENDING_LIMIT = 64;
+
+type Situation = {
+    now: Date;
+    zone: string;
+    preferences: Pick<Preferences, 'moonReminders' | 'appointmentReminder'>;
+    moon: MoonCache;
+    entries: readonly Entry[];
+};
+
+/** The soonest reminders, as many as the phone has room for. */
+export function upcomingReminders(situation: Situation): Reminder[] {
+    const { now, zone, preferences, moon } = situation;
+    const forMoons = preferences.moonReminders ? moonReminders(moon, now, zone) : [];
+    return [...forMoons, ...entryReminders(situation)]
+        .sort((a, b) => a.at.getTime() - b.at.getTime())
+        .slice(0, PENDING_LIMIT);
+}
+
+function entryReminders({ now, zone, preferences, entries }: Situation): Reminder[] {
+    return stillToCome(entries, now, zone).flatMap((entry) => {
+        const span = spanOf(entry);
+        const leadTime = leadTimeOfEntry(entry, preferences.appointmentReminder);
+        if (leadTime === 'never') return [];
+        const at = reminderMoment(span, leadTime, zone);
+        if (at <= now) return [];
+
+        const sheet = leadTime === 'dayBefore' ? 'onTomorrow' : 'onToday';
+        return {
+            id: entry.id,
+            at,
+            title: titleOf(entry),
+            body: i18n.t(`reminders.entryBody.${span.allDay ? sheet : leadTime}`),
+            opens: { date: datesOf(span, zone).first },
+        };
+    });
+}
+
+function stillToCome(entries: readonly Entry[], now: Date, zone: string): Entry[] {
+    const [today, thisMoment] = [localDate(now, zone), now.toISOString()];
+    return entries.filter((entry) => {
+        if (entry.type === 'todo' && entry.done) return false;
+        const span = spanOf(entry);
+        return span.allDay ? span.first >= today : span.start > thisMoment;
+    });
+}
