@@ -2,66 +2,72 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
-import { checkDraft } from '@/services/entries/checkDraft';
 import { hasChanges, type Draft } from '@/services/entries/draft';
-import { entriesOn } from '@/services/entries/entryStore';
+import { spanOf } from '@/services/entries/entry';
+import { datesOf } from '@/services/entries/span';
+import { BOTH_SCOPES, scopesFor, type Scope } from '@/services/series/scope';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useDraft } from './useDraft';
 import { useEntryActions } from './useEntryActions';
 import { useGoBack } from './useGoBack';
+import { useScopeQuestion } from './useScopeQuestion';
 import { useTask } from './useTask';
-
-/** The stored draft is only a spare copy. If storage fails, Save is what reports it. */
-const ignoreFailure = () => {};
 
 export function useEntryForm(initial: Draft) {
     const { zone } = useClock();
-    const { entries, drafts } = useDiary();
+    const { entries } = useDiary();
     const shownDate = useShownDate();
     const show = useShowDay();
     const actions = useEntryActions();
     const goBack = useEffectEvent(useGoBack());
-
-    const [draft, setDraft] = useState(initial);
-    const [wasSubmitted, setSubmitted] = useState(false);
+    const { draft, edit, isCopyRefused, dropCopy } = useDraft(initial);
+    const { question, ask } = useScopeQuestion(draft.id);
     const [isFinished, setFinished] = useState(false);
-    const problems = checkDraft(draft);
 
-    const dropDraft = () => drafts.remove(draft.id).catch(ignoreFailure);
+    async function scopeOfSave(): Promise<Scope | undefined> {
+        if (!draft.originalRepeat) return draft.repeat ? 'thisAndLater' : 'thisOne';
+        return hasChanges(draft) ? ask('save', scopesFor(draft)) : 'thisOne';
+    }
 
-    function edit(next: Draft) {
-        setDraft(next);
-        if (hasChanges(next) && !isFinished) drafts.save(next).catch(ignoreFailure);
-        else dropDraft();
+    async function scopeOfDeletion(): Promise<Scope | undefined> {
+        if (draft.originalRepeat) return ask('delete', BOTH_SCOPES);
+        return (await actions.confirmDelete()) ? 'thisOne' : undefined;
+    }
+
+    /** Asks the store, since the phone's calendar may have moved the entry from the draft's date. */
+    function showSavedEntry() {
+        const saved = entries.get().byId(draft.id);
+        if (!saved) return;
+        const { first, last } = datesOf(spanOf(saved), zone);
+        if (shownDate < first || shownDate > last) show(first);
     }
 
     async function finish() {
-        await dropDraft();
+        await dropCopy();
         setFinished(true);
     }
 
     const saving = useTask(async () => {
-        setSubmitted(true);
-        if (isFinished || Object.values(problems).some(Boolean)) return;
-        await actions.save(draft);
-        const isListed = entriesOn(entries.get(), shownDate, zone).some(
-            ({ id }) => id === draft.id,
-        );
-        if (!isListed) show(draft.startDate);
+        const scope = !isFinished && (await scopeOfSave());
+        if (!scope) return;
+        await actions.save(draft, scope);
+        showSavedEntry();
         await finish();
     });
 
     const deleting = useTask(async () => {
-        if (!(await actions.confirmDelete())) return;
-        await actions.remove(draft.id);
+        const scope = !isFinished && (await scopeOfDeletion());
+        if (!scope) return;
+        await actions.remove(draft.id, scope);
         await finish();
     });
 
-    useDiscardGuard(hasChanges(draft) && !isFinished, { onDiscard: dropDraft });
+    useDiscardGuard(hasChanges(draft) && !isFinished, { onDiscard: dropCopy });
 
     // Leaves only after a render has lifted the guard above.
     useEffect(() => {
         if (isFinished) goBack();
     }, [isFinished]);
 
-    return { draft, edit, problems: wasSubmitted ? problems : {}, saving, deleting };
+    return { draft, edit, isCopyRefused, question, saving, deleting };
 }

@@ -1,74 +1,87 @@
-import { characterCount } from '@phaseleaf/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StackBar } from '@/components/navigation/StackBar';
-import { Button, Chips, ErrorText, Field, Screen } from '@/components/ui';
+import { Button, Chips, ErrorText, Screen } from '@/components/ui';
+import { useDraftProblems } from '@/hooks/useDraftProblems';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { BODY_LIMIT, TITLE_LIMIT } from '@/services/entries/checkDraft';
 import type { Draft } from '@/services/entries/draft';
+import { entryTypeSchema } from '@/services/entries/entry';
 import { space } from '@/theme';
-import { CalendarHint } from '../calendar/CalendarHint';
 import { KeptWordsList } from './KeptWordsList';
-import { TimingFields } from './TimingFields';
+import { LimitedField } from './LimitedField';
+import { ScheduleFields } from './ScheduleFields';
+import { ScopeDialog } from './ScopeDialog';
 
 type Props = { initial: Draft };
 
 export function EntryForm({ initial }: Props) {
     const { t } = useTranslation();
-    const { draft, edit, problems, saving, deleting } = useEntryForm(initial);
+    const { draft, edit, isCopyRefused, question, saving, deleting } = useEntryForm(initial);
+    const { problems, passesCheck, scrollRef, measure } = useDraftProblems(draft);
     const isNew = initial.original === null;
 
-    function errorFor(field: 'title' | 'body', limit: number) {
-        const problem = problems[field];
-        return (
-            problem && t(`editor.problem.${problem}`, { limit, used: characterCount(draft[field]) })
-        );
+    function save() {
+        if (passesCheck()) saving.run();
     }
 
+    function storageFailure() {
+        if (saving.error !== null) return t('editor.saveFailed');
+        if (deleting.error !== null) return t('common.changeNotSaved');
+        if (isCopyRefused) return t('editor.draftRefused');
+    }
+
+    const failure = storageFailure();
     const header = (
         <>
             <StackBar
                 leave="close"
                 title={isNew ? t('editor.new') : t('editor.edit')}
-                action={<Button label={t('common.save')} onPress={saving.run} />}
+                action={<Button label={t('common.save')} onPress={save} />}
             />
-            {saving.error !== null && (
+            {failure && (
                 <View style={styles.failure}>
-                    <ErrorText>{t('editor.saveFailed')}</ErrorText>
+                    <ErrorText>{failure}</ErrorText>
                 </View>
             )}
         </>
     );
 
     return (
-        <Screen header={header}>
+        <Screen header={header} scrollRef={scrollRef}>
             <Chips
-                options={[
-                    { value: 'todo', label: t('editor.todo') },
-                    { value: 'note', label: t('editor.note') },
-                    { value: 'appointment', label: t('editor.appointment') },
-                ]}
+                options={entryTypeSchema.options.map((value) => ({
+                    value,
+                    label: t(`editor.${value}`),
+                }))}
                 chosen={draft.type}
                 onChoose={(type) => edit({ ...draft, type })}
             />
-            <Field
+            <LimitedField
                 label={t('editor.title')}
                 autoFocus={isNew}
                 returnKeyType="done"
+                placeholder={draft.type === 'note' ? t('editor.optional') : undefined}
                 value={draft.title}
                 onChangeText={(title) => edit({ ...draft, title })}
-                error={errorFor('title', TITLE_LIMIT)}
+                limit={TITLE_LIMIT}
+                problem={problems.title}
+                onLayout={(event) => measure('title', event)}
             />
-            <View style={styles.timing}>
-                <TimingFields draft={draft} problem={problems.timing} onChange={edit} />
-                {draft.type === 'appointment' && <CalendarHint entryId={draft.id} />}
-            </View>
-            <Field
+            <ScheduleFields
+                draft={draft}
+                onChange={edit}
+                problem={problems.timing}
+                onLayout={(event) => measure('timing', event)}
+            />
+            <LimitedField
                 multiline
                 label={t('editor.body')}
                 value={draft.body}
                 onChangeText={(body) => edit({ ...draft, body })}
-                error={errorFor('body', BODY_LIMIT)}
+                limit={BODY_LIMIT}
+                problem={problems.body}
+                onLayout={(event) => measure('body', event)}
             />
             <KeptWordsList
                 entryId={draft.id}
@@ -84,12 +97,11 @@ export function EntryForm({ initial }: Props) {
                     onPress={deleting.run}
                 />
             )}
-            {deleting.error !== null && <ErrorText>{t('common.changeNotSaved')}</ErrorText>}
+            {question && <ScopeDialog {...question} />}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     failure: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-    timing: { gap: space.sm },
 });

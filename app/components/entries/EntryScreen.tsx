@@ -10,6 +10,7 @@ import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useObservable } from '@/hooks/useObservable';
 import { blankDraft, draftOf, type Draft } from '@/services/entries/draft';
+import { repeatOf } from '@/services/series/scope';
 import { EntryForm } from './EntryForm';
 
 export function NewEntryScreen({ date, title = '' }: { date?: CalendarDate; title?: string }) {
@@ -28,13 +29,17 @@ export function EditEntryScreen({ id }: { id: string }) {
     const diary = useDiary();
     const entries = useObservable(diary.entries);
     const drafts = useObservable(diary.drafts);
+    const series = useObservable(diary.series);
     const [initial, setInitial] = useState<Draft>();
 
     // Once open, the form stays, whatever then happens to the stored entry.
     if (initial) return <EntryForm initial={initial} />;
 
-    const status = entries.status === 'ready' ? drafts.status : entries.status;
-    if (status !== 'ready') {
+    // An entry that has been read opens even if others could not be.
+    const entry = entries.byId(id);
+    const needed = entry ? [drafts, series] : [drafts, series, entries];
+    const status = needed.map((records) => records.status).find((each) => each !== 'ready');
+    if (status) {
         return (
             <Screen header={<StackBar leave="close" />}>
                 <NotLoaded status={status} />
@@ -42,8 +47,7 @@ export function EditEntryScreen({ id }: { id: string }) {
         );
     }
 
-    const entry = entries.byId(id);
-    const found = drafts.byId(id) ?? (entry && draftOf(entry, zone));
+    const found = drafts.byId(id) ?? (entry && draftOf(entry, zone, repeatOf(entry, series)));
     if (!found) return <MissingScreen text={t('editor.gone')} />;
     setInitial(found);
     return null;

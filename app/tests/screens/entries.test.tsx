@@ -47,7 +47,7 @@ describe('planning a day', () => {
         expect(screen.getByText(/^Bins/)).toHaveTextContent('Bins and glass');
     });
 
-    it('lists all-day items, then timed ones in order, then notes', async () => {
+    it('lists all-day items, then timed ones in order, then to-dos', async () => {
         await openApp();
         await addTodo('Plan A');
         await addAppointment('Plan B', '15:00');
@@ -59,7 +59,7 @@ describe('planning a day', () => {
         expect(textsMatching(/^Plan /)).toEqual(['Plan D', 'Plan C', 'Plan B', 'Plan A']);
     });
 
-    it('keeps notes in the order they were added, also after a tick', async () => {
+    it('keeps to-dos in the order they were added, also after a tick', async () => {
         await openApp();
         await addTodo('Plan Z');
         await wait(1000);
@@ -71,7 +71,7 @@ describe('planning a day', () => {
         expect(textsMatching(/^Plan /)).toEqual(['Plan Z', 'Plan A']);
     });
 
-    it('ticks a note off', async () => {
+    it('ticks a to-do off', async () => {
         await openApp();
         await addTodo('Bins');
 
@@ -145,7 +145,7 @@ describe('appointments and the clock', () => {
 
 describe('bad input', () => {
     it.each([
-        ['Title', '   ', 'Give it a title.'],
+        ['Title', '   ', 'Give it a title or some details.'],
         ['Title', 'x'.repeat(121), 'There is room for 120 characters, and this has 121.'],
         ['Details', 'x'.repeat(2001), 'There is room for 2,000 characters, and this has 2,001.'],
     ])('in %s gets a message and stays in the field (%#)', async (field, text, message) => {
