@@ -6,13 +6,13 @@ import { PhoneEventRow } from '@/components/calendar/PhoneEventRow';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { useDiary } from '@/contexts/DiaryContext';
-import { useCalendarDay } from '@/hooks/useCalendar';
-import { useObservable } from '@/hooks/useObservable';
-import { agendaOn, type AgendaItem } from '@/services/agenda/agenda';
+import { useAgenda } from '@/hooks/useAgenda';
+import { isAppointment } from '@/services/agenda/agenda';
 import { space } from '@/theme';
+import { AgendaHeading } from './AgendaHeading';
 import { AppointmentRow } from './AppointmentRow';
 import { DraftRows } from './DraftRows';
+import { Leftovers } from './Leftovers';
 import { NoteRow } from './NoteRow';
 import { TodoRow } from './TodoRow';
 
@@ -20,43 +20,46 @@ type Props = { date: CalendarDate };
 
 export function Agenda({ date }: Props) {
     const { t } = useTranslation();
-    const { zone } = useClock();
-    const entries = useObservable(useDiary().entries);
-    const calendarDay = useCalendarDay(date);
-    const { status } = entries;
-    const items = agendaOn(date, zone, { entries, calendarDays: { [date]: calendarDay } });
-    const entryIds = items.flatMap((item) => (item.source === 'app' ? item.entry.id : []));
+    const { today } = useClock();
+    const { status, scheduled, todos, notes } = useAgenda(date);
+    const isEmpty = status === 'ready' && scheduled.length + todos.length === 0;
+    const appointmentIds = scheduled.flatMap((item) => (isAppointment(item) ? item.id : []));
 
-    function rowFor(item: AgendaItem, index: number) {
-        if (item.source === 'phone')
-            return <PhoneEventRow key={index} event={item.event} date={date} />;
-        const { entry } = item;
-        if (entry.type === 'todo') return <TodoRow key={entry.id} todo={entry} />;
-        if (entry.type === 'note') return <NoteRow key={entry.id} note={entry} />;
-        return <AppointmentRow key={entry.id} appointment={entry} date={date} />;
-    }
+    const emptyLine = (
+        <Text variant="strong" style={styles.empty}>
+            {t('agenda.empty')}
+        </Text>
+    );
 
     return (
         <View>
-            <Text role="heading" variant="label" color="muted" style={styles.heading}>
-                {t('agenda.heading')}
-            </Text>
-            <DraftRows date={date} />
-            {status === 'ready' ? items.map(rowFor) : <NotLoaded status={status} />}
-            <CalendarGoneOnSheet entryIds={entryIds} />
-            {status === 'ready' && items.length === 0 && (
-                <View style={styles.empty}>
-                    <Text variant="strong">{t('agenda.empty')}</Text>
-                    <Text variant="small" color="muted">
-                        {t('agenda.emptyHint')}
-                    </Text>
+            {date === today ? <Leftovers /> : <AgendaHeading title={t('agenda.heading')} />}
+            <DraftRows date={date} whenNone={isEmpty && emptyLine} />
+            {status !== 'ready' && <NotLoaded status={status} />}
+            {scheduled.map((item, index) =>
+                isAppointment(item) ? (
+                    <AppointmentRow key={item.id} appointment={item} date={date} />
+                ) : (
+                    <PhoneEventRow key={index} event={item} date={date} />
+                ),
+            )}
+            <CalendarGoneOnSheet entryIds={appointmentIds} />
+            {todos.map((todo) => (
+                <TodoRow key={todo.id} todo={todo} />
+            ))}
+            {notes.length > 0 && (
+                <View style={styles.notes}>
+                    <AgendaHeading title={t('agenda.notes')} />
                 </View>
             )}
+            {notes.map((note) => (
+                <NoteRow key={note.id} note={note} />
+            ))}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    heading: { marginVertical: space.xs },
-    empty: { paddingTop: space.xs },
+    empty: { paddingVertical: space.xs },
+    notes: { paddingTop: space.sm },
 });

@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { space } from '@/theme';
 
-/** The width of the margin that holds a plan's time or tick box. */
+/** The width of the margin that holds a line's time or tick box. */
 export function useMarginWidth(): number {
     const { uses24Hours } = useClock();
     const { fontScale } = useWindowDimensions();
@@ -14,12 +15,14 @@ type Props = {
     margin?: string;
     title: string;
     detail?: string;
+    /** Small icons that follow the last words. */
+    marks?: ReactNode;
     isDone?: boolean;
     accessibilityHint?: string;
     onPress: () => void;
 };
 
-export function AgendaLine({ margin, title, detail, isDone, ...pressable }: Props) {
+export function AgendaLine({ margin, title, detail, marks, isDone, ...pressable }: Props) {
     const width = useMarginWidth();
 
     return (
@@ -35,17 +38,23 @@ export function AgendaLine({ margin, title, detail, isDone, ...pressable }: Prop
                 </Text>
             )}
             <View style={styles.texts}>
-                <Text
-                    variant="strong"
-                    color={isDone ? 'muted' : 'text'}
-                    style={isDone && styles.done}
-                >
-                    {title}
-                </Text>
-                {detail ? (
-                    <Text variant="small" color="muted" numberOfLines={2}>
-                        {detail}
+                <View style={styles.marked}>
+                    <Text
+                        variant="strong"
+                        color={isDone ? 'muted' : 'text'}
+                        style={[styles.words, isDone && styles.done]}
+                    >
+                        {title}
                     </Text>
+                    {!detail && marks}
+                </View>
+                {detail ? (
+                    <View style={styles.marked}>
+                        <Text variant="small" color="muted" numberOfLines={2} style={styles.words}>
+                            {detail}
+                        </Text>
+                        {marks}
+                    </View>
                 ) : null}
             </View>
         </Tappable>
@@ -61,5 +70,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
     },
     texts: { flex: 1 },
+    marked: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    words: { flexShrink: 1 },
     done: { textDecorationLine: 'line-through' },
 });

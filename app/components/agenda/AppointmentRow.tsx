@@ -1,20 +1,18 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { RemovedChoice } from '@/components/calendar/RemovedChoice';
-import { openEntry } from '@/components/entries/openEntry';
 import { useSpanWords } from '@/hooks/useSpanWords';
 import type { Appointment } from '@/services/entries/entry';
-import { AgendaLine } from './AgendaLine';
+import { EntryLine } from './EntryLine';
 
 type Props = { appointment: Appointment; date: CalendarDate };
 
 export function AppointmentRow({ appointment, date }: Props) {
-    const { id, title, span } = appointment;
-    const { start, until } = useSpanWords(span, date);
+    const { start, until } = useSpanWords(appointment.span, date);
 
     return (
         <>
-            <AgendaLine margin={start} title={title} detail={until} onPress={() => openEntry(id)} />
-            <RemovedChoice entryId={id} />
+            <EntryLine entry={appointment} margin={start} when={until} />
+            <RemovedChoice entryId={appointment.id} />
         </>
     );
 }

@@ -4,23 +4,29 @@ import { Icon, Tappable } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useReportUnsaved } from '@/hooks/useReportUnsaved';
 import type { Todo } from '@/services/entries/entry';
+import { titleOf } from '@/services/entries/title';
 import { toggleDone } from '@/services/entries/todos';
-import { openEntry } from '../entries/openEntry';
-import { AgendaLine, useMarginWidth } from './AgendaLine';
+import { useMarginWidth } from './AgendaLine';
+import { EntryLine } from './EntryLine';
 
-type Props = { todo: Todo };
+type Props = {
+    todo: Todo;
+    /** Names its day, for a to-do that is listed on another day's sheet. */
+    day?: string;
+};
 
-export function TodoRow({ todo }: Props) {
+export function TodoRow({ todo, day }: Props) {
     const { t } = useTranslation();
     const { entries } = useDiary();
     const reportUnsaved = useReportUnsaved();
     const width = useMarginWidth();
+    const frequency = todo.series ? t(`repeat.frequency.${todo.series.frequency}`) : undefined;
 
     return (
         <View style={styles.row}>
             <Tappable
                 role="checkbox"
-                aria-label={t('agenda.tick', { title: todo.title })}
+                aria-label={t('agenda.tick', { title: titleOf(todo) })}
                 aria-checked={todo.done}
                 onPress={() => toggleDone(entries, todo.id).catch(reportUnsaved)}
                 style={[styles.box, { width }]}
@@ -31,12 +37,7 @@ export function TodoRow({ todo }: Props) {
                     size={22}
                 />
             </Tappable>
-            <AgendaLine
-                title={todo.title}
-                detail={todo.body.trim()}
-                isDone={todo.done}
-                onPress={() => openEntry(todo.id)}
-            />
+            <EntryLine entry={todo} when={day ?? frequency} />
         </View>
     );
 }

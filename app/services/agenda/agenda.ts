@@ -1,30 +1,51 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { EMPTY_DAY, withCalendar, type NamedEvent } from '../calendar/calendarDay';
+import {
+    EMPTY_DAY,
+    withCalendar,
+    type CalendarDay,
+    type NamedEvent,
+} from '../calendar/calendarDay';
 import type { CalendarDays } from '../calendar/calendarView';
-import type { Entry } from '../entries/entry';
+import type { Appointment, Entry, Note, Todo } from '../entries/entry';
 import { entriesOn } from '../entries/entryStore';
 import type { Records } from '../storage/recordStore';
 
-/** One line of a sheet: an entry of ours, or another event from the phone's calendar. */
-export type AgendaItem = { source: 'app'; entry: Entry } | { source: 'phone'; event: NamedEvent };
+/** An appointment of ours, or another event from the phone's calendar. */
+type Scheduled = Appointment | NamedEvent;
+
+/** What a sheet lists, in this order. */
+export type Agenda = { scheduled: Scheduled[]; todos: Todo[]; notes: Note[] };
 
 export type AgendaSources = { entries: Records<Entry>; calendarDays: CalendarDays };
 
-/** All-day items, then timed ones by their start, then notes in the order they were added. */
-export function agendaOn(date: CalendarDate, zone: string, sources: AgendaSources): AgendaItem[] {
-    const { entries, events } = withCalendar(
+export const isAppointment = (item: Scheduled): item is Appointment => 'type' in item;
+
+/** Every line of a day's sheet. */
+export function agendaOn(date: CalendarDate, zone: string, sources: AgendaSources) {
+    const { scheduled, todos, notes } = agendaOf(
         entriesOn(sources.entries, date, zone),
         sources.calendarDays[date] ?? EMPTY_DAY,
     );
-    const own = entries.map((entry): AgendaItem => ({ source: 'app', entry }));
-    const others = events.map((event): AgendaItem => ({ source: 'phone', event }));
-
-    return [...own, ...others].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+    return [...scheduled, ...todos, ...notes];
 }
 
-function sortKey(plan: AgendaItem): string {
-    const item = plan.source === 'app' ? plan.entry : plan.event;
-    const tieBreak = `${'createdAt' in item ? item.createdAt : item.title} ${item.id}`;
-    if (!('span' in item)) return `3 ${tieBreak}`;
-    return item.span.allDay ? `1 ${tieBreak}` : `2 ${item.span.start} ${tieBreak}`;
+export function agendaOf(entriesOfDay: Entry[], calendarDay: CalendarDay): Agenda {
+    const { entries, events } = withCalendar(entriesOfDay, calendarDay);
+    const own = [...entries].sort(inOrderAdded);
+    const appointments = own.filter((entry) => entry.type === 'appointment');
+    return {
+        scheduled: [...appointments, ...events].sort(allDayFirstThenByStart),
+        todos: own.filter((entry) => entry.type === 'todo'),
+        notes: own.filter((entry) => entry.type === 'note'),
+    };
+}
+
+/** The id settles a tie, so that a tick never moves a line. */
+export function inOrderAdded(a: Entry, b: Entry): number {
+    return Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1);
+}
+
+function allDayFirstThenByStart({ span: a }: Scheduled, { span: b }: Scheduled): number {
+    if (a.allDay) return b.allDay ? 0 : -1;
+    return b.allDay ? 1 : Date.parse(a.start) - Date.parse(b.start);
 }
