@@ -4,7 +4,9 @@ import { createCalendarChoices } from '../calendar/choices';
 import { createLinkStore } from '../calendar/links';
 import { createDraftStore } from '../entries/draft';
 import { createEntryStore } from '../entries/entryStore';
+import { createPlaceStore } from '../moon/place';
 import { createReflectionStore } from '../moon/reflections';
+import { createReminderOfferStore } from '../moon/reminderOffer';
 import { createSeriesStore } from '../series/series';
 import { topUp } from '../series/topUp';
 import type { Services } from '../services';
@@ -24,6 +26,8 @@ export function createDiary(
         links: createLinkStore(services, userId),
         drafts: createDraftStore(services, userId),
         reflections: createReflectionStore(services, userId),
+        place: createPlaceStore(services, userId),
+        reminderOffered: createReminderOfferStore(services, userId),
         preferences: createPreferences(services, userId),
         calendarChoices: createCalendarChoices(services, userId),
     };
