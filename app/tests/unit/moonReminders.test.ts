@@ -21,3 +21,7 @@ it('does not remind again of a moon whose evening has passed', () => {
 
     expect(next.id).toBe('new-343');
 });
+
+it('reminds of a year of moons', () => {
+    expect(moonReminders(moon, new Date('2027-03-18T09:00Z'), 'Europe/London')).toHaveLength(25);
+});
