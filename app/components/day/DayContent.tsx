@@ -1,25 +1,25 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { Text } from '@/components/ui';
 import { useMoonDay } from '@/hooks/useMoonDay';
-import { thoughtFor } from '@/services/moon/dayTexts';
 import { HouseLine } from './HouseLine';
-import { PieceCard, SignNoteCard } from './MoonNote';
+import { PieceCard } from './PieceCard';
 import { SheetHead } from './SheetHead';
+import { SignNoteCard } from './SignNoteCard';
+import { Thought } from './Thought';
 
 type Props = { date: CalendarDate };
 
 /** What is printed on a sheet above its agenda. */
 export function DayContent({ date }: Props) {
-    const { day, openMoon } = useMoonDay(date);
+    const { day, featured } = useMoonDay(date);
 
     return (
         <>
-            <SheetHead day={day} onOpenMoon={openMoon} />
-            <Text variant="thought">{thoughtFor(date)}</Text>
+            <SheetHead day={day} featured={featured} />
+            <Thought date={date} />
             {day.lunation ? (
-                <PieceCard day={day} lunation={day.lunation} onPress={openMoon} />
+                <PieceCard day={day} featured={featured} />
             ) : (
-                <SignNoteCard day={day} onPress={openMoon} />
+                <SignNoteCard day={day} featured={featured} />
             )}
             <HouseLine moonSign={day.moonSign} />
         </>

@@ -4,30 +4,31 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MoonGlyph } from '@/components/moon/MoonGlyph';
 import { Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
+import { useMoonLink } from '@/hooks/useMoonLink';
+import type { FeaturedMoon } from '@/services/moon/featuredMoon';
 import { space } from '@/theme';
+import { RiseAndSetLine } from './RiseAndSetLine';
 
 /** With less width than this for each unit of text size, the moon goes under the date. */
-const MOON_COLUMN_WIDTH = 88;
+const SIDE_BY_SIDE_WIDTH = 280;
 
-type Props = { day: MoonDay; onOpenMoon: () => void };
+type Props = { day: MoonDay; featured: FeaturedMoon };
 
-export function SheetHead({ day, onOpenMoon }: Props) {
+export function SheetHead({ day, featured }: Props) {
     const { t } = useTranslation();
     const { format } = useClock();
-    const { fontScale } = useWindowDimensions();
-
-    const countdown =
-        day.lunation?.kind === 'full'
-            ? t('day.fullMoonToday', { time: format.timeOf(day.lunation.moment) })
-            : t('day.daysToFull', { count: day.daysToFull });
+    const { width, fontScale } = useWindowDimensions();
+    const moonLink = useMoonLink(featured);
+    const isSideBySide = width / fontScale >= SIDE_BY_SIDE_WIDTH;
+    const isFull = day.phaseName === 'full';
 
     return (
-        <View style={styles.head}>
+        <View style={isSideBySide ? styles.columns : styles.stack}>
             <View
                 accessible
                 role="heading"
                 aria-label={format.day(day.date)}
-                style={[styles.date, { maxWidth: `${51 * fontScale}%` }]}
+                style={isSideBySide && styles.dateColumn}
             >
                 <Text variant="label" color="gold">
                     {format.weekday(day.date)}
@@ -39,34 +40,38 @@ export function SheetHead({ day, onOpenMoon }: Props) {
                     {format.month(day.date)}
                 </Text>
             </View>
-            <Tappable
-                accessibilityHint={t('day.opensMoon')}
-                onPress={onOpenMoon}
-                style={[styles.moonColumn, { flexBasis: MOON_COLUMN_WIDTH * fontScale }]}
-            >
-                <View style={styles.moon}>
-                    <MoonGlyph light={day} size={84} />
-                    <Text variant="smallStrong" centered style={styles.phase}>
-                        {t('day.phaseLine', {
-                            phase: t(`phase.${day.phaseName}`),
-                            percent: day.percentLit,
-                        })}
-                    </Text>
+            <Tappable {...moonLink} style={[styles.moon, isSideBySide && styles.moonColumn]}>
+                <MoonGlyph light={day} size={76} />
+                <Text
+                    variant="smallStrong"
+                    color={isFull ? 'gold' : 'text'}
+                    centered
+                    style={styles.phase}
+                >
+                    {t('day.phaseLine', {
+                        phase: t(`phase.${day.phaseName}`),
+                        percent: day.percentLit,
+                    })}
+                </Text>
+                {!isFull && (
                     <Text variant="smallStrong" color="gold" centered>
-                        {countdown}
+                        {t('day.daysToFull', { count: day.daysToFull })}
                     </Text>
-                </View>
+                )}
+                <RiseAndSetLine date={day.date} />
             </Tappable>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    head: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg, columnGap: space.md },
-    date: { flexShrink: 1 },
+    columns: { flexDirection: 'row', marginRight: -space.sm },
+    stack: { gap: space.lg },
+    // The widths do not depend on the words, so the moon stays in one place from sheet to sheet.
+    dateColumn: { width: '44%' },
+    moonColumn: { width: '56%' },
     // Drawn in with margins, since iOS does not centre text in a line shorter than its font's.
     number: { marginVertical: -20 },
-    moonColumn: { flexGrow: 1, alignItems: 'flex-end' },
-    moon: { alignItems: 'center', maxWidth: '100%' },
-    phase: { marginTop: space.md },
+    moon: { alignItems: 'center' },
+    phase: { marginTop: space.sm },
 });
