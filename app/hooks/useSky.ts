@@ -1,22 +1,32 @@
-import { skyAt, type Sky } from '@phaseleaf/astro';
+import { retrogradesOn, skyAt, type Aspect, type Retrograde } from '@phaseleaf/astro';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useNow } from '@/contexts/ClockContext';
+import { useClock, useNow } from '@/contexts/ClockContext';
 
 /** The first computation takes about a frame, so the tab is drawn before it starts. */
 const DRAW_FIRST_MS = 50;
 
-/** The sky of this minute, or null while it is being worked out. */
-export function useSky(): Sky | null {
+export type Planets = { retrogrades: Retrograde[]; aspects: Aspect[] };
+
+/** Today's retrogrades and this minute's aspects, or null while they are being worked out. */
+export function useSky(): Planets | null {
+    const { today, zone } = useClock();
     const now = useNow();
     const isFocused = useIsFocused();
-    const [sky, setSky] = useState<Sky | null>(null);
+    const [planets, setPlanets] = useState<Planets | null>(null);
 
     useEffect(() => {
         if (!isFocused) return;
-        const timer = setTimeout(() => setSky(skyAt(now)), DRAW_FIRST_MS);
+        const timer = setTimeout(
+            () =>
+                setPlanets({
+                    retrogrades: retrogradesOn(today, zone),
+                    aspects: skyAt(now).aspects,
+                }),
+            DRAW_FIRST_MS,
+        );
         return () => clearTimeout(timer);
-    }, [now, isFocused]);
+    }, [now, today, zone, isFocused]);
 
-    return sky;
+    return planets;
 }

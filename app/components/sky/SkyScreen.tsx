@@ -1,51 +1,36 @@
-import type { Sky } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { MoonGlyph } from '@/components/moon/MoonGlyph';
 import { Masthead } from '@/components/navigation/Masthead';
 import { Card, Intro, Loading, Screen, Section, Text } from '@/components/ui';
 import { useClock, useNow } from '@/contexts/ClockContext';
-import { useMoonDay } from '@/hooks/useMoonDay';
-import { useSky } from '@/hooks/useSky';
-import { aspectLine, aspectTitle, moonSignLine, retrogradeLine } from '@/services/sky/skyLines';
-import { space } from '@/theme';
-import { SignMark } from './SignMark';
+import { useSky, type Planets } from '@/hooks/useSky';
+import { aspectLine, aspectTitle, retrogradeLine } from '@/services/sky/skyLines';
+import { MoonSignCard } from './MoonSignCard';
 
 export function SkyScreen() {
     const { t } = useTranslation();
     const { format } = useClock();
     const now = useNow();
-    const sky = useSky();
+    const planets = useSky();
 
     return (
         <Screen header={<Masthead />}>
             <Intro title={t('sky.title')} text={format.dayAndTime(now)} />
-            {sky ? <SkyCards {...sky} /> : <Loading label={t('common.loading')} />}
+            <MoonSignCard />
+            {planets ? <PlanetCards {...planets} /> : <Loading label={t('common.loading')} />}
         </Screen>
     );
 }
 
-function SkyCards({ moonSign, retrogrades, aspects }: Sky) {
+function PlanetCards({ retrogrades, aspects }: Planets) {
     const { t } = useTranslation();
-    const { day, openMoon } = useMoonDay(useClock().today);
 
     return (
         <>
-            <Card variant="goldEdged" onPress={openMoon} accessibilityHint={t('day.opensMoon')}>
-                <View style={styles.moon}>
-                    <MoonGlyph light={day} size={44} />
-                    <Text variant="heading" style={styles.moonTitle}>
-                        {t('day.moonIn', { sign: moonSign })}
-                    </Text>
-                    <SignMark sign={moonSign} size={28} />
-                </View>
-                <Text>{moonSignLine(moonSign)}</Text>
-            </Card>
             <Section title={t('sky.retrogrades')}>
-                {retrogrades.map((planet) => (
+                {retrogrades.map(({ planet, stage }) => (
                     <SkyCard
                         key={planet}
-                        title={t('sky.retrograde', { planet })}
+                        title={t(`sky.retrograde.${stage}`, { planet })}
                         line={retrogradeLine(planet)}
                     />
                 ))}
@@ -77,8 +62,3 @@ function SkyCard({ title, line }: { title: string; line: string }) {
         </Card>
     );
 }
-
-const styles = StyleSheet.create({
-    moon: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-    moonTitle: { flex: 1 },
-});
