@@ -6,6 +6,7 @@ import { Button, Card, Row, Screen, Section } from '@/components/ui';
 import { useAuth } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { CalendarSettings } from '../calendar/CalendarSettings';
+import { PlaceSection } from '../moon/PlaceSection';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { AccountCard } from './AccountCard';
 import { ErrorLogRow } from './ErrorLogRow';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
     return (
         <Screen header={<StackBar title={t('settings.title')} />}>
             <AccountCard />
+            <PlaceSection />
             <CalendarSettings />
             <ReminderSettings />
             <WritingSettings />
