@@ -43,8 +43,10 @@ function DiaryStack() {
                     name="entry"
                     options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
                 />
-                <Stack.Screen name="moon/[id]" />
-                <Stack.Screen name="reflections" />
+                {/* A fade suits a step to the moon before as well as to the one after. */}
+                <Stack.Screen name="moon/[id]" options={{ animation: 'fade' }} />
+                <Stack.Screen name="place" />
+                <Stack.Screen name="journal" />
                 <Stack.Screen name="today" options={{ animation: 'none' }} />
                 <Stack.Screen name="settings" />
                 <Stack.Screen name="birth" />

@@ -1,15 +1,8 @@
-import {
-    addDays,
-    localDate,
-    quartersAfter,
-    startOfDay,
-    type CalendarDate,
-    type Lunation,
-} from '@phaseleaf/astro';
+import { addDays, localDate, quartersAfter, type Lunation } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Section, Tappable, Text } from '@/components/ui';
-import { useClock } from '@/contexts/ClockContext';
+import { useClock, useNow } from '@/contexts/ClockContext';
 import { useMoon } from '@/contexts/MoonContext';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import { QUARTER_LIGHT } from '@/services/moon/moonShape';
@@ -19,19 +12,25 @@ import { MoonGlyph } from './MoonGlyph';
 const SHOWN = 4;
 const LONGEST_CYCLE_DAYS = 31;
 
-/** `seenFrom` is the sheet that led here. Without one, the phases follow both today and the moon. */
-type Props = { lunation: Lunation; seenFrom?: CalendarDate };
+/** With less width than this for each unit of text size, the phases go two to a row. */
+const ONE_ROW_WIDTH = 310;
 
-export function ComingPhases({ lunation, seenFrom }: Props) {
+type Props = { lunation: Lunation };
+
+/** The phases that follow both this moon and the present moment. */
+export function ComingPhases({ lunation }: Props) {
     const { t } = useTranslation();
-    const { zone, today, format } = useClock();
+    const { zone, format } = useClock();
+    const now = useNow();
     const moon = useMoon();
     const openDay = useOpenDay();
+    const { width, fontScale } = useWindowDimensions();
+    const isInPairs = width / fontScale < ONE_ROW_WIDTH;
 
-    const moonDate = localDate(lunation.moment, zone);
-    const firstDate = addDays(seenFrom ?? (moonDate > today ? moonDate : today), 1);
+    const after = lunation.moment > now ? lunation.moment : now;
+    const firstDate = localDate(after, zone);
     const events = moon.events(firstDate, addDays(firstDate, LONGEST_CYCLE_DAYS));
-    const phases = quartersAfter(startOfDay(firstDate, zone), events)
+    const phases = quartersAfter(after, events)
         .slice(0, SHOWN)
         .map(({ name, moment }) => ({ name, date: localDate(moment, zone) }));
 
@@ -43,7 +42,7 @@ export function ComingPhases({ lunation, seenFrom }: Props) {
                         key={date}
                         aria-label={`${t(`phase.${name}`)}, ${format.day(date)}`}
                         onPress={() => openDay(date)}
-                        style={styles.phase}
+                        style={[styles.phase, isInPairs && styles.paired]}
                     >
                         <MoonGlyph light={QUARTER_LIGHT[name]} size={32} />
                         <Text variant="strong" style={styles.date}>
@@ -62,5 +61,6 @@ export function ComingPhases({ lunation, seenFrom }: Props) {
 const styles = StyleSheet.create({
     phases: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
     phase: { flexGrow: 1, alignItems: 'center', paddingVertical: space.xs },
+    paired: { flexBasis: '40%' },
     date: { marginTop: space.xs },
 });

@@ -17,7 +17,7 @@ export function MoonGlyph({ light, size }: Props) {
     const isDark = light.illumination < LEAST_VISIBLE_LIGHT;
     const square = { width: size, height: size };
     const glow = {
-        opacity: 0.2 + 0.2 * light.illumination,
+        opacity: isDark ? 0.2 : 0.4 * light.illumination,
         boxShadow: `0 0 ${size / 4}px ${size / 16}px ${isDark ? colors.lavender : colors.moonEdge}`,
     };
     // As in the sky, the thinner the moon, the more of its dark part shows.

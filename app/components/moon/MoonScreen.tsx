@@ -1,47 +1,40 @@
-import type { Lunation } from '@phaseleaf/astro';
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { adjacentLunationId, type Lunation } from '@phaseleaf/astro';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
-import { StackBar } from '@/components/navigation/StackBar';
-import { MoonReminderSwitch } from '@/components/reminders/MoonReminderSwitch';
-import { Button, Card, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useObservable } from '@/hooks/useObservable';
 import { pieceFor } from '@/services/moon/dayTexts';
+import { CarriedCard } from './CarriedCard';
 import { ComingPhases } from './ComingPhases';
-import { NewMoonEcho } from './NewMoonEcho';
+import { EclipseCard } from './EclipseCard';
+import { MoonBar } from './MoonBar';
 import { PieceText } from './PieceText';
+import { PlaceSection } from './PlaceSection';
 import { Questions } from './Questions';
-import { ReflectionField } from './ReflectionField';
+import { ReflectionForm } from './ReflectionForm';
+import { ReminderOffer } from './ReminderOffer';
 
-type Props = { lunation: Lunation; seenFrom?: string };
+type Props = { lunation: Lunation };
 
-export function MoonScreen({ lunation, seenFrom }: Props) {
-    const { t } = useTranslation();
+export function MoonScreen({ lunation }: Props) {
     const { status, byId } = useObservable(useDiary().reflections);
-    const pastButton = (
-        <Button
-            variant="soft"
-            icon="book-open"
-            label={t('moon.past')}
-            onPress={() => router.navigate('/reflections')}
-        />
-    );
+    const reflection = byId(lunation.id);
+    const atNewMoon = lunation.kind === 'full' && byId(adjacentLunationId(lunation, -1));
 
     return (
-        <Screen header={<StackBar action={pastButton} />}>
+        <Screen header={<MoonBar lunation={lunation} />}>
             <PieceText lunation={lunation} />
-            <Questions questions={(byId(lunation.id) ?? pieceFor(lunation)).questions} />
+            {atNewMoon && <CarriedCard newMoon={atNewMoon} />}
+            <Questions questions={(reflection ?? pieceFor(lunation)).questions} />
             {status === 'ready' ? (
-                <ReflectionField lunation={lunation} />
+                <ReflectionForm lunation={lunation} />
             ) : (
                 <NotLoaded status={status} />
             )}
-            {lunation.kind === 'full' && <NewMoonEcho fullMoon={lunation} />}
-            <ComingPhases lunation={lunation} seenFrom={seenFrom} />
-            <Card variant="rows">
-                <MoonReminderSwitch />
-            </Card>
+            {reflection && <ReminderOffer />}
+            <EclipseCard lunation={lunation} />
+            <ComingPhases lunation={lunation} />
+            <PlaceSection />
         </Screen>
     );
 }

@@ -1,9 +1,9 @@
-import { eclipseAt, type Lunation } from '@phaseleaf/astro';
+import { localDate, type Lunation } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components/ui';
-import { ECLIPSE_LINES } from '@/content/eclipseLines';
+import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
+import { useRiseAndSet } from '@/hooks/usePlace';
 import { pieceFor } from '@/services/moon/dayTexts';
 import { QUARTER_LIGHT } from '@/services/moon/moonShape';
 import { space } from '@/theme';
@@ -13,12 +13,13 @@ type Props = { lunation: Lunation };
 
 export function PieceText({ lunation }: Props) {
     const { t } = useTranslation();
-    const { format } = useClock();
+    const { zone, format } = useClock();
+    const rise = useRiseAndSet(localDate(lunation.moment, zone))?.rises.at(-1);
     const piece = pieceFor(lunation);
-    const eclipse = eclipseAt(lunation);
+    const when = format.dayAndTime(lunation.moment);
 
     return (
-        <>
+        <View style={styles.piece}>
             <View style={styles.head}>
                 <MoonGlyph light={QUARTER_LIGHT[lunation.kind]} size={72} />
                 <View style={styles.titles}>
@@ -29,24 +30,23 @@ export function PieceText({ lunation }: Props) {
                         {piece.title}
                     </Text>
                     <Text variant="small" color="muted">
-                        {format.dayAndTime(lunation.moment)}
+                        {lunation.kind === 'full' && rise
+                            ? t('moon.withRise', { when, time: format.timeOf(rise) })
+                            : when}
                     </Text>
                 </View>
             </View>
-            <Text variant="prose">{piece.text}</Text>
-            {eclipse && (
-                <Card variant="goldEdged">
-                    <Text variant="label" color="gold">
-                        {t(`moon.eclipse.${eclipse}`)}
-                    </Text>
-                    <Text>{ECLIPSE_LINES[eclipse]}</Text>
-                </Card>
-            )}
-        </>
+            {piece.text.split('\n\n').map((paragraph) => (
+                <Text key={paragraph} variant="prose">
+                    {paragraph}
+                </Text>
+            ))}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    head: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingTop: space.md },
+    piece: { gap: space.md },
+    head: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingTop: space.sm },
     titles: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { reflectionToVersion2 } from '../storage/upgrades/reflectionToVersion2';
 import { pieceFor } from './dayTexts';
 
 export const REFLECTION_LIMIT = 2000;
+export const LINE_LIMIT = 80;
 
 const reflectionSchema = z.object({
     /** The lunation's id. */
@@ -41,19 +42,23 @@ export function createReflectionStore(services: StorageServices, userId: string)
     });
 }
 
-/** Clearing the text removes the reflection. */
-export function saveReflection(store: ReflectionStore, lunation: Lunation, text: string) {
-    if (text.trim() === '') return store.remove(lunation.id);
-    return store.update(lunation.id, (current) => ({
-        ...lunation,
-        moment: lunation.moment.toISOString(),
-        questions: current?.questions ?? pieceFor(lunation).questions,
-        text,
-        line: current?.line ?? '',
-        updatedAt: new Date().toISOString(),
-    }));
+/** The fields that were typed in. The other one keeps what is stored. */
+export type ReflectionEdit = Partial<Pick<Reflection, 'text' | 'line'>>;
+
+/** Clearing both the text and the line removes the reflection. */
+export function saveReflection(store: ReflectionStore, lunation: Lunation, edit: ReflectionEdit) {
+    return store.update(lunation.id, (current) => {
+        const { text = '', line = '' } = { ...current, ...edit };
+        if (isBlank(text) && isBlank(line)) return undefined;
+        return {
+            ...lunation,
+            moment: lunation.moment.toISOString(),
+            questions: current?.questions ?? pieceFor(lunation).questions,
+            text: isBlank(text) ? '' : text,
+            line: isBlank(line) ? '' : line,
+            updatedAt: new Date().toISOString(),
+        };
+    });
 }
 
-export function newestFirst(reflections: Reflection[]): Reflection[] {
-    return [...reflections].sort((a, b) => Date.parse(b.moment) - Date.parse(a.moment));
-}
+const isBlank = (text: string) => text.trim() === '';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ECLIPSE_LINES } from '@/content/eclipseLines';
-import { openApp } from '../support/phone';
+import { createPhone, openApp } from '../support/phone';
 import { sheetFor, tap, textsMatching, type, wait } from '../support/user';
 
 const FIELD = 'Your reflection';
@@ -24,25 +24,39 @@ describe('the piece', () => {
         expect(screen.getAllByRole('listitem')).toHaveLength(2);
     });
 
-    it('is that of the latest moon on or before the tapped day', async () => {
-        await openMoonOn('2027-03-21');
+    it.each([
+        ['2027-03-20', 'New moon in Pisces'],
+        ['2027-03-21', 'Full moon in Libra'],
+        ['2027-03-23', 'Full moon in Libra'],
+    ])('opened from the moon of %s is that of the %s', async (date, label) => {
+        await openMoonOn(date);
 
-        expect(screen.getByText('New moon in Pisces')).toBeOnTheScreen();
+        expect(screen.getByText(label)).toBeOnTheScreen();
     });
 
     it.each([
         ['2027-08-02', 'solar'],
         ['2027-08-17', 'lunar'],
-    ])('adds the eclipse line on %s', async (date, kind) => {
+    ])('adds the eclipse line on %s, after the questions and their answer', async (date, kind) => {
         await openMoonOn(date);
 
-        expect(screen.getByText(ECLIPSE_LINES[kind])).toBeOnTheScreen();
+        expect(textsMatching(/Only you can see this|is also a/)).toEqual([
+            'Only you can see this',
+            ECLIPSE_LINES[kind],
+        ]);
     });
 
     it('lists the next four phase dates', async () => {
         await openMoonOn('2027-03-22');
 
         const dates = textsMatching(/^\d+ (Mar|Apr)$/);
+        expect(dates).toEqual(['30 Mar', '7 Apr', '13 Apr', '20 Apr']);
+    });
+
+    it('lists no past phase under an old moon', async () => {
+        await openApp({ now: '2027-03-22T20:00:00Z', url: '/moon/new-333' });
+
+        const dates = textsMatching(/^\d+ [A-Z][a-z]+$/);
         expect(dates).toEqual(['30 Mar', '7 Apr', '13 Apr', '20 Apr']);
     });
 
@@ -90,7 +104,7 @@ describe('the reflection', () => {
 
         await phone.travelTo('Pacific/Kiritimati');
         await tap('Next day');
-        await tap(/Read and reflect/);
+        await tap(/Answered/);
 
         expect(screen.getByDisplayValue('Ask Sam')).toBeOnTheScreen();
     });
@@ -101,7 +115,7 @@ describe('the reflection', () => {
 
         await tap('Back');
         await phone.restart();
-        await tap(/Read and reflect/);
+        await tap(/Answered/);
 
         expect(screen.getByDisplayValue('Ask Sam')).toBeOnTheScreen();
     });
@@ -127,6 +141,34 @@ describe('the reflection', () => {
         expect(screen.getByDisplayValue('Ask Sam')).toBeOnTheScreen();
     });
 
+    it('cannot be typed over before it has been read', async () => {
+        const phone = await createPhone();
+        jest.spyOn(phone.storage, 'getAllKeys').mockReturnValue(new Promise(() => {}));
+
+        await phone.launch('/moon/new-336');
+
+        expect(screen.getAllByRole('listitem')).toHaveLength(2);
+        expect(screen.queryByLabelText(/Your reflection|A line to carry/)).toBeNull();
+    });
+
+    it('can be corrected when an import has made it longer than the limit', async () => {
+        const phone = await openMoonOn('2027-03-22');
+        await type(FIELD, 'Imported');
+        await tap('Back');
+        const key = (await phone.storage.getAllKeys()).find((name) => name.endsWith('full-336'));
+        const long = 'a'.repeat(3000);
+        await phone.storage.setItem(
+            key,
+            (await phone.storage.getItem(key)).replace('Imported', `${long}x`),
+        );
+        await phone.restart('/moon/full-336');
+
+        await type(FIELD, long);
+        await type(FIELD, `${long}y`);
+
+        expect(screen.getByLabelText(FIELD)).toHaveDisplayValue(`${long}y`);
+    });
+
     it('refuses text past 2,000 characters and keeps what was there', async () => {
         await openMoonOn('2027-03-22');
         await type(FIELD, '🌕'.repeat(2000));
@@ -138,43 +180,79 @@ describe('the reflection', () => {
     });
 });
 
-describe('with a reflection from the new moon', () => {
-    beforeEach(async () => {
-        const phone = await openMoonOn('2027-03-08');
-        await type(FIELD, 'One free evening');
+describe('stepping', () => {
+    it.each([
+        ['Previous moon', 'New moon in Pisces'],
+        ['Next moon', 'New moon in Aries'],
+    ])('goes with “%s” to the %s', async (button, label) => {
+        await openMoonOn('2027-03-22');
+
+        await tap(button);
+
+        expect(screen.getByText(label)).toBeOnTheScreen();
+    });
+
+    it('leaves the sheet one step back, however far one has gone', async () => {
+        await openMoonOn('2027-03-22');
+        await tap('Next moon');
+        await tap('Next moon');
+
         await tap('Back');
-        jest.setSystemTime(new Date('2027-03-22T20:00:00Z'));
-        await phone.foreground();
-        await tap(/Read and reflect/);
+
+        expect(sheetFor('Monday 22 March')).toBeOnTheScreen();
     });
 
-    it('shows it at the full moon', () => {
-        expect(screen.getByRole('button', { name: /At the new moon you wrote/ })).toHaveTextContent(
-            /One free evening/,
-        );
+    it('keeps what was just typed with the moon that it was typed under', async () => {
+        await openMoonOn('2027-03-22');
+        await type(FIELD, 'Ask Sam');
+
+        await tap('Next moon');
+        await type(FIELD, 'Begin again');
+        await tap('Previous moon');
+
+        expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Ask Sam');
     });
 
-    it('gives the full moon a field of its own', () => {
-        expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
-    });
+    it('does not leave unsaved writing behind without a question', async () => {
+        const phone = await openMoonOn('2027-03-22');
+        phone.fillStorage();
+        phone.confirm.mockResolvedValue(false);
+        await type(FIELD, 'Ask Sam');
 
-    it('lists past reflections newest first', async () => {
+        await tap('Next moon');
+
+        expect(screen.getByDisplayValue('Ask Sam')).toBeOnTheScreen();
+    });
+});
+
+describe('the offer of a reminder', () => {
+    const offer = () => screen.queryByRole('switch', { name: /New and full moons/ });
+
+    async function reflect() {
         await type(FIELD, 'Ask Sam');
         await wait(1000);
+    }
 
-        await tap('Past reflections');
+    beforeEach(() => openMoonOn('2027-03-22'));
 
-        const moons = textsMatching(/ moon in /);
-        expect(moons).toEqual(['Full moon in Libra', 'New moon in Pisces']);
+    it('is not made before anything is written', () => {
+        expect(offer()).toBeNull();
     });
 
-    it('lets a past reflection be edited', async () => {
-        await tap('Past reflections');
+    it('can be taken up after the first saved reflection', async () => {
+        await reflect();
 
-        await tap(/One free evening/);
-        await type(FIELD, 'Two free evenings');
-        await tap('Back');
+        await tap(/New and full moons/, 'switch');
 
-        expect(screen.getByText('Two free evenings')).toBeOnTheScreen();
+        expect(offer()).toBeChecked();
+    });
+
+    it('is not made again at the next moon', async () => {
+        await reflect();
+
+        await tap('Next moon');
+        await reflect();
+
+        expect(offer()).toBeNull();
     });
 });

@@ -5,6 +5,7 @@ import { logError } from '../support/errorLog';
 import { aReflection } from '../support/records';
 
 const libra = lunationById('full-336');
+const pisces = lunationById('new-336');
 
 let store;
 
@@ -13,7 +14,7 @@ beforeEach(() => {
 });
 
 it('stores the questions with the answer', async () => {
-    await saveReflection(store, libra, 'Ask Sam');
+    await saveReflection(store, libra, { text: 'Ask Sam' });
 
     expect(store.get().byId('full-336').questions[0]).toBe(
         'Where did you keep the peace at your own cost?',
@@ -23,7 +24,7 @@ it('stores the questions with the answer', async () => {
 it('keeps the questions that were answered when the piece has since been reworded', async () => {
     await store.save(aReflection());
 
-    await saveReflection(store, libra, 'Ask Sam');
+    await saveReflection(store, libra, { text: 'Ask Sam' });
 
     expect(store.get().byId('full-336').questions).toEqual(aReflection().questions);
 });
@@ -31,7 +32,23 @@ it('keeps the questions that were answered when the piece has since been reworde
 it('removes a reflection whose text is cleared', async () => {
     await store.save(aReflection());
 
-    await saveReflection(store, libra, ' ');
+    await saveReflection(store, libra, { text: ' ' });
 
     expect(store.get().all()).toEqual([]);
+});
+
+it('keeps a line to carry when the text is cleared', async () => {
+    await saveReflection(store, pisces, { text: 'More water.', line: 'Swim' });
+
+    await saveReflection(store, pisces, { text: '' });
+
+    expect(store.get().byId('new-336')).toMatchObject({ text: '', line: 'Swim' });
+});
+
+it('keeps the text when the line is cleared', async () => {
+    await saveReflection(store, pisces, { text: 'More water.', line: 'Swim' });
+
+    await saveReflection(store, pisces, { line: ' ' });
+
+    expect(store.get().byId('new-336')).toMatchObject({ text: 'More water.', line: '' });
 });

@@ -1,1 +1,0 @@
-export { ReflectionsScreen as default } from '@/components/moon/ReflectionsScreen';
