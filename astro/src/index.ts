@@ -22,7 +22,6 @@ export {
     adjacentLunationId,
     lunationById,
     lunationIdsAround,
-    lunationOnOrBefore,
     lunationsIn,
     type Lunation,
 } from './lunations';

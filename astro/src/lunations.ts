@@ -1,8 +1,6 @@
-import { addDays, DAY_MS, type CalendarDate } from './calendarDate';
-import { lastBefore } from './eventLookup';
+import { DAY_MS } from './calendarDate';
 import { quartersBetween, type MoonEvent, type QuarterEvent } from './moonEvents';
 import type { Sign } from './signs';
-import { startOfDay } from './zones';
 
 type LunationKind = 'new' | 'full';
 type LunationEvent = QuarterEvent & { name: LunationKind };
@@ -51,16 +49,6 @@ export function lunationById(id: string): Lunation | null {
         new Date(mean + SEARCH_MARGIN_MS),
     );
     return lunationsIn(quarters)[0] ?? null;
-}
-
-/** `events` must cover `date` and the 17 days before it. */
-export function lunationOnOrBefore(
-    date: CalendarDate,
-    zone: string,
-    events: readonly MoonEvent[],
-): Lunation {
-    const endOfDay = startOfDay(addDays(date, 1), zone).getTime();
-    return lunationOf(lastBefore(endOfDay, events, isLunation));
 }
 
 export function lunationsIn(events: readonly MoonEvent[]): Lunation[] {

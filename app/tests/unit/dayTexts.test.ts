@@ -1,7 +1,6 @@
 import {
     addDays,
     lunationById,
-    lunationOnOrBefore,
     moonDay,
     moonEventsBetween,
     SIGNS,
@@ -39,7 +38,7 @@ describe('pieceFor', () => {
     const LUNATIONS_2000_TO_2060 = 755;
 
     function moonOn(date: CalendarDate): Lunation {
-        return lunationOnOrBefore(date, 'UTC', events);
+        return moonDay(date, 'UTC', events).lunation!;
     }
 
     it('gives the Libra full moon of 22 March 2027 the first piece', () => {
