@@ -10,9 +10,9 @@ import { useShowNotice } from '@/contexts/NoticeContext';
 import { useTask } from '@/hooks/useTask';
 import { STEPS } from './steps';
 
-type Props = { email: string; onCorrect: () => void };
+type Props = { email: string; onChangeAddress: () => void };
 
-export function CodeStep({ email, onCorrect }: Props) {
+export function CodeStep({ email, onChangeAddress }: Props) {
     const { t } = useTranslation();
     const auth = useAuth();
     const showNotice = useShowNotice();
@@ -25,16 +25,23 @@ export function CodeStep({ email, onCorrect }: Props) {
         const typed = verifyRequestSchema.safeParse({ email, code });
         setProblem(typed.error?.issues[0].message);
         if (!typed.success) return;
-        const session = verified ?? (await auth.guestApi.verifyCode(email, typed.data.code));
+        const session = verified ?? (await auth.verifyCode(email, typed.data.code));
         setVerified(session);
         await auth.signIn(session.token);
     });
 
     const resending = useTask(async () => {
-        await auth.guestApi.sendCode(email);
+        setProblem(undefined);
+        signingIn.clearError();
+        await auth.codeRequest.send(email);
         setCode('');
         showNotice(t('signIn.resent'));
     });
+
+    function signIn() {
+        resending.clearError();
+        signingIn.run();
+    }
 
     return (
         <>
@@ -51,12 +58,12 @@ export function CodeStep({ email, onCorrect }: Props) {
                     autoComplete="one-time-code"
                     value={code}
                     onChangeText={setCode}
-                    onSubmitEditing={() => signingIn.run()}
+                    onSubmitEditing={signIn}
                     error={problem}
                 />
-                <ActionTrouble error={signingIn.error} onRetry={signingIn.run} />
+                <ActionTrouble error={signingIn.error} onRetry={signIn} />
             </Card>
-            <Button label={t('signIn.signIn')} busy={signingIn.busy} onPress={signingIn.run} />
+            <Button label={t('signIn.signIn')} busy={signingIn.busy} onPress={signIn} />
             <View>
                 <Button
                     variant="plain"
@@ -65,7 +72,7 @@ export function CodeStep({ email, onCorrect }: Props) {
                     onPress={resending.run}
                 />
                 <ActionTrouble error={resending.error} onRetry={resending.run} />
-                <Button variant="plain" label={t('signIn.correct')} onPress={onCorrect} />
+                <Button variant="plain" label={t('signIn.correct')} onPress={onChangeAddress} />
             </View>
         </>
     );

@@ -3,16 +3,19 @@ import { View } from 'react-native';
 import { EmailForm } from '@/components/forms/EmailForm';
 import { StepHead } from '@/components/forms/StepHead';
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { Text } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { Button, Text } from '@/components/ui';
 import { SignOutNote } from './SignOutNote';
 import { STEPS } from './steps';
 
-type Props = { initial: string; onSent: (email: string) => void };
+type Props = {
+    /** The address that a code was last asked for, or empty. */
+    lastEmail: string;
+    send: (email: string) => Promise<void>;
+    onHasCode: () => void;
+};
 
-export function EmailStep({ initial, onSent }: Props) {
+export function EmailStep({ lastEmail, send, onHasCode }: Props) {
     const { t } = useTranslation();
-    const { guestApi } = useAuth();
 
     return (
         <>
@@ -20,11 +23,15 @@ export function EmailStep({ initial, onSent }: Props) {
             <SignOutNote />
             <EmailForm
                 isOwn
-                initial={initial}
+                initial={lastEmail}
                 label={t('signIn.email')}
                 buttonLabel={t('signIn.sendCode')}
-                send={(email) => guestApi.sendCode(email).then(() => onSent(email))}
+                send={send}
             />
+            {/* A slow mail can still arrive after the request for it has timed out. */}
+            {lastEmail !== '' && (
+                <Button variant="plain" label={t('signIn.hasCode')} onPress={onHasCode} />
+            )}
             <View>
                 <Text variant="small" color="muted" centered>
                     {t('legal.agreement')}

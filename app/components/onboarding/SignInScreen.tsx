@@ -1,24 +1,32 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Screen } from '@/components/ui';
+import { useAuth } from '@/contexts/AuthContext';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen() {
+    const { codeRequest } = useAuth();
+    const [step, setStep] = useState<'email' | 'code'>();
     const [email, setEmail] = useState('');
-    const [isSent, setSent] = useState(false);
 
-    function askForCode(address: string) {
-        setEmail(address);
-        setSent(true);
+    useEffect(() => {
+        codeRequest.read().then((request) => {
+            setEmail(request?.email ?? '');
+            setStep(request?.isConfirmed ? 'code' : 'email');
+        });
+    }, [codeRequest]);
+
+    async function sendCode(address: string) {
+        await codeRequest.send(address).finally(() => setEmail(address));
+        setStep('code');
     }
 
     return (
         <Screen>
-            {isSent ? (
-                <CodeStep email={email} onCorrect={() => setSent(false)} />
-            ) : (
-                <EmailStep initial={email} onSent={askForCode} />
+            {step === 'email' && (
+                <EmailStep lastEmail={email} send={sendCode} onHasCode={() => setStep('code')} />
             )}
+            {step === 'code' && <CodeStep email={email} onChangeAddress={() => setStep('email')} />}
         </Screen>
     );
 }

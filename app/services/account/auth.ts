@@ -5,6 +5,7 @@ import { createObservable } from '../state/observable';
 import { createErasableStorage } from '../storage/erasableStorage';
 import { userKey } from '../storage/keys';
 import { createAccount, type Account } from './account';
+import { createCodeRequest } from './codeRequest';
 import { createDeletions } from './deletions';
 import { createSessionStore, type StoredSession } from './sessionStore';
 import { sessionEndedDuring, type SignOutReason } from './signOutReason';
@@ -27,6 +28,7 @@ export function createAuth(services: Services) {
     const guestApi = apiWith(null);
     const storage = createErasableStorage(services.storage);
     const sessionStore = createSessionStore(services);
+    const codeRequest = createCodeRequest(services, guestApi.sendCode);
     const unsentReceipts = createUnsentReceipts(services);
     const deletions = createDeletions(services, { accountExists: guestApi.accountExists, erase });
 
@@ -62,6 +64,7 @@ export function createAuth(services: Services) {
         // Settled later, a deletion would erase what the address writes under its new account.
         await deletions.settle();
         open(await sessionStore.write(token, await apiWith(token).profile()));
+        await codeRequest.forget();
     }
 
     /** The account's writing stays on the phone, for when its address signs in again. */
@@ -116,7 +119,8 @@ export function createAuth(services: Services) {
     return {
         get: state.get,
         subscribe: state.subscribe,
-        guestApi,
+        codeRequest,
+        verifyCode: guestApi.verifyCode,
         /** An account's stores write through this, so that its deletion is final. */
         storage,
         unsentReceipts,

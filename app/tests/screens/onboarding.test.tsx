@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@phaseleaf/astro';
 import { screen } from '@testing-library/react-native';
-import { askForCode, enterBirth, searchPlace, signIn } from '../support/flows';
+import { askForCode, enterBirth, enterCode, searchPlace, signIn } from '../support/flows';
 import { openApp } from '../support/phone';
 import { sheetFor, tap, type, wait } from '../support/user';
 
@@ -66,16 +67,63 @@ describe('signing in', () => {
         expect(JSON.stringify(stored)).not.toContain(await phone.tokenVault.read());
     });
 
-    it('gives up on a silent server after 10 seconds and offers a retry', async () => {
+    it.each(['12', '000000'])('clears the error about “%s” with a new code', async (typed) => {
+        await askForCode(ANA);
+        await wait(11 * MINUTE_MS);
+        await type('Code', typed);
+        await tap('Sign in');
+
+        await tap('Send a new code');
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    it('gives up on a silent server after 10 seconds', async () => {
         phone.network.stall();
         await askForCode(ANA);
 
         await wait(10_000);
+
         expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    });
+
+    it('asks again on a retry', async () => {
+        phone.network.goOffline();
+        await askForCode(ANA);
+
         phone.network.goOnline();
         await tap('Retry');
 
         expect(screen.getByLabelText('Code')).toBeOnTheScreen();
+    });
+
+    it('takes a code that was mailed though the request got no answer', async () => {
+        phone.network.loseRepliesTo('POST');
+        await askForCode(ANA);
+        phone.network.goOnline();
+
+        await tap('I have the code');
+        await enterCode(phone, ANA);
+
+        expect(screen).toHavePathname('/welcome');
+    });
+
+    it('takes the code after the app was ended while the mail was read', async () => {
+        await askForCode(ANA);
+
+        await phone.restart();
+        await enterCode(phone, ANA);
+
+        expect(screen).toHavePathname('/welcome');
+    });
+
+    it('starts at the address once the code has expired', async () => {
+        await askForCode(ANA);
+        await wait(10 * MINUTE_MS);
+
+        await phone.restart();
+
+        expect(screen.getByLabelText('Your e-mail')).toBeOnTheScreen();
     });
 });
 

@@ -7,10 +7,14 @@ export async function askForCode(email: string) {
     await tap('Send me a code');
 }
 
-export async function signIn(phone, email: string) {
-    await askForCode(email);
+export async function enterCode(phone, email: string) {
     await type('Code', phone.backend.lastCode(email));
     await tap('Sign in');
+}
+
+export async function signIn(phone, email: string) {
+    await askForCode(email);
+    await enterCode(phone, email);
 }
 
 export async function signOut() {
