@@ -4,34 +4,47 @@ import { StackBar } from '@/components/navigation/StackBar';
 import { Card, Row, Screen } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useOutbox, useProfile } from '@/contexts/ProfileContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBirthForm } from '@/hooks/useBirthForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
-import { fieldsOf } from '@/services/birthTime/birthForm';
+import { changedFields } from '@/services/birthTime/birthForm';
+import { testedSignOf } from '@/services/birthTime/testResult';
 import { BirthForm } from './BirthForm';
 import { ChartSigns } from './ChartSigns';
 
 export function BirthDataScreen() {
     const { t } = useTranslation();
+    const { confirm } = useServices();
     const account = useAccount();
-    const savedBirth = JSON.stringify(fieldsOf(useProfile()));
+    const profile = useProfile();
     const takenTest = useObservable(useOutbox().birthTest);
+    const form = useBirthForm();
     const goBack = useGoBack();
+    const hasResult = Boolean(takenTest || testedSignOf(profile));
+
+    /** The test works from the saved birth data, so edits cannot come along. */
+    async function openTest() {
+        if (form.isChanged && !(await confirm(t('common.discard', { returnObjects: true }))))
+            return;
+        form.discard();
+        router.navigate(hasResult ? '/result' : '/test');
+    }
 
     return (
         <Screen header={<StackBar title={t('birth.title')} />}>
-            {/* It starts afresh when the test saves a time, so that older edits cannot undo that. */}
             <BirthForm
-                key={savedBirth}
+                form={form}
                 buttonLabel={t('common.save')}
-                save={(birth) => account.saveFirstBirth(birth).then(goBack)}
+                save={(birth) => account.changeBirth(changedFields(form.saved, birth)).then(goBack)}
             />
             <ChartSigns />
             <Card variant="rows">
                 <Row
                     icon="sunrise"
                     title={t('test.title')}
-                    detail={takenTest ? t('test.seeResult') : t('test.inShort')}
-                    onPress={() => router.navigate(takenTest ? '/result' : '/test')}
+                    detail={hasResult ? t('test.seeResult') : t('test.inShort')}
+                    onPress={openTest}
                 />
             </Card>
         </Screen>

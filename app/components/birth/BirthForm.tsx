@@ -1,55 +1,39 @@
-import type { ProfileUpdate } from '@phaseleaf/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { PickerButton } from '@/components/forms/PickerButton';
 import { Button, Card, ErrorText, Row } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { useOutbox, useProfile } from '@/contexts/ProfileContext';
+import type { BirthFormState } from '@/hooks/useBirthForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useTask } from '@/hooks/useTask';
-import {
-    fieldsOf,
-    readBirthForm,
-    type BirthErrors,
-    type BirthFields,
-} from '@/services/birthTime/birthForm';
+import { useServerChange } from '@/hooks/useServerChange';
+import type { CompleteBirth } from '@/services/birthTime/birthForm';
 import { BirthTimeFields } from './BirthTimeFields';
 import { PlaceField } from './PlaceField';
 
 const PICKER_OPENS_ON = '1995-06-15';
 
 type Props = {
+    form: BirthFormState;
     buttonLabel: string;
-    save: (birth: ProfileUpdate) => Promise<unknown>;
+    save: (birth: CompleteBirth) => Promise<unknown>;
     /** Shown between the fields and the button. */
     children?: ReactNode;
 };
 
-export function BirthForm({ buttonLabel, save, children }: Props) {
+export function BirthForm({ form, buttonLabel, save, children }: Props) {
     const { t } = useTranslation();
     const { format, today } = useClock();
-    const { birthTest } = useOutbox();
-    const profile = useProfile();
-    const saved = fieldsOf(profile);
-    const [fields, setFields] = useState(saved);
-    const [errors, setErrors] = useState<BirthErrors>({});
+    const { fields, saved, errors, edit } = form;
+    const saving = useServerChange(save);
 
-    function change(changed: Partial<BirthFields>) {
-        // Which of a repeated time it was is asked again after any other change.
-        setFields({ ...fields, birthTimeOccurrence: undefined, ...changed });
-        setErrors({});
+    useDiscardGuard(form.isChanged && !saving.busy);
+
+    function submit() {
+        const birth = form.validate();
+        if (birth) saving.run(birth);
     }
-
-    const saving = useTask(async () => {
-        const answers = (await birthTest.load())?.answers;
-        const form = readBirthForm(fields, { profile, answers, now: new Date() });
-        if ('errors' in form) setErrors(form.errors);
-        else await save(form.update);
-    });
-
-    useDiscardGuard(!saving.busy && JSON.stringify(fields) !== JSON.stringify(saved));
 
     return (
         <>
@@ -57,7 +41,7 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
                 <PlaceField
                     place={fields.birthPlace}
                     error={errors.birthPlace}
-                    onChange={(birthPlace) => change({ birthPlace })}
+                    onChange={(birthPlace) => edit({ birthPlace })}
                 />
                 <View>
                     <Row icon="calendar" title={t('birth.date')}>
@@ -71,7 +55,7 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
                             }
                             value={fields.birthDate ?? PICKER_OPENS_ON}
                             lastDate={today}
-                            onPick={(birthDate) => change({ birthDate })}
+                            onPick={(birthDate) => edit({ birthDate })}
                         />
                     </Row>
                     <ErrorText>{errors.birthDate}</ErrorText>
@@ -79,13 +63,13 @@ export function BirthForm({ buttonLabel, save, children }: Props) {
                         fields={fields}
                         saved={saved}
                         error={errors.birthTime}
-                        onChange={change}
+                        onChange={edit}
                     />
                 </View>
             </Card>
             {children}
-            <ActionTrouble error={saving.error} onRetry={saving.run} />
-            <Button label={buttonLabel} busy={saving.busy} onPress={saving.run} />
+            <ActionTrouble error={saving.error} onRetry={submit} />
+            <Button label={buttonLabel} busy={saving.busy} onPress={submit} />
         </>
     );
 }

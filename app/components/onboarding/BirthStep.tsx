@@ -6,6 +6,7 @@ import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAuth } from '@/contexts/AuthContext';
+import { useBirthForm } from '@/hooks/useBirthForm';
 import { useFriends } from '@/hooks/useFriends';
 import { STEPS } from './steps';
 
@@ -13,6 +14,7 @@ export function BirthStep() {
     const { t } = useTranslation();
     const account = useAccount();
     const { signOut } = useAuth();
+    const form = useBirthForm();
     const { data: friends = [] } = useFriends();
     const [unticked, setUnticked] = useState<Record<string, boolean>>({});
 
@@ -28,6 +30,7 @@ export function BirthStep() {
                 text={t('birth.welcomeText')}
             />
             <BirthForm
+                form={form}
                 buttonLabel={t('common.continue')}
                 save={(birth) => account.saveFirstBirth({ ...birth, joinInvites })}
             >

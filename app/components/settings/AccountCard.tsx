@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components/ui';
 import { useClock, useNow } from '@/contexts/ClockContext';
 import { useFullProfile } from '@/contexts/ProfileContext';
+import { useProfileRefresh } from '@/hooks/useProfileRefresh';
 
 export function AccountCard() {
     const { t } = useTranslation();
     const { format, zone } = useClock();
     const { email, entitlement, birthDate, birthTime, birthPlace } = useFullProfile();
     const plan = activePlan(entitlement, useNow());
+
+    useProfileRefresh();
 
     const planLine =
         plan === 'none' || entitlement.expiresAt === null

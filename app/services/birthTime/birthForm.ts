@@ -1,17 +1,6 @@
-import {
-    birthMoments,
-    birthTimeForRisingSign,
-    type BirthPlace,
-    type CalendarDate,
-} from '@phaseleaf/astro';
-import {
-    birthProblem,
-    type FullProfile,
-    type Profile,
-    type ProfileUpdate,
-} from '@phaseleaf/contract';
+import { birthMoments, type BirthPlace, type CalendarDate } from '@phaseleaf/astro';
+import { birthProblem, type Profile, type ProfileUpdate } from '@phaseleaf/contract';
 import { i18n } from '@/i18n';
-import { scoreAnswers } from './scoring';
 
 export type BirthFields = Pick<
     ProfileUpdate,
@@ -21,18 +10,16 @@ export type BirthFields = Pick<
     birthPlace: BirthPlace | null;
 };
 
+export type CompleteBirth = BirthFields & { birthDate: CalendarDate; birthPlace: BirthPlace };
+
 export type BirthErrors = Partial<Record<'birthDate' | 'birthPlace' | 'birthTime', string>>;
 
-type Known = { profile: Profile; answers: number[] | undefined; now: Date };
-
-export function birthOf(profile: FullProfile): ProfileUpdate {
+export function fieldsOf(profile: Profile): BirthFields {
+    if (profile.birthDate === null) {
+        return { birthDate: null, birthPlace: null, birthTime: null, birthTimeSource: 'known' };
+    }
     const { birthDate, birthPlace, birthTime, birthTimeOccurrence, birthTimeSource } = profile;
     return { birthDate, birthPlace, birthTime, birthTimeOccurrence, birthTimeSource };
-}
-
-export function fieldsOf(profile: Profile): BirthFields {
-    if (profile.birthDate !== null) return birthOf(profile);
-    return { birthDate: null, birthPlace: null, birthTime: null, birthTimeSource: 'known' };
 }
 
 export function happenedTwice({ birthDate, birthPlace, birthTime, birthTimeSource }: BirthFields) {
@@ -40,12 +27,29 @@ export function happenedTwice({ birthDate, birthPlace, birthTime, birthTimeSourc
     return birthMoments(birthDate, birthTime, birthPlace.tz).length === 2;
 }
 
-/** What to save for these fields, or what is wrong with them. */
+/** The fields that differ from what is saved. A time and its source count as one. */
+export function changedFields<T extends BirthFields>(saved: BirthFields, fields: T): Partial<T> {
+    const changed: Partial<T> = {};
+    if (fields.birthDate !== saved.birthDate) changed.birthDate = fields.birthDate;
+    if (fields.birthPlace?.name !== saved.birthPlace?.name) changed.birthPlace = fields.birthPlace;
+
+    const hasOtherTime = fields.birthTimeSource === 'known' && fields.birthTime !== saved.birthTime;
+    if (hasOtherTime || fields.birthTimeSource !== saved.birthTimeSource) {
+        changed.birthTime = fields.birthTime;
+        changed.birthTimeSource = fields.birthTimeSource;
+    }
+    if (happenedTwice(fields) && fields.birthTimeOccurrence !== saved.birthTimeOccurrence) {
+        changed.birthTimeOccurrence = fields.birthTimeOccurrence;
+    }
+    return changed;
+}
+
+/** The birth that these fields describe, or what is wrong with them. */
 export function readBirthForm(
     fields: BirthFields,
-    known: Known,
-): { update: ProfileUpdate } | { errors: BirthErrors } {
-    const { birthDate, birthPlace } = fields;
+    now: Date,
+): { birth: CompleteBirth } | { errors: BirthErrors } {
+    const { birthDate, birthPlace, birthTimeSource } = fields;
     if (!birthDate || !birthPlace) {
         return {
             errors: {
@@ -58,31 +62,10 @@ export function readBirthForm(
         return { errors: { birthTime: i18n.t('birth.occurrenceMissing') } };
     }
 
-    const typed = { ...fields, birthDate, birthPlace };
-    const update = fields.birthTimeSource === 'known' ? typed : withTestResult(typed, known);
-    const problem = birthProblem(update, known.now);
-    return problem ? { errors: { [problem.field]: problem.message } } : { update };
-}
-
-/** Works the test's sign out again for this date and place, and its time if that is in use. */
-function withTestResult(
-    { birthDate, birthPlace, birthTimeSource }: ProfileUpdate,
-    known: Known,
-): ProfileUpdate {
-    const { profile, answers } = known;
-    const isSameBirth =
-        profile.birthDate === birthDate && profile.birthPlace.name === birthPlace.name;
-    // After a retake, the new time is taken up only by "Use this time".
-    if (isSameBirth && birthTimeSource === 'test') return birthOf(profile);
-
-    // A test taken on another phone left its sign in the profile, but no answers here.
-    const earlierSign = profile.birthTimeSource === 'known' ? null : profile.risingSign;
-    const sign = answers ? scoreAnswers(answers, birthDate, birthPlace).risingSign : earlierSign;
-    const rising = sign && birthTimeForRisingSign(sign, birthDate, birthPlace);
-    const birth = { birthDate, birthPlace, risingSign: rising && sign };
-
-    if (!rising || birthTimeSource === 'none')
-        return { ...birth, birthTime: null, birthTimeSource: 'none' };
-    const { birthTime, birthTimeOccurrence } = rising;
-    return { ...birth, birthTime, birthTimeOccurrence, birthTimeSource };
+    const timed = { ...fields, birthDate, birthPlace };
+    const untimed = { birthDate, birthPlace, birthTime: null, birthTimeSource: 'none' } as const;
+    // A time from the test is not checked, since the server works it out for this date and place.
+    const problem = birthProblem(birthTimeSource === 'known' ? timed : untimed, now);
+    if (problem) return { errors: { [problem.field]: problem.message } };
+    return { birth: birthTimeSource === 'none' ? untimed : timed };
 }

@@ -12,6 +12,8 @@ const takenSchema = z.object({
     isInProfile: z.boolean(),
 });
 
+export type TakenTest = z.infer<typeof takenSchema>;
+
 export function createBirthTest(services: StorageServices, account: Account) {
     const taken = createStoredValue(services, {
         key: userKey(account.storageId, 'birth-test'),

@@ -4,7 +4,7 @@ import { allowLogged } from '../support/errorLog';
 import { endSessionOnServer, signIn, signOut, storedText } from '../support/flows';
 import { openApp } from '../support/phone';
 import { aBirth } from '../support/records';
-import { addNote, pick, tap } from '../support/user';
+import { addNote, pick, tap, textsMatching } from '../support/user';
 
 const FREE = 'free@phaseleaf.test';
 
@@ -175,6 +175,14 @@ describe('after signing out', () => {
     });
 });
 
+it('shows in Settings what another phone has changed', async () => {
+    await (await phone.network.elsewhereAs(FREE)).changeBirth({ birthDate: '1991-02-03' });
+
+    await tap('Settings');
+
+    expect(screen.getByText(/3 February 1991/)).toBeOnTheScreen();
+});
+
 describe('edited birth data', () => {
     beforeEach(async () => {
         await tap('Settings');
@@ -189,6 +197,36 @@ describe('edited birth data', () => {
         expect(screen.getByRole('button', { name: /^Birth data/ })).toHaveTextContent(
             /3 February 1991/,
         );
+    });
+
+    it('does not undo what another phone changed meanwhile', async () => {
+        const server = await phone.network.elsewhereAs(FREE);
+        await server.changeBirth({ birthTime: '08:30', birthTimeSource: 'known' });
+
+        await tap('Save');
+
+        expect(await server.profile()).toMatchObject({
+            birthDate: '1991-02-03',
+            birthTime: '08:30',
+        });
+    });
+
+    it('stays in the form when another phone’s change arrives', async () => {
+        const server = await phone.network.elsewhereAs(FREE);
+        await server.changeBirth({ birthTime: '08:30', birthTimeSource: 'known' });
+
+        await phone.foreground();
+
+        expect(textsMatching(/1991|08:30/)).toEqual(['3 February 1991', '08:30']);
+    });
+
+    it('counts as saved when only the reply was lost', async () => {
+        phone.network.loseRepliesTo('PATCH');
+        await tap('Save');
+
+        await tap('Back');
+
+        expect(screen).toHavePathname('/settings');
     });
 
     it('is not dropped without a question', async () => {

@@ -184,6 +184,13 @@ describe('birth data', () => {
         expect((await server.profile()).risingSign).toBe(sign);
     });
 
+    it('refuses a birth later today', async () => {
+        await enterBirth('Paris', 'France', '2027-03-18', '10:30');
+        await tap('Continue');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/has not come yet/);
+    });
+
     it('says when the clocks skipped the time', async () => {
         await enterBirth('Paris', 'France', '1998-03-29', '02:30');
         await tap('Continue');
