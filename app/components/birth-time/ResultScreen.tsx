@@ -5,11 +5,13 @@ import { StackBar } from '@/components/navigation/StackBar';
 import { SignMark } from '@/components/sky/SignMark';
 import { Button, Card, Intro, Loading, Screen, Text } from '@/components/ui';
 import { RISING_SIGN_TEXTS } from '@/content/risingSigns';
+import { useClock } from '@/contexts/ClockContext';
 import { useFullProfile, useOutbox } from '@/contexts/ProfileContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useObservable } from '@/hooks/useObservable';
+import { useProfileRefresh } from '@/hooks/useProfileRefresh';
 import { useUnlocked } from '@/hooks/useUnlocked';
-import { scoreAnswers } from '@/services/birthTime/scoring';
+import { latestResult, type ShownResult } from '@/services/birthTime/testResult';
 import { colors, corners, space } from '@/theme';
 import { LockedTime } from './LockedTime';
 import { UnlockedTime } from './UnlockedTime';
@@ -17,21 +19,25 @@ import { UnlockedTime } from './UnlockedTime';
 export function ResultScreen() {
     const { t } = useTranslation();
     const taken = useObservable(useOutbox().birthTest);
+    const profile = useFullProfile();
+    const result = taken === undefined ? undefined : latestResult(taken, profile);
 
-    if (taken === null) return <Redirect href="/test" />;
+    useProfileRefresh();
+
+    if (result === null) return <Redirect href="/test" />;
     return (
         <Screen header={<StackBar title={t('result.title')} />}>
-            {taken ? <Result answers={taken.answers} /> : <Loading label={t('common.loading')} />}
+            {result ? <Result result={result} /> : <Loading label={t('common.loading')} />}
         </Screen>
     );
 }
 
-function Result({ answers }: { answers: number[] }) {
+function Result({ result }: { result: ShownResult }) {
     const { t } = useTranslation();
+    const { format } = useClock();
     const { birthDate, birthPlace } = useFullProfile();
     const isUnlocked = useUnlocked('birthTime');
     const goBack = useGoBack();
-    const result = scoreAnswers(answers, birthDate, birthPlace);
     const { risingSign: sign, confidence } = result;
 
     return (
@@ -42,7 +48,7 @@ function Result({ answers }: { answers: number[] }) {
             <Intro
                 centered
                 title={t('result.rising', { sign })}
-                text={t('result.confidence', { confidence })}
+                text={confidence ? t('result.confidence', { confidence }) : t('result.earlier')}
             />
             <Text variant="prose" centered>
                 {RISING_SIGN_TEXTS[sign]}
@@ -50,6 +56,12 @@ function Result({ answers }: { answers: number[] }) {
             <Card>
                 <Text variant="label" color="gold" centered>
                     {t('result.time')}
+                </Text>
+                <Text variant="small" color="muted" centered>
+                    {t('result.birth', {
+                        date: format.fullDate(birthDate),
+                        place: birthPlace.name,
+                    })}
                 </Text>
                 {isUnlocked ? <UnlockedTime result={result} /> : <LockedTime />}
             </Card>

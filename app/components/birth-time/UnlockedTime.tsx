@@ -5,13 +5,12 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useClock } from '@/contexts/ClockContext';
 import { useFullProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useTask } from '@/hooks/useTask';
-import { birthOf } from '@/services/birthTime/birthForm';
-import type { TestResult } from '@/services/birthTime/scoring';
+import { useServerChange } from '@/hooks/useServerChange';
+import type { ShownResult } from '@/services/birthTime/testResult';
 
-type Props = { result: TestResult };
+type Props = { result: ShownResult };
 
-export function UnlockedTime({ result: { birthTime, birthTimeOccurrence, windowMin } }: Props) {
+export function UnlockedTime({ result: { risingSign, birthTime, windowMin } }: Props) {
     const { t } = useTranslation();
     const { confirm } = useServices();
     const { format } = useClock();
@@ -19,16 +18,11 @@ export function UnlockedTime({ result: { birthTime, birthTimeOccurrence, windowM
     const profile = useFullProfile();
     const isInUse = profile.birthTimeSource === 'test' && profile.birthTime === birthTime;
 
-    const saving = useTask(async () => {
-        const replacesKnownTime = profile.birthTimeSource === 'known';
-        if (replacesKnownTime && !(await confirm(t('result.replace', { returnObjects: true }))))
-            return;
-        await account.saveFirstBirth({
-            ...birthOf(profile),
-            birthTime,
-            birthTimeOccurrence,
-            birthTimeSource: 'test',
-        });
+    const saving = useServerChange(async () => {
+        // Another phone may have saved a known time since this screen opened.
+        const isKnown = (await account.refresh()).birthTimeSource === 'known';
+        if (isKnown && !(await confirm(t('result.replace', { returnObjects: true })))) return;
+        await account.changeBirth({ birthTimeSource: 'test', risingSign });
     });
 
     return (
@@ -42,13 +36,20 @@ export function UnlockedTime({ result: { birthTime, birthTimeOccurrence, windowM
             <Text variant="small" color="muted" centered>
                 {t('result.disclaimer')}
             </Text>
-            <ActionTrouble error={saving.error} onRetry={saving.run} />
             {isInUse ? (
                 <Text variant="strong" color="gold" centered>
                     {t('result.inUse')}
                 </Text>
             ) : (
-                <Button label={t('result.use')} busy={saving.busy} onPress={saving.run} />
+                <>
+                    {profile.birthTime && (
+                        <Text centered>
+                            {t('result.otherInUse', { time: format.time(profile.birthTime) })}
+                        </Text>
+                    )}
+                    <ActionTrouble error={saving.error} onRetry={saving.run} />
+                    <Button label={t('result.use')} busy={saving.busy} onPress={saving.run} />
+                </>
             )}
         </>
     );

@@ -25,7 +25,9 @@ export function createBirthTest(services: StorageServices, account: Account) {
     async function sendSign() {
         const test = await taken.load();
         const profile = account.profile.get();
-        if (!test || test.isInProfile || !profile.birthDate) return;
+        // A birth time gives its own sign, so the test's waits while there is one.
+        if (!test || profile.birthDate === null || profile.birthTime !== null) return;
+        if (test.isInProfile && profile.risingSign !== null) return;
 
         const { risingSign } = scoreAnswers(test.answers, profile.birthDate, profile.birthPlace);
         await account.changeBirth({ risingSign });

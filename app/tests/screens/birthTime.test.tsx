@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_QUESTIONS } from '@/content/testQuestions';
-import { takeTestAs } from '../support/flows';
+import { choosePlace, signIn, takeTestAs } from '../support/flows';
 import { createPhone, openApp } from '../support/phone';
 import { aBirth } from '../support/records';
-import { pick, tap } from '../support/user';
+import { pick, settle, tap } from '../support/user';
 
 const A_TIME = /^[0-2]\d:\d\d$/;
 
 /** Born in Berlin on 15 July 1990, when Leo rose around 07:15. */
-async function openTestWithoutBirthTime() {
-    const phone = await createPhone({ signedInAs: 'free@phaseleaf.test' });
-    const server = await phone.network.elsewhereAs('free@phaseleaf.test');
+async function openTestWithoutBirthTime(email = 'free@phaseleaf.test') {
+    const phone = await createPhone({ signedInAs: email });
+    const server = await phone.network.elsewhereAs(email);
     await server.saveProfile(aBirth());
     await phone.launch('/birth');
     await tap(/Birth-time test/);
@@ -56,7 +56,66 @@ describe('the test', () => {
     });
 });
 
+describe('the result', () => {
+    let phone;
+    let server;
+
+    beforeEach(async () => {
+        ({ phone, server } = await openTestWithoutBirthTime());
+        await takeTestAs('Leo');
+        await tap('Done');
+    });
+
+    it('does not open over unsaved birth data unless that is discarded', async () => {
+        await pick('Birth date', '1990-01-15');
+        phone.confirm.mockResolvedValue(false);
+
+        await tap(/Birth-time test/);
+
+        expect(screen.getByText('15 January 1990')).toBeOnTheScreen();
+    });
+
+    it('names the saved date and place, which it used', async () => {
+        await pick('Birth date', '1990-01-15');
+
+        await tap(/Birth-time test/);
+
+        expect(screen.getByText(/^For 15 July 1990 in Berlin/)).toBeOnTheScreen();
+    });
+
+    it('gives way to a retake on another phone', async () => {
+        await server.changeBirth({ risingSign: 'Aries' });
+
+        await tap(/Birth-time test/);
+
+        expect(screen.getByText('Aries rising')).toBeOnTheScreen();
+    });
+});
+
 describe('the time', () => {
+    it('holds when it is used while the sign is still on its way', async () => {
+        const { phone, server } = await openTestWithoutBirthTime('yearly@phaseleaf.test');
+        const deliverSign = phone.network.delayNext('PATCH');
+        await takeTestAs('Leo');
+
+        await tap('Use this time');
+        deliverSign();
+        await settle();
+
+        expect((await server.profile()).birthTime).toBe('07:15');
+    });
+
+    it('asks before it replaces a known time that another phone has just saved', async () => {
+        const { phone, server } = await openTestWithoutBirthTime('yearly@phaseleaf.test');
+        await takeTestAs('Leo');
+        await server.changeBirth({ birthTime: '20:00', birthTimeSource: 'known' });
+        phone.confirm.mockResolvedValue(false);
+
+        await tap('Use this time');
+
+        expect((await server.profile()).birthTime).toBe('20:00');
+    });
+
     it('shows as HH:MM with its window and the disclaimer after the one-time unlock', async () => {
         await openTestWithoutBirthTime();
         await takeTestAs('Leo');
@@ -93,10 +152,11 @@ describe('the time', () => {
 });
 
 describe('once the time is in use', () => {
+    let phone;
     let server;
 
     beforeEach(async () => {
-        ({ server } = await openTestWithoutBirthTime());
+        ({ phone, server } = await openTestWithoutBirthTime());
         await takeTestAs('Leo');
         await buyTheTime();
         await tap('Use this time');
@@ -126,6 +186,33 @@ describe('once the time is in use', () => {
         await tap('Save');
 
         expect((await server.profile()).birthTime).toBe('07:15');
+    });
+
+    it('keeps the accepted sign when the birthplace is corrected after a retake', async () => {
+        await tap('Take the test again');
+        await takeTestAs('Aries');
+        await tap('Done');
+
+        await choosePlace('Hamburg', 'Germany');
+        await tap('Save');
+
+        expect(await server.profile()).toMatchObject({
+            birthPlace: { name: expect.stringMatching(/^Hamburg/) },
+            risingSign: 'Leo',
+        });
+    });
+
+    it('shows the sign, time and window on a phone that has no answers', async () => {
+        await phone.storage.multiRemove(await phone.storage.getAllKeys());
+        await phone.restart();
+        await signIn(phone, 'free@phaseleaf.test');
+        await phone.restart('/birth');
+
+        await tap(/Birth-time test/);
+
+        expect(screen.getByText('Leo rising')).toBeOnTheScreen();
+        expect(screen.getByText('07:15')).toBeOnTheScreen();
+        expect(screen.getByText('± 86 minutes')).toBeOnTheScreen();
     });
 
     it('does not become a known time by switching “unknown” on and off', async () => {

@@ -29,15 +29,15 @@ export async function searchPlace(query: string) {
 
 /** Without a time, it is marked as unknown. */
 export async function enterBirth(city: string, country: string, date: string, time?: string) {
-    await searchPlace(`${city}, ${country}`);
-    await tapFirst(city);
+    await choosePlace(city, country);
     await pick('Birth date', date);
     if (time) await pick('Birth time', time);
     else await tap(/I don’t know the time/, 'switch');
 }
 
-async function tapFirst(text: string) {
-    fireEvent.press(screen.getAllByText(text)[0]);
+export async function choosePlace(city: string, country: string) {
+    await searchPlace(`${city}, ${country}`);
+    fireEvent.press(screen.getAllByText(city)[0]);
     await settle();
 }
 
