@@ -1,19 +1,17 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BirthForm } from '@/components/birth/BirthForm';
 import { StepHead } from '@/components/forms/StepHead';
-import { Button, Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
+import { Card, Screen, Section, SwitchRow, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAuth } from '@/contexts/AuthContext';
 import { useBirthForm } from '@/hooks/useBirthForm';
 import { useFriends } from '@/hooks/useFriends';
+import { AccountOptions } from './AccountOptions';
 import { STEPS } from './steps';
 
 export function BirthStep() {
     const { t } = useTranslation();
     const account = useAccount();
-    const { signOut } = useAuth();
     const form = useBirthForm();
     const { data: friends = [] } = useFriends();
     const [unticked, setUnticked] = useState<Record<string, boolean>>({});
@@ -53,13 +51,7 @@ export function BirthStep() {
                     </Section>
                 )}
             </BirthForm>
-            <Button variant="plain" label={t('settings.signOut')} onPress={signOut} />
-            <Button
-                variant="plain"
-                color="muted"
-                label={t('deletion.title')}
-                onPress={() => router.navigate('/delete-account')}
-            />
+            <AccountOptions />
         </Screen>
     );
 }

@@ -135,6 +135,17 @@ describe('birth data', () => {
         server = await phone.network.elsewhereAs(ANA);
     });
 
+    it('does not greet a new user with deletion', () => {
+        expect(screen.queryByText('Delete account')).toBeNull();
+    });
+
+    it('keeps deletion within reach', async () => {
+        await tap('Account options');
+        await tap(/Delete account/);
+
+        expect(screen).toHavePathname('/delete-account');
+    });
+
     it('asks for the place and the date', async () => {
         await tap('Continue');
 
