@@ -1,36 +1,60 @@
+import { MINUTE_MS } from '@phaseleaf/astro';
 import type { ProductId } from '@phaseleaf/contract';
 import { useState } from 'react';
 import { useOutbox } from '@/contexts/ProfileContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { PurchaseOutcome } from '@/services/account/purchases';
+import { withTimeLimit } from '@/services/state/withTimeLimit';
 import { useObservable } from './useObservable';
 import { useTask } from './useTask';
 
-type Attempt = () => Promise<PurchaseOutcome>;
+/** Long enough to pay in the store's own sheet. An answer that comes later still counts. */
+const STORE_LIMIT_MS = MINUTE_MS;
 
-type Setback = { outcome: Exclude<PurchaseOutcome, 'granted'>; again: Attempt };
+type Action = 'buy' | 'restore' | 'resend';
 
-export function useCheckout(onGranted: () => void) {
+type Failure = { action: Action; problem: Exclude<PurchaseOutcome, 'granted'> | 'noAnswer' };
+
+/** A retry repeats the action and not its product, so only what is `selected` is ever bought. */
+export function useCheckout(selected: ProductId | undefined, onGranted: () => void) {
+    const { logError } = useServices();
     const { purchases } = useOutbox();
     const hasUnsent = useObservable(purchases.hasUnsent);
-    const [fromStore, setFromStore] = useState<Setback | null>(null);
+    const [lastFailure, setLastFailure] = useState<Failure | null>(null);
 
-    const { run, busy, error } = useTask(async (attempt: Attempt) => {
-        setFromStore(null);
-        const outcome = await attempt();
+    function finish(action: Action, outcome: PurchaseOutcome) {
+        const isFailure = outcome !== 'granted' && outcome !== 'unsent';
+        setLastFailure(isFailure ? { action, problem: outcome } : null);
         if (outcome === 'granted') onGranted();
-        else if (outcome !== 'unsent') setFromStore({ outcome, again: attempt });
+    }
+
+    const { run, busy } = useTask(async (action: Action, work: () => Promise<PurchaseOutcome>) => {
+        setLastFailure(null);
+        const answer = work().catch((error): PurchaseOutcome => {
+            logError(error, 'A purchase failed');
+            return 'error';
+        });
+        const outcome = await withTimeLimit(answer, STORE_LIMIT_MS, null);
+        if (outcome) return finish(action, outcome);
+
+        setLastFailure({ action, problem: 'noAnswer' });
+        answer.then((lateOutcome) => finish(action, lateOutcome));
     });
 
+    const actions = {
+        buy: () => selected && run('buy', () => purchases.buy(selected)),
+        restore: () => run('restore', purchases.restore),
+        resend: () => run('resend', purchases.resend),
+    };
+
     // Once the store has been paid, even on an earlier visit, a retry must not buy again.
-    const setback: Setback | null =
-        hasUnsent && !busy ? { outcome: 'unsent', again: purchases.resend } : fromStore;
+    const failure: Failure | null =
+        hasUnsent && !busy ? { action: 'resend', problem: 'unsent' } : lastFailure;
 
     return {
-        buy: (product: ProductId) => run(() => purchases.buy(product)),
-        restore: () => run(purchases.restore),
-        retry: () => setback && run(setback.again),
-        outcome: setback?.outcome,
+        buy: actions.buy,
+        restore: actions.restore,
+        failure: failure && { problem: failure.problem, retry: actions[failure.action] },
         busy,
-        error,
     };
 }

@@ -1,90 +1,82 @@
-import { activePlan, PRODUCTS, unlocks, type ProductId } from '@phaseleaf/contract';
+import type { ProductId } from '@phaseleaf/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionTrouble, Trouble } from '@/components/feedback/ServerTrouble';
+import { Trouble } from '@/components/feedback/ServerTrouble';
 import { Button, Card, Option, Text } from '@/components/ui';
 import { useNow } from '@/contexts/ClockContext';
-import { useProfile } from '@/contexts/ProfileContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
+import { useProfile } from '@/contexts/ProfileContext';
 import { useCheckout } from '@/hooks/useCheckout';
-import { useGoBack } from '@/hooks/useGoBack';
-import type { BillingResult, Offer } from '@/services/ports/billing';
+import { ownedProducts, productsForSale } from '@/services/account/products';
+import { Refusal } from '@/services/api/request';
+import type { Offer } from '@/services/ports/billing';
 import { space } from '@/theme';
 import { ProductText } from './ProductText';
 
-type Props = {
-    offers: BillingResult<Offer[]>;
-    suggested: ProductId;
-    onGranted?: () => void;
-    reloadOffers: () => void;
-};
+type Props = { offers: Offer[]; suggested: ProductId; onGranted?: () => void };
 
-export function Checkout({ offers, suggested, onGranted, reloadOffers }: Props) {
+export function Checkout({ offers, suggested, onGranted }: Props) {
     const { t } = useTranslation();
     const { entitlement } = useProfile();
     const now = useNow();
     const showNotice = useShowNotice();
-    const goBack = useGoBack();
     const [chosen, setChosen] = useState(suggested);
-    const checkout = useCheckout(onGranted ?? (() => showNotice(t('paywall.granted'))));
 
-    const priceOf = (product: ProductId) =>
-        'value' in offers
-            ? offers.value.find(({ productId }) => productId === product)?.price
-            : undefined;
-    const isOwned = (product: ProductId) =>
-        product === 'birthTimeUnlock'
-            ? unlocks(entitlement, 'birthTime', now)
-            : product === activePlan(entitlement, now);
-    const isForSale = (product: ProductId) => priceOf(product) !== undefined && !isOwned(product);
-
-    function cardFor(product: ProductId) {
-        const text = (
-            <ProductText product={product} price={priceOf(product)} isOwned={isOwned(product)} />
-        );
-        if (!isForSale(product))
-            return (
-                <Card key={product} variant="inset">
-                    {text}
-                </Card>
-            );
-        return (
-            <Option key={product} isChosen={product === chosen} onChoose={() => setChosen(product)}>
-                {text}
-            </Option>
-        );
-    }
-
-    const products = <View style={styles.products}>{PRODUCTS.map(cardFor)}</View>;
-
-    if ('failure' in offers) {
-        return (
-            <>
-                <Trouble text={t(`paywall.setback.${offers.failure}`)} onRetry={reloadOffers} />
-                {products}
-                <Button variant="soft" label={t('paywall.leave')} onPress={goBack} />
-            </>
-        );
-    }
+    const forSale = productsForSale(entitlement, now);
+    const shownOffers = offers.filter(({ productId }) => forSale.includes(productId));
+    const selected = shownOffers.find(({ productId }) => productId === chosen)?.productId;
+    const kind = selected === 'birthTimeUnlock' ? 'once' : 'plan';
+    const { buy, restore, failure, busy } = useCheckout(
+        selected,
+        onGranted ?? (() => showNotice(t('paywall.granted'))),
+    );
 
     return (
         <>
-            {products}
-            {checkout.outcome && (
-                <Trouble text={t(`paywall.setback.${checkout.outcome}`)} onRetry={checkout.retry} />
+            <View style={styles.products}>
+                {ownedProducts(entitlement, now).map((product) => (
+                    <Card key={product} variant="inset">
+                        <ProductText product={product} isOwned />
+                    </Card>
+                ))}
+                {shownOffers.map(({ productId, price }) => (
+                    <Option
+                        key={productId}
+                        isChosen={productId === selected}
+                        onChoose={() => setChosen(productId)}
+                    >
+                        <ProductText product={productId} price={price} />
+                    </Option>
+                ))}
+            </View>
+            {failure?.problem instanceof Refusal ? (
+                <Trouble text={failure.problem.message} />
+            ) : (
+                failure && (
+                    <Trouble
+                        text={t(`paywall.problem.${failure.problem}`)}
+                        onRetry={failure.retry}
+                    />
+                )
             )}
-            <ActionTrouble error={checkout.error} onRetry={checkout.retry} />
-            <Button
-                label={chosen === 'birthTimeUnlock' ? t('paywall.buyOnce') : t('paywall.subscribe')}
-                disabled={!isForSale(chosen) || checkout.outcome === 'unsent'}
-                busy={checkout.busy}
-                onPress={() => checkout.buy(chosen)}
-            />
+            {shownOffers.length > 0 && (
+                <Button
+                    label={t(`paywall.buy.${kind}`)}
+                    disabled={!selected || failure?.problem === 'unsent'}
+                    busy={busy}
+                    onPress={buy}
+                />
+            )}
             <Text variant="small" color="muted" centered>
-                {t('paywall.terms')}
+                {t(`paywall.terms.${kind}`)}
             </Text>
-            <Button variant="plain" label={t('paywall.restore')} onPress={checkout.restore} />
+            <Button
+                variant="plain"
+                label={t('paywall.restore')}
+                disabled={busy}
+                onPress={restore}
+            />
         </>
     );
 }

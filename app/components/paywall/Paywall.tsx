@@ -4,20 +4,17 @@ import { View } from 'react-native';
 import { Loaded } from '@/components/feedback/ServerTrouble';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Intro, Row, Text } from '@/components/ui';
-import { useAccount } from '@/contexts/AccountContext';
-import { useServices } from '@/contexts/ServicesContext';
+import { useOutbox } from '@/contexts/ProfileContext';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { Checkout } from './Checkout';
+import { StoreTrouble } from './StoreTrouble';
 
 type Props = { suggested?: ProductId; onGranted?: () => void };
 
 /** A paid screen shows this in its own place, so that a purchase lands where one was going. */
 export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
     const { t } = useTranslation();
-    const { billing } = useServices();
-    const account = useAccount();
-    // Nothing is offered unless our server is there to take the receipt.
-    const query = useServerQuery(['offers'], () => account.refresh().then(billing.getOffers));
+    const query = useServerQuery(['offers'], useOutbox().purchases.loadOffers);
 
     return (
         <Loaded query={query}>
@@ -38,12 +35,15 @@ export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
                             {...t('paywall.benefits.house', { returnObjects: true })}
                         />
                     </View>
-                    <Checkout
-                        offers={offers}
-                        suggested={suggested}
-                        onGranted={onGranted}
-                        reloadOffers={() => query.refetch()}
-                    />
+                    {'failure' in offers ? (
+                        <StoreTrouble failure={offers.failure} onRetry={() => query.refetch()} />
+                    ) : (
+                        <Checkout
+                            offers={offers.value}
+                            suggested={suggested}
+                            onGranted={onGranted}
+                        />
+                    )}
                     <Text variant="small" color="muted" centered>
                         {t('paywall.alwaysFree')}
                     </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { space } from '@/theme';
 
-type Props = { product: ProductId; price?: string; isOwned: boolean };
+type Props = { product: ProductId; price?: string; isOwned?: boolean };
 
 export function ProductText({ product, price, isOwned }: Props) {
     const { t } = useTranslation();
