@@ -7,15 +7,31 @@ export const COUNTRY_ALIASES: Record<string, string[]> = {
     CI: ['Ivory Coast'],
     CZ: ['Czech Republic'],
     GB: ['UK', 'Great Britain', 'Britain'],
+    HK: ['Hong Kong'],
+    IE: ['Republic of Ireland'],
+    KP: ['Korea'],
     KR: ['Korea'],
     MM: ['Burma'],
     MK: ['Macedonia'],
+    MO: ['Macao', 'Macau'],
     NL: ['The Netherlands', 'Holland'],
     PS: ['Palestine'],
+    RU: ['Russian Federation'],
     SZ: ['Swaziland'],
     TL: ['East Timor'],
     TR: ['Turkey'],
     US: ['USA', 'United States of America', 'America'],
+};
+
+/** Territories have ISO codes of their own, but people often write the state's name after them. */
+export const TERRITORIES: Record<string, string[]> = {
+    CN: ['HK', 'MO'],
+    DK: ['FO', 'GL'],
+    FI: ['AX'],
+    FR: ['BL', 'GF', 'GP', 'MF', 'MQ', 'NC', 'PF', 'PM', 'RE', 'YT'],
+    GB: ['GG', 'GI', 'IM', 'JE', 'KY', 'VG'],
+    NL: ['AW', 'CW', 'SX'],
+    US: ['AS', 'GU', 'MP', 'PR', 'VI'],
 };
 
 /** By GeoNames code. Codes made of letters, such as those of the US states, need no entry. */
@@ -41,4 +57,5 @@ export const REGION_ALIASES: Record<string, string[]> = {
     'CA.12': ['YT'],
     'CA.13': ['NT'],
     'CA.14': ['NU'],
+    'GB.NIR': ['Ireland'],
 };

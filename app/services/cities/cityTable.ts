@@ -17,7 +17,7 @@ export type Area = { name: string; keys: string };
 /** Places are columns of whole numbers, which Hermes stores far smaller than objects. */
 export type CityTable = {
     places: { name: string[]; lat: number[]; lon: number[]; region: number[] };
-    /** A region that spans time zones is listed once for each. */
+    /** A region that spans time zones, or counties that addresses name, is listed once for each. */
     regions: (Area & { country: string; tz: string })[];
     countries: Record<string, Area>;
     /** The index lines that begin with each letter, likeliest place first. */

@@ -1,4 +1,4 @@
-import type { CityTable } from './cityTable';
+import type { Area, CityTable } from './cityTable';
 
 export type Match = 'whole' | 'start';
 
@@ -24,4 +24,18 @@ export function* placesNamed({ index }: CityTable, key: string, match: Match): G
         if (skipsAliases && place.endsWith(ALIAS_MARK)) continue;
         yield parseInt(place, 36);
     }
+}
+
+export function isCalled({ keys }: Area, key: string, match: Match): boolean {
+    return keys.includes(match === 'whole' ? `,${key},` : `,${key}`);
+}
+
+/** Without repeats, and without searching further than it must. */
+export function firstPlaces(places: Iterable<number>, count: number): number[] {
+    const found = new Set<number>();
+    for (const place of places) {
+        found.add(place);
+        if (found.size === count) break;
+    }
+    return [...found];
 }

@@ -82,8 +82,67 @@ describe('a region or country after the name', () => {
         expect(find('Springfield, Norway')).toEqual([]);
     });
 
-    it('is ignored when the table does not know it', () => {
-        expect(namesFor('Guildford, Surrey')[0]).toBe('Guildford');
+    it.each([
+        ['München Bayern', 'Munich'],
+        ['Zagreb, Yugoslavia', 'Zagreb'],
+        ['Harrow, Middlesex', 'Harrow'],
+    ])('is ignored when the table does not know it: "%s"', (query, name) => {
+        expect(namesFor(query)[0]).toBe(name);
+    });
+
+    it.each([
+        ['Hong Kong, China', 'Asia/Hong_Kong'],
+        ['Macau China', 'Asia/Macau'],
+        ['San Juan, Puerto Rico, USA', 'America/Puerto_Rico'],
+        ['Belfast, Ireland', 'Europe/London'],
+        ['Edinburgh, England', 'Europe/London'],
+        ['Lahore, India', 'Asia/Karachi'],
+        ['Breslau, Germany', 'Europe/Warsaw'],
+    ])('may be a territory’s state or lie across a border: "%s"', (query, zone) => {
+        expect(find(query)[0].tz).toBe(zone);
+    });
+});
+
+describe('a county after the name', () => {
+    it.each([
+        ['Guildford Surrey', 51.24],
+        ['Guildford, Surrey, England', 51.24],
+        ['Richmond, Yorkshire', 54.4],
+        ['Newport, Isle of Wight', 50.7],
+        ['Newport, Shropshire', 52.77],
+        ['Rochester, Kent', 51.39],
+        ['Westport, Co. Mayo', 53.8],
+        ['Springfield, Lane County, Oregon', 44.05],
+    ])('finds "%s" at latitude %d', (query, latitude) => {
+        expect(find(query)[0].lat).toBeCloseTo(latitude, 1);
+    });
+
+    it('is not taken for a city abroad when the village is unknown', () => {
+        expect(find('Little Snoring, Norfolk')).toEqual([]);
+    });
+});
+
+describe('a city after the name', () => {
+    it.each([
+        ['Richmond, London', 'Richmond, England, United Kingdom'],
+        ['Richmond London UK', 'Richmond, England, United Kingdom'],
+        ['Camden, London', 'Camden Town, England, United Kingdom'],
+        ['Hackney, London', 'Hackney, England, United Kingdom'],
+        ['Richmond, Melbourne', 'Richmond, Victoria, Australia'],
+        ['Hollywood, Los Angeles', 'Hollywood, California, United States'],
+        ['Astoria, Queens, New York', 'Astoria, New York, United States'],
+        ['Kreuzberg Berlin', 'Kreuzberg, State of Berlin, Germany'],
+    ])('finds its district "%s"', (query, label) => {
+        expect(labelOf(find(query)[0])).toBe(label);
+    });
+
+    it.each([
+        ['Greenwich, London', 'London'],
+        ['Montmartre, Paris', 'Paris'],
+        ['Palermo, Buenos Aires', 'Buenos Aires'],
+        ['Bandra Mumbai India', 'Mumbai'],
+    ])('stands in for a district that the table lacks: "%s"', (query, city) => {
+        expect(namesFor(query)).toEqual([city]);
     });
 });
 
@@ -110,8 +169,13 @@ describe('the results', () => {
     });
 
     it('are at most six for any text', () => {
-        const anyText = fc.oneof(fc.string(), fc.string({ unit: 'binary' }));
-        fc.assert(fc.property(anyText, (query) => find(query).length <= 6));
+        const word = fc.constantFrom('san', 'york', 'new', 'usa', 'kent', 'zzz', ',', '');
+        const addressLike = fc.array(word).map((words) => words.join(' '));
+        const anyText = fc.oneof(fc.string(), fc.string({ unit: 'binary' }), addressLike);
+        fc.assert(
+            fc.property(anyText, (query) => find(query).length <= 6),
+            { seed: 1 },
+        );
     });
 });
 
