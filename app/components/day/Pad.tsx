@@ -5,7 +5,6 @@ import { usePad } from '@/contexts/ShownDayContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useObservable } from '@/hooks/useObservable';
 import { colors, corners, space } from '@/theme';
-import { Binding } from './Binding';
 import { SheetFoot, USUAL_FOOT_HEIGHT } from './SheetFoot';
 import { SheetPager } from './SheetPager';
 
@@ -13,7 +12,8 @@ import { SheetPager } from './SheetPager';
 export function Pad() {
     const { format } = useClock();
     const pad = usePad();
-    const { pagerKey, slots, shownDate, lastToday, sentTo, intro } = useObservable(pad);
+    const state = useObservable(pad);
+    const { shownDate, lastToday } = state;
     const [footHeight, setFootHeight] = useState(USUAL_FOOT_HEIGHT);
 
     useAnnounceChange(format.day(shownDate));
@@ -25,16 +25,7 @@ export function Pad() {
     return (
         <View style={styles.pad}>
             <View style={styles.sheetsBelow} />
-            <Binding />
-            <SheetPager
-                key={pagerKey}
-                pagerKey={pagerKey}
-                slots={slots}
-                shownDate={shownDate}
-                sentTo={sentTo}
-                intro={intro}
-                footHeight={footHeight}
-            />
+            <SheetPager key={state.pagerKey} state={state} footHeight={footHeight} />
             <SheetFoot onHeight={setFootHeight} />
         </View>
     );

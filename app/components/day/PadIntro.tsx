@@ -1,16 +1,10 @@
-import type { CalendarDate } from '@phaseleaf/astro';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-    useSharedValue,
-    withSequence,
-    withTiming,
-    type SharedValue,
-} from 'react-native-reanimated';
+import { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePad } from '@/contexts/ShownDayContext';
-import { TearingSheet, type SheetScrolls } from './TearingSheet';
+import { TearingSheet, type SheetProps } from './TearingSheet';
 
 /** Lets the app finish opening, so that the sheet is seen before it moves. */
 const PAUSE_MS = 300;
@@ -19,10 +13,8 @@ const HALF_LIFT = { duration: 300 };
 /** How far the corner lifts, as a share of a whole tear. */
 const LIFT = 0.07;
 
-type SelfTearProps = { date: CalendarDate; scrolls: SharedValue<SheetScrolls>; footHeight: number };
-
 /** An old sheet that tears off by itself. Touches pass through it to today's. */
-export function SelfTear(sheet: SelfTearProps) {
+export function SelfTear(sheet: Omit<SheetProps, 'page' | 'position'>) {
     const pad = usePad();
     const position = useSharedValue(0);
     const finish = () => pad.move({ type: 'introPlayed' });
@@ -36,10 +28,8 @@ export function SelfTear(sheet: SelfTearProps) {
     );
 }
 
-type CornerLiftProps = { page: number; position: SharedValue<number> };
-
 /** Begins a tear and takes it back, to show a new user that the sheet comes off. */
-export function CornerLift({ page, position }: CornerLiftProps) {
+export function CornerLift({ page, position }: Pick<SheetProps, 'page' | 'position'>) {
     const pad = usePad();
 
     useOnceInView(() => {

@@ -11,19 +11,20 @@ import { usePad } from '@/contexts/ShownDayContext';
 import { useOnChange } from '@/hooks/useOnChange';
 import type { PadState } from '@/services/pad/padState';
 import type { PagerHandle } from '@/services/ports/controls';
+import { Binding } from './Binding';
 import { CornerLift, SelfTear } from './PadIntro';
+import { RestingSheet } from './RestingSheet';
 import { isBetweenPages } from './tear';
-import { RestingSheet, TearingSheet, type SheetScrolls } from './TearingSheet';
+import { TearingSheet, type SheetScrolls } from './TearingSheet';
 
-type Props = Pick<PadState, 'pagerKey' | 'slots' | 'shownDate' | 'sentTo' | 'intro'> & {
-    footHeight: number;
-};
+type Props = { state: PadState; footHeight: number };
 
 /**
  * The native pager owns the gesture and the sheet at rest, but it can only slide pages side by
- * side. So while it moves its pages turn invisible, and copies behind it act out the tear.
+ * side. So while it moves its pages are invisible, and copies behind it act out the tear.
  */
-export function SheetPager({ pagerKey, slots, shownDate, sentTo, intro, footHeight }: Props) {
+export function SheetPager({ state, footHeight }: Props) {
+    const { pagerKey, slots, shownDate, sentTo, intro } = state;
     const { Pager } = useServices();
     const pad = usePad();
     const tears = !useReducedMotion();
@@ -31,7 +32,7 @@ export function SheetPager({ pagerKey, slots, shownDate, sentTo, intro, footHeig
 
     const pager = useRef<PagerHandle>(null);
     const position = useSharedValue(shownPage);
-    const scrolls = useSharedValue<SheetScrolls>({});
+    const scrolls: SheetScrolls = useSharedValue({});
 
     useEffect(() => {
         if (sentTo) pager.current?.setPage(slots.indexOf(sentTo));
@@ -46,48 +47,49 @@ export function SheetPager({ pagerKey, slots, shownDate, sentTo, intro, footHeig
     const isInReach = (page: number) => Math.abs(page - shownPage) <= 1;
     const shared = { position, scrolls, footHeight };
 
-    return (
-        <View style={styles.pager}>
-            {tears && (
-                <Animated.View aria-hidden style={[styles.copies, whileMoving]}>
-                    {slots.map(
-                        (date, page) =>
-                            isInReach(page) && (
-                                <TearingSheet key={date} date={date} page={page} {...shared} />
-                            ),
-                    )}
-                </Animated.View>
+    const copies = slots.map(
+        (date, page) =>
+            isInReach(page) && <TearingSheet key={date} date={date} page={page} {...shared} />,
+    );
+    const pages = slots.map((date, page) => (
+        <View key={date} collapsable={false} aria-hidden={page !== shownPage} style={styles.fill}>
+            {isInReach(page) && (
+                <RestingSheet date={date} isOnTop={page === shownPage} tears={tears} {...shared} />
             )}
-            <Pager
-                ref={pager}
-                initialPage={shownPage}
-                position={position}
-                onMove={() => pad.move({ type: 'motion', pagerKey })}
-                onPageSelected={(page) => pad.move({ type: 'swipe', pagerKey, date: slots[page] })}
-                onRest={() => pad.move({ type: 'rest', pagerKey })}
-            >
-                {slots.map((date, page) => (
-                    <View
-                        key={date}
-                        collapsable={false}
-                        aria-hidden={page !== shownPage}
-                        style={styles.pager}
-                    >
-                        {isInReach(page) && (
-                            <RestingSheet date={date} page={page} tears={tears} {...shared} />
-                        )}
-                    </View>
-                ))}
-            </Pager>
-            {tears && intro?.type === 'tear' && (
-                <SelfTear date={intro.date} scrolls={scrolls} footHeight={footHeight} />
-            )}
-            {tears && intro?.type === 'lift' && <CornerLift page={shownPage} position={position} />}
         </View>
+    ));
+
+    return (
+        <>
+            <Binding date={shownDate} scrolls={scrolls} />
+            <View style={styles.fill}>
+                <Animated.View aria-hidden style={[styles.copies, whileMoving]}>
+                    {tears && copies}
+                </Animated.View>
+                <Pager
+                    ref={pager}
+                    initialPage={shownPage}
+                    position={position}
+                    onMove={() => pad.move({ type: 'motion', pagerKey })}
+                    onPageSelected={(page) =>
+                        pad.move({ type: 'swipe', pagerKey, date: slots[page] })
+                    }
+                    onRest={() => pad.move({ type: 'rest', pagerKey })}
+                >
+                    {pages}
+                </Pager>
+                {tears && intro?.type === 'tear' && (
+                    <SelfTear date={intro.date} scrolls={scrolls} footHeight={footHeight} />
+                )}
+                {tears && intro?.type === 'lift' && (
+                    <CornerLift page={shownPage} position={position} />
+                )}
+            </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    pager: { flex: 1 },
+    fill: { flex: 1 },
     copies: { ...StyleSheet.absoluteFill, zIndex: 0, pointerEvents: 'none' },
 });

@@ -1,58 +1,25 @@
 import type { CalendarDate } from '@phaseleaf/astro';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colors, shadows } from '@/theme';
 import { DaySheet } from './DaySheet';
 import { Paper, SHEET_FRAME, SHEET_MARGIN } from './Paper';
-import { isBetweenPages, tornPose } from './tear';
+import { tornPose } from './tear';
 
 /** How far each sheet is scrolled, by date, so that its copy shows the same part. */
-export type SheetScrolls = Partial<Record<CalendarDate, number>>;
+export type SheetScrolls = SharedValue<Partial<Record<CalendarDate, number>>>;
 
-type Props = {
+export type SheetProps = {
     date: CalendarDate;
     page: number;
     position: SharedValue<number>;
-    scrolls: SharedValue<SheetScrolls>;
+    scrolls: SheetScrolls;
     /** The paper that is left blank for the to-do line. */
     footHeight: number;
 };
 
-/** The sheet that one reads and taps. Unless it `tears`, it simply slides with the pager. */
-export function RestingSheet({
-    date,
-    page,
-    position,
-    scrolls,
-    footHeight,
-    tears,
-}: Props & { tears: boolean }) {
-    const visibility = useAnimatedStyle(() => ({
-        opacity: tears && isBetweenPages(position.get()) ? 0 : 1,
-    }));
-
-    const noteScroll = (y: number) => scrolls.set({ ...scrolls.get(), [date]: y });
-
-    return (
-        <Animated.View style={[StyleSheet.absoluteFill, visibility]}>
-            <Paper>
-                <ScrollView
-                    onLayout={() => noteScroll(0)}
-                    onScroll={(event) => noteScroll(event.nativeEvent.contentOffset.y)}
-                    scrollEventThrottle={16}
-                    indicatorStyle="white"
-                    keyboardShouldPersistTaps="handled"
-                    style={{ marginBottom: footHeight }}
-                >
-                    <DaySheet date={date} />
-                </ScrollView>
-            </Paper>
-        </Animated.View>
-    );
-}
-
 /** A sheet's copy, seen only while it is being torn off or uncovered. */
-export function TearingSheet({ date, page, position, scrolls, footHeight }: Props) {
+export function TearingSheet({ date, page, position, scrolls, footHeight }: SheetProps) {
     const { width } = useWindowDimensions();
 
     const pose = useAnimatedStyle(() => ({
