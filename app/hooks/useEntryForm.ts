@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
-import { useShowDay, useShownDate } from '@/contexts/ShownDayContext';
+import { usePad, useShowDay, useShownDate } from '@/contexts/ShownDayContext';
 import { hasChanges, type Draft } from '@/services/entries/draft';
 import { spanOf } from '@/services/entries/entry';
 import { datesOf } from '@/services/entries/span';
@@ -18,6 +18,7 @@ export function useEntryForm(initial: Draft) {
     const { entries } = useDiary();
     const shownDate = useShownDate();
     const show = useShowDay();
+    const { savedEntryId } = usePad();
     const actions = useEntryActions();
     const goBack = useEffectEvent(useGoBack());
     const { draft, edit, isCopyRefused, dropCopy } = useDraft(initial);
@@ -40,6 +41,7 @@ export function useEntryForm(initial: Draft) {
         if (!saved) return;
         const { first, last } = datesOf(spanOf(saved), zone);
         if (shownDate < first || shownDate > last) show(first);
+        savedEntryId.set(saved.id);
     }
 
     async function finish() {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CalendarGoneOnSheet } from '@/components/calendar/CalendarGone';
 import { PhoneEventRow } from '@/components/calendar/PhoneEventRow';
+import { SheetRow } from '@/components/day/SheetRow';
 import { NotLoaded } from '@/components/feedback/NotLoaded';
 import { Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
@@ -38,14 +39,20 @@ export function Agenda({ date }: Props) {
             {status !== 'ready' && <NotLoaded status={status} />}
             {scheduled.map((item, index) =>
                 isAppointment(item) ? (
-                    <AppointmentRow key={item.id} appointment={item} date={date} />
+                    <SheetRow key={item.id} id={item.id}>
+                        <AppointmentRow appointment={item} date={date} />
+                    </SheetRow>
                 ) : (
-                    <PhoneEventRow key={index} event={item} date={date} />
+                    <SheetRow key={index} id={`event-${index}`}>
+                        <PhoneEventRow event={item} date={date} />
+                    </SheetRow>
                 ),
             )}
             <CalendarGoneOnSheet entryIds={appointmentIds} />
             {todos.map((todo) => (
-                <TodoRow key={todo.id} todo={todo} />
+                <SheetRow key={todo.id} id={todo.id}>
+                    <TodoRow todo={todo} />
+                </SheetRow>
             ))}
             {notes.length > 0 && (
                 <View style={styles.notes}>
@@ -53,7 +60,9 @@ export function Agenda({ date }: Props) {
                 </View>
             )}
             {notes.map((note) => (
-                <NoteRow key={note.id} note={note} />
+                <SheetRow key={note.id} id={note.id}>
+                    <NoteRow note={note} />
+                </SheetRow>
             ))}
         </View>
     );

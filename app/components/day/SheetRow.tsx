@@ -10,9 +10,9 @@ type Props = { id: string; children: ReactNode };
 export function SheetRow({ id, children }: Props) {
     const rows = use(SheetRowsContext);
 
-    function register(view: View) {
-        rows?.set(id, view);
-        return () => void rows?.delete(id);
+    function register(view: View | null) {
+        if (view) rows?.set(id, view);
+        else rows?.delete(id);
     }
 
     return <View ref={register}>{children}</View>;
