@@ -8,6 +8,7 @@ import { useMoon } from '@/contexts/MoonContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
 import { useReminderPermission } from '@/contexts/ReminderPermissionContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { usePad } from '@/contexts/ShownDayContext';
 import { entriesWithReminder } from '@/services/entries/entryStore';
 import type { ReminderTarget } from '@/services/ports/notifier';
 import { upcomingReminders } from '@/services/reminders/upcomingReminders';
@@ -25,6 +26,7 @@ export function useReminders() {
     const diary = useDiary();
     const moon = useMoon();
     const showNotice = useShowNotice();
+    const pad = usePad();
     const openDay = useOpenDay();
     const preferences = useObservable(diary.preferences);
     const isLoaded = useSelector(diary.entries, ({ status }) => status === 'ready');
@@ -44,8 +46,10 @@ export function useReminders() {
     });
 
     const open = useEffectEvent((target: ReminderTarget) => {
-        if ('date' in target) openDay(target.date);
-        else router.push(`/moon/${target.lunationId}`);
+        if ('date' in target) return openDay(target.date);
+        // A link puts today's sheet behind its screen, without the tear of a first opening.
+        pad.move({ type: 'jump', date: pad.today() });
+        router.push(`/moon/${target.lunationId}`);
     });
 
     // The phone takes no reminders without permission, so they are handed over again once it is given.

@@ -87,6 +87,16 @@ describe('the widget’s link on a later day', () => {
     });
 });
 
+it('tears nothing behind the piece that a moon’s reminder opens', async () => {
+    const phone = await openApp();
+    await leaveUntilSunday(phone);
+
+    act(() => phone.notifier.tap({ opens: { lunationId: 'full-336' } } as any));
+    await phone.foreground();
+
+    expect(selfTear()).toBeNull();
+});
+
 describe('someone who was writing', () => {
     it('in the to-do line comes back to that sheet', async () => {
         const phone = await openApp();
