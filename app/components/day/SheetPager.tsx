@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
     useAnimatedStyle,
@@ -44,7 +44,9 @@ export function SheetPager({ state, footHeight }: Props) {
         opacity: isBetweenPages(position.get()) ? 1 : 0,
     }));
 
-    const isInReach = (page: number) => Math.abs(page - shownPage) <= 1;
+    // A new pager draws the shown day first, and the day on each side once that is on the screen.
+    const reach = useDeferredValue(1, 0);
+    const isInReach = (page: number) => Math.abs(page - shownPage) <= reach;
     const shared = { position, scrolls, footHeight };
 
     const copies = slots.map(
