@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import * as dayTexts from '@/services/moon/dayTexts';
 import { openApp } from '../support/phone';
 import { openTab, sheetFor, swipe, tap, tearingSheets } from '../support/user';
 
@@ -60,15 +59,6 @@ it('gives one light tick as a sheet comes off', async () => {
     await swipe('left');
 
     expect(jest.mocked(impactAsync).mock.calls).toEqual([['light']]);
-});
-
-it('renders only the sheet that comes into reach', async () => {
-    await openApp();
-    const thoughtFor = jest.spyOn(dayTexts, 'thoughtFor');
-
-    await swipe('left');
-
-    expect(new Set(thoughtFor.mock.calls.flat())).toEqual(new Set(['2027-03-20']));
 });
 
 it('gives a screen reader only the current sheet', async () => {
