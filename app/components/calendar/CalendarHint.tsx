@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useCalendars, useLinkState } from '@/hooks/useCalendar';
+import { awaitsEvent } from '@/services/calendar/links';
 import { space } from '@/theme';
 
 type Props = { entryId: string };
@@ -14,7 +15,7 @@ export function CalendarHint({ entryId }: Props) {
 
     function situation() {
         if (permission !== 'granted') return permission;
-        if (state !== 'new' && state !== 'unconfirmed') return state;
+        if (!awaitsEvent(state)) return state;
         return target ? 'named' : 'noCalendar';
     }
 

@@ -3,7 +3,7 @@ import { createQueue } from '../state/queue';
 import { NotRead, type Records } from '../storage/recordStore';
 import type { DateRange } from './dateRanges';
 import { changedBetween, outOfStep, upcomingAppointments } from './dueEntries';
-import { isPlaced, linksWithoutCalendar, toPutBack, unconfirmedLink, type Link } from './links';
+import { isPlaced, linksWithoutCalendar, toPutBack, wantedLink, type Link } from './links';
 import { readAhead } from './readAhead';
 import type { SyncContext, SyncOutcome } from './syncContext';
 import { createSyncRun, type SyncOptions } from './syncRun';
@@ -56,7 +56,7 @@ export function createCalendarSync(options: SyncOptions) {
             if (earlier?.type !== 'appointment')
                 return isAllowed ? { state: 'new', id } : undefined;
             // It may have an event from another phone, which this change has to reach and win over.
-            return isAllowed || isSave ? unconfirmedLink(earlier) : undefined;
+            return isAllowed || isSave ? wantedLink(earlier) : undefined;
         }
 
         await links.updateEach(ids, (link, id) => link ?? firstLink(id));

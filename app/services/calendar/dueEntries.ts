@@ -3,7 +3,7 @@ import type { CalendarDate } from '@phaseleaf/astro';
 import { contentOf, isSameContent, type Appointment, type Entry } from '../entries/entry';
 import { entriesOn } from '../entries/entryStore';
 import type { Records } from '../storage/recordStore';
-import { isCalendarGone, isPlaced, linksToEvent, type Link } from './links';
+import { awaitsEvent, isCalendarGone, isPlaced, linksToEvent, type Link } from './links';
 import { markerIn } from './marker';
 import { likeness } from './recognise';
 import type { SyncContext } from './syncContext';
@@ -41,7 +41,7 @@ export function outOfStep(context: SyncContext, upcoming: Appointment[]): string
     function isOutOfStep(link: Link): boolean {
         const entry = entries.byId(link.id);
         if (!isAppointment(entry)) return true;
-        if (link.state === 'new' || link.state === 'unconfirmed') return target !== undefined;
+        if (awaitsEvent(link.state)) return target !== undefined;
         if (!isPlaced(link)) return false;
         return isCalendarGone(link, calendars) || !isSameContent(entry, link.lastSeen);
     }

@@ -1,6 +1,6 @@
 import { datesOf, isSameSpan } from '../entries/span';
 import { widened } from './dateRanges';
-import { isCalendarGone, isPlaced, type KnownLink } from './links';
+import { awaitsEvent, isCalendarGone, isPlaced, type KnownLink } from './links';
 import { isFoundById, recognise, type Recognised } from './recognise';
 import type { SyncContext } from './syncContext';
 
@@ -31,7 +31,7 @@ export async function findMatches(context: SyncContext, due: KnownLink[]): Promi
     function needsSearch({ link, event, twin }: Match): boolean {
         if (event) return twin !== undefined || !isFoundById(event, link);
         const isNew = links.get().byId(link.id)?.state === 'new';
-        return isPlaced(link) || (link.state === 'unconfirmed' && !isNew);
+        return isPlaced(link) || (awaitsEvent(link.state) && !isNew);
     }
 
     function isFarOff(link: KnownLink): boolean {
@@ -59,7 +59,7 @@ export async function findMatches(context: SyncContext, due: KnownLink[]): Promi
     await reader.list(sought.map((link) => daysAround(link, 1)));
 
     const farOff = sought.filter(isFarOff);
-    const moved = farOff.filter(isPlaced);
+    const moved = farOff.filter((link) => isPlaced(link) || link.state === 'sending');
     await reader.list(
         moved.map((link) => daysAround(link, MOVED_WITHIN_DAYS)),
         { calendarIds: moved.flatMap((link) => calendarOf(link) ?? []) },

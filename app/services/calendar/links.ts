@@ -35,9 +35,10 @@ const place = { eventId: z.string(), calendarId: z.string().nullable() };
 const linkSchema = z.discriminatedUnion('state', [
     // The entry was made on this phone, and no event has been written for it.
     z.object({ state: z.literal('new'), id: known.id }),
-    // The entry is to have an event, and one may exist: from another phone, or from a write that
-    // never answered.
-    z.object({ state: z.literal('unconfirmed'), ...known }),
+    // The entry is to have an event, and another phone may have made one already.
+    z.object({ state: z.literal('wanted'), ...known }),
+    // We have begun to write its event, which may exist although we have had no answer.
+    z.object({ state: z.literal('sending'), ...known }),
     z.object({ state: z.literal('linked'), ...known, ...place }),
     // The user made the event repeat in the calendar. We read it, but never write or delete it.
     z.object({ state: z.literal('recurring'), ...known, ...place }),
@@ -79,13 +80,17 @@ export function isPlaced(link: Link | undefined): link is PlacedLink {
     return link?.state === 'linked' || link?.state === 'recurring';
 }
 
+export function awaitsEvent(state: Link['state']) {
+    return state === 'new' || state === 'wanted' || state === 'sending';
+}
+
 export function isCalendarGone({ calendarId }: PlacedLink, calendars: CalendarInfo[]): boolean {
     return !calendars.some(({ id, writable }) => (calendarId ? id === calendarId : writable));
 }
 
-export function unconfirmedLink(entry: Entry): KnownLink {
+export function wantedLink(entry: Entry): KnownLink {
     return {
-        state: 'unconfirmed',
+        state: 'wanted',
         id: entry.id,
         tag: newTag(),
         lastSeen: contentOf(entry),
@@ -117,8 +122,8 @@ export function linkedTo(event: PhoneEvent, link: KnownLink): PlacedLink {
 /** The link once the user has asked for its event to be put back. */
 export function toPutBack(link: Link | undefined): Link | undefined {
     // The tag stays, so that a copy of the deleted event still counts as the user's own.
-    if (link?.state === 'removed') return { ...link, state: 'unconfirmed' };
+    if (link?.state === 'removed') return { ...link, state: 'wanted' };
     // The tag changes, so that the earlier event counts as a twin if its calendar returns.
-    if (link?.state === 'calendarGone') return { ...link, state: 'unconfirmed', tag: newTag() };
+    if (link?.state === 'calendarGone') return { ...link, state: 'wanted', tag: newTag() };
     return link;
 }

@@ -2,7 +2,14 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { contentOf, contentSchema, type Entry } from '../entries/entry';
 import { mergeInto } from '../entries/merge';
 import type { Match } from './findMatches';
-import { contentIn, isCalendarGone, isPlaced, linkedTo, type KnownLink } from './links';
+import {
+    awaitsEvent,
+    contentIn,
+    isCalendarGone,
+    isPlaced,
+    linkedTo,
+    type KnownLink,
+} from './links';
 import { newTag } from './marker';
 import type { SyncContext } from './syncContext';
 
@@ -63,10 +70,10 @@ function linkAfterReading(entry: Entry | undefined, match: Match, context: SyncC
         const state = isCalendarGone(link, context.calendars) ? 'calendarGone' : 'removed';
         return { ...link, state };
     }
-    if (link.state === 'unconfirmed' && entry?.type === 'appointment') {
-        // The event is about to be made. If that lands without an answer, this says where to look.
-        // If an earlier one has been overlooked, a new tag makes the two twins, and one will go.
-        return { ...link, lastSeen: contentOf(entry), tag: isSure ? link.tag : newTag() };
+    if (awaitsEvent(link.state) && entry?.type === 'appointment') {
+        // If an earlier event has been overlooked, a new tag makes the two twins, and one will go.
+        const tag = isSure ? link.tag : newTag();
+        return { ...link, state: 'sending', lastSeen: contentOf(entry), tag };
     }
     return link;
 }

@@ -38,10 +38,11 @@ export function recognise(link: KnownLink, candidates: PhoneEvent[]): Recognised
         .filter(({ event, alike }) => alike === 2 || !link.copyIds.includes(event.id))
         .sort((a, b) => b.alike - a.alike);
 
+    const mayHaveCopies = link.state !== 'sending' || link.copyIds.length > 0;
     const own =
         candidates.find((event) => isFoundById(event, link)) ??
         // A copy has the same marker, so under a new id the title or time has to agree with it.
-        marked.find(({ tag, alike }) => tag === link.tag && alike > 0)?.event ??
+        marked.find(({ tag, alike }) => tag === link.tag && (alike > 0 || !mayHaveCopies))?.event ??
         candidates.find((event) => hasLostIdAndMarker(event, link));
     const ownTag = marked.find(({ event }) => event === own)?.tag ?? link.tag;
     const other = marked.find(({ event, tag }) => tag !== ownTag && event.id !== own?.id);

@@ -8,7 +8,7 @@ import { shownAmong, targetAmong, type CalendarChoices } from './choices';
 import { linkedOn, ownersOfEventsRead } from './dueEntries';
 import { createEventReader } from './eventReader';
 import { findMatches } from './findMatches';
-import { unconfirmedLink, type KnownLink, type LinkStore } from './links';
+import { wantedLink, type KnownLink, type LinkStore } from './links';
 import { loadOtherAccounts, type OtherAccounts } from './otherAccounts';
 import { readArrivedCalendars } from './readAhead';
 import { readBack } from './readBack';
@@ -104,7 +104,7 @@ async function linksFor({ entries, links }: SyncContext, ids: Set<string>): Prom
         if (entries.get().damagedIds.includes(id)) continue;
         const [entry, link] = [entries.get().byId(id), links.get().byId(id)];
         if (link && link.state !== 'new') due.push(link);
-        else if (entry?.type === 'appointment') due.push(unconfirmedLink(entry));
+        else if (entry?.type === 'appointment') due.push(wantedLink(entry));
         else goneBeforeSentIds.push(id);
     }
     await links.updateEach(goneBeforeSentIds, () => undefined);

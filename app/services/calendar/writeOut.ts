@@ -30,7 +30,7 @@ async function writeOne(context: SyncContext, match: Merged): Promise<Result> {
     if (entry?.type !== 'appointment') return deleteEvents(context, match);
     if (event && twin) return joinTwins(context, link, [event, twin], contentOf(entry));
     if (event) return update(context, link, event, contentOf(entry));
-    if (link.state === 'unconfirmed') return create(context, link);
+    if (link.state === 'sending') return create(context, link);
     return { outcome: isPlaced(link) ? 'failed' : 'done', link };
 }
 

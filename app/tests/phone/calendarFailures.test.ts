@@ -79,6 +79,19 @@ it('deletes an event once access is back, if its entry was deleted meanwhile', a
     expect(eventTitles()).toEqual([]);
 });
 
+it('finds the event of a write that never answered, although it was renamed and moved', async () => {
+    allowLogged(/could not be written/);
+    systemCalendar.failWrites('afterSaving');
+    await phone.save(lunch);
+    systemCalendar.failWrites(false);
+    const changes = { title: 'Picnic', span: hourOn('2027-05-01') };
+    systemCalendar.editEvent(systemCalendar.events()[1].id, changes);
+
+    await phone.foreground();
+
+    expect(eventTitles()).toEqual(['Dentist', 'Picnic']);
+});
+
 it('reads other edits back although one event has grown too long to store', async () => {
     allowLogged(/does not fit/);
     await phone.save(lunch);

@@ -8,7 +8,7 @@ const lastSeen = { title: 'Dentist', body: '', span: wholeDay('2027-03-18') };
 
 it.each([
     ['new', { state: 'linked', eventId: null, lastSeen: null }],
-    ['unconfirmed', { state: 'linked', eventId: null, lastSeen }],
+    ['sending', { state: 'linked', eventId: null, lastSeen }],
     ['linked', { state: 'linked', eventId: '7', lastSeen }],
     ['recurring', { state: 'recurring', eventId: '7', lastSeen }],
     ['removed', { state: 'removed', eventId: '7', lastSeen }],

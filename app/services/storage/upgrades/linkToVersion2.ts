@@ -12,6 +12,6 @@ export function linkToVersion2(data: unknown) {
     const { id, eventId, lastSeen, state } = version1.parse(data);
     if (lastSeen === null) return { id, state: 'new' };
     const known = { id, tag: '', lastSeen, firstSeen: null, unmarkedNotes: null, copyIds: [] };
-    if (eventId === null) return { ...known, state: 'unconfirmed' };
+    if (eventId === null) return { ...known, state: 'sending' };
     return { ...known, state, eventId, calendarId: null };
 }
