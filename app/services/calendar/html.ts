@@ -1,5 +1,5 @@
 // Google Calendar and Outlook turn an event's notes into HTML when they are edited on the web.
-import { convert, type HtmlToTextOptions } from 'html-to-text';
+import type { HtmlToTextOptions } from 'html-to-text';
 
 const TAG_NAMES =
     'a|b|blockquote|body|br|div|em|font|h[1-6]|head|hr|html|html-blob|i|img|li|meta|o:p|ol|p|' +
@@ -33,6 +33,9 @@ export function isHtml(notes: string, typed: string): boolean {
 }
 
 export function htmlToText(html: string): string {
+    // Few notes are HTML, so the parser is kept out of start-up.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+    const { convert }: typeof import('html-to-text') = require('html-to-text');
     const prepared = html.replace(TYPED_BRACKET, '&lt;').replace(DOUBLED_BREAK, '$1');
     return convert(prepared, AS_TYPED).replaceAll('\u00a0', ' ');
 }
