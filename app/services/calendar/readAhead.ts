@@ -2,14 +2,12 @@
 import { addDays } from '@phaseleaf/astro';
 import type { Appointment } from '../entries/entry';
 import { datesOf } from '../entries/span';
+import { PENDING_LIMIT } from '../reminders/upcomingReminders';
 import { startOf } from './dateRanges';
 import { upcomingAppointments } from './dueEntries';
 import type { Match } from './findMatches';
 import { isPlaced } from './links';
 import type { SyncContext } from './syncContext';
-
-/** No more reminders than this are pending on a phone. */
-const REMINDER_COUNT = 64;
 
 /** The last reminders can be months apart, where a call for each costs less than a listing. */
 const LOOKED_UP_COUNT = 10;
@@ -24,9 +22,7 @@ export async function readAhead(context: SyncContext, upcoming: Appointment[]): 
     const linked = upcoming
         .filter(({ id }) => links.byId(id))
         .sort((a, b) => (startOf(a.span) < startOf(b.span) ? -1 : 1));
-    const reminding = linked
-        .filter(({ reminder }) => reminder !== 'never')
-        .slice(0, REMINDER_COUNT);
+    const reminding = linked.filter(({ reminder }) => reminder !== 'never').slice(0, PENDING_LIMIT);
 
     const comingDays = [{ first: today, last: addDays(today, COMING_DAYS) }];
     const lastListed = reminding.at(-LOOKED_UP_COUNT - 1);

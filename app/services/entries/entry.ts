@@ -127,7 +127,7 @@ export function contentOf(entry: Entry): Content {
 /** Calendar accounts trim text and rewrite line ends, which is not an edit by a person. */
 export function isSameText(a: string, b: string): boolean {
     const plain = (text: string) => text.replaceAll('\r\n', '\n').trim();
-    return plain(a) === plain(b);
+    return a === b || plain(a) === plain(b);
 }
 
 export function isSameContent(a: Content, b: Content): boolean {

@@ -10,7 +10,7 @@ import { leadTimeOfEntry, reminderMoment } from './leadTime';
 import { moonReminders } from './moonReminders';
 
 /** iOS keeps no more pending notifications than this. */
-const PENDING_LIMIT = 64;
+export const PENDING_LIMIT = 64;
 
 type Situation = {
     now: Date;

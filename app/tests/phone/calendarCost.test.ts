@@ -19,7 +19,7 @@ describe('a return to the foreground makes at most 50 calls and reads under 1,00
     });
 
     it('after an event was deleted in the calendar', async () => {
-        const phone = await createBusyPhone(300);
+        const phone = await createBusyPhone(10_000);
         await phone.save(anAppointment());
         systemCalendar.deleteEvent(systemCalendar.events().at(-1).id);
 
