@@ -38,11 +38,9 @@ export function recognise(link: KnownLink, candidates: PhoneEvent[]): Recognised
         .filter(({ event, alike }) => alike === 2 || !link.copyIds.includes(event.id))
         .sort((a, b) => b.alike - a.alike);
 
-    const mayHaveCopies = link.state !== 'sending' || link.copyIds.length > 0;
     const own =
         candidates.find((event) => isFoundById(event, link)) ??
-        // A copy has the same marker, so under a new id the title or time has to agree with it.
-        marked.find(({ tag, alike }) => tag === link.tag && (alike > 0 || !mayHaveCopies))?.event ??
+        marked.find(({ event, tag }) => tag === link.tag && canBeOriginal(event, link))?.event ??
         candidates.find((event) => hasLostIdAndMarker(event, link));
     const ownTag = marked.find(({ event }) => event === own)?.tag ?? link.tag;
     const other = marked.find(({ event, tag }) => tag !== ownTag && event.id !== own?.id);
@@ -54,6 +52,13 @@ export function recognise(link: KnownLink, candidates: PhoneEvent[]): Recognised
 
     if (!own) return { event: other?.event, copyIds };
     return { event: own, twin: own.recurring ? undefined : other?.event, copyIds };
+}
+
+/** A copy has the same marker, so under a new id more than the marker has to agree. */
+function canBeOriginal(event: PhoneEvent, link: KnownLink): boolean {
+    if (link.state === 'removed') return isSameSpan(event.span, link.lastSeen.span);
+    const isJustWritten = link.state === 'sending' && link.copyIds.length === 0;
+    return isJustWritten || likeness(event, link.lastSeen) > 0;
 }
 
 /** On a calendar that cuts or empties notes, all else about the event has to be the same. */

@@ -161,6 +161,16 @@ describe('a copy that the user made of our event', () => {
         expect(linkState()).toBe('removed');
     });
 
+    it('stays theirs when it is first seen after the original was deleted', async () => {
+        duplicateFirstEvent({ span: hourOn('2027-09-20') });
+        systemCalendar.deleteEvent(firstEvent().id);
+        await phone.foreground();
+
+        await phone.lookAt('2027-09-20');
+
+        expect(entry()).toEqual(dentist);
+    });
+
     it('stays theirs when the original is put back', async () => {
         duplicateFirstEvent({ title: 'Optician', span: hourOn(TODAY) });
         systemCalendar.deleteEvent(firstEvent().id);
