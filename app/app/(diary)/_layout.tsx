@@ -49,6 +49,7 @@ function DiaryStack() {
                 <Stack.Screen name="journal" />
                 <Stack.Screen name="today" options={{ animation: 'none' }} />
                 <Stack.Screen name="settings" />
+                <Stack.Screen name="calendars" />
                 <Stack.Screen name="birth" />
                 <Stack.Screen name="test" />
                 <Stack.Screen name="result" />
