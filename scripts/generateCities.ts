@@ -23,8 +23,8 @@ const MIN_POPULATION_FOR_BOROUGHS = 5_000_000;
 /** About 20 km north or south. */
 const BOROUGH_REACH_DEGREES = 0.2;
 
-/** Longer ones are ceremonial titles that nobody types. */
-const MAX_ALIAS_LENGTH = 18;
+/** Longer ones are mostly ceremonial or official titles, which nobody types in full. */
+const MAX_ALIAS_LENGTH = 17;
 
 /** Puts Rome before Roma, Texas, but Lancaster before Lincoln, which was once called that. */
 const ALIAS_WEIGHT = 0.2;
