@@ -60,7 +60,14 @@ export function createProfileService(
 
         const saved = await accounts.update(account.id, (latest) => {
             const current = { ...requireBirthData(latest).birth, risingSign: latest.risingSign };
-            return withBirth(latest, withChange(current, change));
+            const changed = withChange(current, change);
+            if (change.birthTimeSource === 'test' && changed.birthTime === null) {
+                throw new Refusal(
+                    'invalid_request',
+                    'The test gives no time for that date and place.',
+                );
+            }
+            return withBirth(latest, changed);
         });
         if (!saved) throw signedOut();
         return get(saved);

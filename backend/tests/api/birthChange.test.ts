@@ -62,6 +62,13 @@ it('refuses the test’s time while that is locked', async () => {
     expect(reply).toMatchObject(refusal(403, 'plan_required'));
 });
 
+it('does not drop a known time for a test’s time that has no sign', async () => {
+    await ana.buy('birthTimeUnlock');
+    expect(await change({ birthTimeSource: 'test' })).toMatchObject(
+        refusal(400, 'invalid_request'),
+    );
+});
+
 it('refuses a change before the first save', async () => {
     const reply = await change({ birthPlace: PARIS }, await api.signIn(BEN));
     expect(reply).toMatchObject(refusal(409, 'birth_data_required'));
