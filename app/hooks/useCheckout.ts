@@ -42,7 +42,7 @@ export function useCheckout(selected: ProductId | undefined, onGranted: () => vo
     });
 
     const actions = {
-        buy: () => selected && run('buy', () => purchases.buy(selected)),
+        buy: selected && (() => run('buy', () => purchases.buy(selected))),
         restore: () => run('restore', purchases.restore),
         resend: () => run('resend', purchases.resend),
     };

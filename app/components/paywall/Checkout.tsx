@@ -63,9 +63,9 @@ export function Checkout({ offers, suggested, onGranted }: Props) {
             {shownOffers.length > 0 && (
                 <Button
                     label={t(`paywall.buy.${kind}`)}
-                    disabled={!selected || failure?.problem === 'unsent'}
+                    disabled={!buy || failure?.problem === 'unsent'}
                     busy={busy}
-                    onPress={buy}
+                    onPress={() => buy?.()}
                 />
             )}
             <Text variant="small" color="muted" centered>

@@ -151,16 +151,14 @@ describe('a store that fails', () => {
         expect(await entitlement()).toMatchObject({ plan: 'none', birthTimeUnlocked: true });
     });
 
-    it('sells nothing on a retry once another phone has subscribed', async () => {
-        const purchase = failOnce('error');
+    it('offers no retry once another phone has subscribed', async () => {
+        failOnce('error');
         await subscribeTo(/^Monthly/);
         await server.redeem((await phone.billing.purchase('yearlyUpfront')).value);
+
         await phone.foreground();
-        purchase.mockClear();
 
-        await tap('Retry');
-
-        expect(purchase).not.toHaveBeenCalled();
+        expect(screen.queryByText('Retry')).toBeNull();
     });
 });
 
