@@ -7,11 +7,14 @@ import { useDictation } from '@/hooks/useDictation';
 import { space } from '@/theme';
 import { Answer } from './Answer';
 import { NoDate } from './NoDate';
+import { ReplyMarker } from './ReplyMarker';
 import { SupportCard } from './SupportCard';
 
 const WINDOWS = [7, 30, USUAL_WINDOW];
 
-export function AskForm() {
+type Props = { scrollTo: (y: number) => void };
+
+export function AskForm({ scrollTo }: Props) {
     const { t } = useTranslation();
     const ask = useAsk();
     const dictation = useDictation(ask.submitSpoken);
@@ -68,6 +71,7 @@ export function AskForm() {
             {dictation.status === 'heardNothing' && !answer && (
                 <Text color="muted">{t('ask.heardNothing')}</Text>
             )}
+            {(harm || answer || ask.error) && <ReplyMarker key={harm} scrollTo={scrollTo} />}
             {harm && <SupportCard harm={harm} />}
             <NoDate error={ask.error} onChooseTopic={ask.chooseTopic} onRetry={ask.submit} />
             {answer && (

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Masthead } from '@/components/navigation/Masthead';
 import { Paywall } from '@/components/paywall/Paywall';
 import { Button, Intro, Screen } from '@/components/ui';
@@ -8,6 +10,7 @@ import { AskForm } from './AskForm';
 
 export function AskScreen() {
     const { t } = useTranslation();
+    const scroll = useRef<KeyboardAwareScrollViewRef>(null);
 
     if (!useUnlocked('ask')) {
         return (
@@ -29,9 +32,9 @@ export function AskScreen() {
     );
 
     return (
-        <Screen header={header}>
+        <Screen header={header} scrollRef={scroll}>
             <Intro title={t('ask.title')} />
-            <AskForm />
+            <AskForm scrollTo={(y) => scroll.current?.scrollTo({ y })} />
         </Screen>
     );
 }
