@@ -14,13 +14,9 @@ export function detailsIn(notes: string, entryId: string, known: string): string
     const text = (isHtml(notes, known) ? htmlToText(notes) : notes).trim();
     const details = withoutMarker(text, entryId).trim();
     const isWhole = details !== text;
-    if (isWhole) return details === known || isRewrapped(details, known) ? known : details;
+    if (isWhole) return lettersOf(details) === lettersOf(known) ? known : details;
 
     const remains = withoutStartOfMarker(text.replace(RAGGED_END, ''), entryId);
     const isCut = lettersOf(known).startsWith(lettersOf(remains));
     return isCut ? known : withoutStartOfMarker(text, entryId).trim();
-}
-
-function isRewrapped(details: string, known: string): boolean {
-    return lettersOf(details) === lettersOf(known);
 }

@@ -13,6 +13,8 @@ export type Recognised = {
     copyIds: string[];
 };
 
+const SAME_TITLE_AND_TIME = 2;
+
 /** How many of title and time the event shares with `content`. */
 export function likeness(event: PhoneEvent, { title, span }: Content): number {
     return Number(isSameText(event.title, title)) + Number(isSameSpan(event.span, span));
@@ -34,8 +36,8 @@ export function recognise(link: KnownLink, candidates: PhoneEvent[]): Recognised
             alike: likeness(event, link.lastSeen),
         }))
         .filter(({ id }) => id === link.id)
-        // A copy that is in no way different can take the place of its original.
-        .filter(({ event, alike }) => alike === 2 || !link.copyIds.includes(event.id))
+        // A copy that was never made into another appointment can take the place of its original.
+        .filter(({ event, alike }) => alike === SAME_TITLE_AND_TIME || !link.copyIds.includes(event.id))
         .sort((a, b) => b.alike - a.alike);
 
     const own =

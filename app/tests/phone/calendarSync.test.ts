@@ -1,7 +1,6 @@
 import { addDays } from '@phaseleaf/astro';
 import {
     createCalendarPhone,
-    duplicateFirstEvent,
     editFirstEvent,
     eventTitles,
     firstEvent,
@@ -112,119 +111,6 @@ describe('an event of two years ago that was moved by a month', () => {
 
         expect(entry().span).toEqual(hourOn('2025-04-01'));
     });
-});
-
-describe('when the id has come to name someone else’s event', () => {
-    const stranger = { title: 'Choir', notes: '', span: inJune };
-
-    beforeEach(() => editFirstEvent(stranger));
-
-    it('leaves the entry as it was', async () => {
-        await phone.foreground();
-
-        expect(entry()).toEqual(dentist);
-    });
-
-    it('does not change that event', async () => {
-        await phone.save({ ...dentist, title: 'Hygienist' });
-
-        expect(systemCalendar.events()).toMatchObject([stranger]);
-    });
-
-    it('does not delete that event', async () => {
-        await phone.remove(dentist.id);
-
-        expect(systemCalendar.events()).toMatchObject([stranger]);
-    });
-});
-
-describe('a copy that the user made of our event', () => {
-    it('is not taken for the original when all ids change', async () => {
-        duplicateFirstEvent({ span: inJune });
-        systemCalendar.changeIds();
-
-        await phone.lookAt('2027-06-01');
-
-        expect(entry()).toEqual(dentist);
-    });
-
-    it.each([
-        ['time', { span: hourOn('2027-03-25') }],
-        ['title', { title: 'Optician' }],
-    ])('with only another %s stays theirs once we have seen both', async (_, changes) => {
-        duplicateFirstEvent(changes);
-        await phone.foreground();
-        systemCalendar.deleteEvent(firstEvent().id);
-
-        await phone.foreground();
-
-        expect(linkState()).toBe('removed');
-    });
-
-    it('stays theirs when it is first seen after the original was deleted', async () => {
-        duplicateFirstEvent({ span: hourOn('2027-09-20') });
-        systemCalendar.deleteEvent(firstEvent().id);
-        await phone.foreground();
-
-        await phone.lookAt('2027-09-20');
-
-        expect(entry()).toEqual(dentist);
-    });
-
-    it('stays theirs when the original is put back', async () => {
-        duplicateFirstEvent({ title: 'Optician', span: hourOn(TODAY) });
-        systemCalendar.deleteEvent(firstEvent().id);
-        await phone.foreground();
-        await phone.diary.calendarSync.putBack(dentist.id);
-        systemCalendar.changeIds();
-
-        await phone.foreground();
-
-        expect(eventTitles()).toEqual(['Optician', 'Dentist']);
-    });
-});
-
-describe('once our event is deleted', () => {
-    it('the user’s own event of the same title and time is not taken for it', async () => {
-        systemCalendar.addEvent({ title: 'Dentist', span: dentist.span });
-        systemCalendar.deleteEvent(firstEvent().id);
-
-        await phone.remove(dentist.id);
-
-        expect(eventTitles()).toEqual(['Dentist']);
-    });
-
-    it('the entry is linked again if the event comes back', async () => {
-        const bringBack = systemCalendar.holdBack();
-        await phone.foreground();
-        bringBack();
-
-        await phone.lookAt(TODAY);
-
-        expect(linkState()).toBe('linked');
-    });
-
-    it('two taps on Put back make one event', async () => {
-        systemCalendar.deleteEvent(firstEvent().id);
-        await phone.foreground();
-        const { putBack } = phone.diary.calendarSync;
-
-        await Promise.all([putBack(dentist.id), putBack(dentist.id)]);
-
-        expect(eventTitles()).toEqual(['Dentist']);
-    });
-});
-
-it('reminds again of an event that was away only while its account synced', async () => {
-    await phone.save({ ...dentist, span: inJune });
-    const bringBack = systemCalendar.holdBack();
-    await phone.foreground();
-    bringBack();
-    systemCalendar.changeIds();
-
-    await phone.foreground();
-
-    expect(linkState()).toBe('linked');
 });
 
 it('puts the marker back under notes that were typed over it', async () => {

@@ -3,7 +3,7 @@ import { createCalendarPhone, hourOn } from './calendarPhone';
 import { systemCalendar } from './fakeExpoCalendar';
 import { anAppointment, aTodo } from './records';
 
-export const TODAY = '2027-03-18';
+const TODAY = '2027-03-18';
 
 const CALENDAR_COUNT = 8;
 const OTHER_EVENT_COUNT = 5000;
