@@ -78,8 +78,9 @@ function idFrom(serial: number): string {
 }
 
 function nextId(): string {
-    phone.lastId += 1;
-    return idFrom(phone.lastId);
+    const id = idFrom(++phone.lastId);
+    // A fixture's events come with ids of their own.
+    return phone.events.some((event) => event.id === id) ? nextId() : id;
 }
 
 function withId<T extends { id: string }>(items: T[], id: string): T {
