@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { allowLogged } from '../support/errorLog';
 import { enterBirth, signIn, signOut } from '../support/flows';
 import { openApp } from '../support/phone';
 import { aBirth } from '../support/records';
@@ -93,6 +94,7 @@ it('pushes the news of a join to both phones', async () => {
 
 it('works when push registration fails', async () => {
     jest.spyOn(phone.push, 'register').mockRejectedValue(new Error('No Firebase'));
+    allowLogged(/No Firebase/);
 
     await phone.restart('/friends');
 
