@@ -156,7 +156,7 @@ describe('the kind of plan', () => {
         expect(labelOf(text)).toBe(label);
     });
 
-    test.each(['asdfgh', 'a chair', 'a taxi', 'constructor', '🌙'])(
+    test.each(['asdfgh', 'scan my old slides', 'a chair', 'a taxi', 'constructor', '🌙'])(
         'finds no topic inside “%s”',
         (text) => {
             expect(read(text).outcome).toBe('topic_required');
