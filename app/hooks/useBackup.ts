@@ -23,8 +23,10 @@ export function useBackup() {
     async function importFile() {
         const file = await files.pick();
         if (!file) return;
-        showNotice(importSummary(await mergeWriting(diary, await readBackup(file))));
-        diary.refresh();
+        const writing = await readBackup(file);
+        const before = diary.entries.get();
+        showNotice(importSummary(await mergeWriting(diary, writing)));
+        diary.topUpSeries().then(() => diary.calendarSync.sendImportSince(before));
     }
 
     const explain = (action: 'export' | 'import') => (error: unknown) => {

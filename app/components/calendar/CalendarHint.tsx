@@ -15,6 +15,7 @@ export function CalendarHint({ entryId }: Props) {
 
     function situation() {
         if (permission !== 'granted') return permission;
+        if (state === 'imported') return 'linked';
         if (!awaitsEvent(state)) return state;
         return target ? 'named' : 'noCalendar';
     }

@@ -66,13 +66,20 @@ export function createCalendarSync(options: SyncOptions) {
         return isSave || hasEvent ? outcome : 'done';
     }
 
+    async function sendImport(before: Records<Entry>) {
+        await links.updateEach(changedBetween(before, entries.get()), (link) =>
+            link?.state === 'linked' ? { ...link, state: 'imported' } : link,
+        );
+        return runAndRefreshDays(everythingDue);
+    }
+
     async function putBack(ids: string[]) {
         await links.updateEach(ids, toPutBack);
         return runAndRefreshDays(() => ids);
     }
 
     return {
-        /** For a start or a return to the foreground, and after an import or a change of settings. */
+        /** For a start or a return to the foreground, and after a change of settings. */
         syncAll,
 
         /**
@@ -85,6 +92,9 @@ export function createCalendarSync(options: SyncOptions) {
             const after = entries.get();
             return queued(() => sendChanges(before, after));
         },
+
+        /** The same after an import, whose changes do not win over the calendar's. */
+        sendImportSince: (before: Records<Entry>) => queued(() => sendImport(before)),
 
         /** Keeps these days in step and in the view, until the returned function is called. */
         watch(range: DateRange): () => void {

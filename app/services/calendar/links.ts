@@ -40,6 +40,8 @@ const linkSchema = z.discriminatedUnion('state', [
     // We have begun to write its event, which may exist although we have had no answer.
     z.object({ state: z.literal('sending'), ...known }),
     z.object({ state: z.literal('linked'), ...known, ...place }),
+    // An import has changed the entry since we last read its event.
+    z.object({ state: z.literal('imported'), ...known, ...place }),
     // The user made the event repeat in the calendar. We read it, but never write or delete it.
     z.object({ state: z.literal('recurring'), ...known, ...place }),
     // The user deleted the event in the calendar.
@@ -77,7 +79,7 @@ export function linksWithoutCalendar(links: Records<Link>): Link[] {
 }
 
 export function isPlaced(link: Link | undefined): link is PlacedLink {
-    return link?.state === 'linked' || link?.state === 'recurring';
+    return link?.state === 'linked' || link?.state === 'imported' || link?.state === 'recurring';
 }
 
 export function awaitsEvent(state: Link['state']) {

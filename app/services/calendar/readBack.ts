@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { contentOf, contentSchema, type Entry } from '../entries/entry';
+import { contentOf, contentSchema, isSameText, type Content, type Entry } from '../entries/entry';
 import { mergeInto } from '../entries/merge';
+import { isSameSpan } from '../entries/span';
 import type { Match } from './findMatches';
 import {
     awaitsEvent,
@@ -50,12 +51,25 @@ function isStorable({ link, event, twin }: Match, { logError }: SyncContext): bo
 
 function entryAfterReading(entry: Entry, { link, event, twin }: Match): Entry {
     if (!event) return entry;
-    // A recurring event cannot take the entry's changes, so the entry takes all that it holds.
-    const isOverruled = event.recurring && entry.type === 'appointment';
-    const base = isOverruled ? contentOf(entry) : link.lastSeen;
-    const merged = mergeInto(entry, contentIn(event, link), base);
+    const theirs = contentIn(event, link);
+    const merged = mergeInto(entry, theirs, baseFor(entry, theirs, link, event.recurring));
     if (!twin) return merged;
     return mergeInto(merged, contentIn(twin, link), link.firstSeen ?? link.lastSeen);
+}
+
+/** A field in which the entry equals the base gives way to the event's. */
+function baseFor(entry: Entry, theirs: Content, link: KnownLink, isRecurring: boolean): Content {
+    const ours = contentOf(entry);
+    const { lastSeen } = link;
+    // A recurring event cannot take the entry's changes, so the entry takes all that it holds.
+    if (isRecurring && entry.type === 'appointment') return ours;
+    if (link.state !== 'imported') return lastSeen;
+    // A file is older than the calendar, so it loses wherever the event has changed as well.
+    return {
+        title: isSameText(theirs.title, lastSeen.title) ? lastSeen.title : ours.title,
+        body: isSameText(theirs.body, lastSeen.body) ? lastSeen.body : ours.body,
+        span: isSameSpan(theirs.span, lastSeen.span) ? lastSeen.span : ours.span,
+    };
 }
 
 function linkAfterReading(entry: Entry | undefined, match: Match, context: SyncContext): KnownLink {

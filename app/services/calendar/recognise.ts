@@ -37,7 +37,9 @@ export function recognise(link: KnownLink, candidates: PhoneEvent[]): Recognised
         }))
         .filter(({ id }) => id === link.id)
         // A copy that was never made into another appointment can take the place of its original.
-        .filter(({ event, alike }) => alike === SAME_TITLE_AND_TIME || !link.copyIds.includes(event.id))
+        .filter(
+            ({ event, alike }) => alike === SAME_TITLE_AND_TIME || !link.copyIds.includes(event.id),
+        )
         .sort((a, b) => b.alike - a.alike);
 
     const own =

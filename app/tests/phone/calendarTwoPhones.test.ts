@@ -21,8 +21,7 @@ let exported: Awaited<ReturnType<typeof collectWriting>>;
 
 async function importOnNewPhone() {
     jest.advanceTimersByTime(60_000);
-    await mergeWriting(newPhone.diary, exported);
-    await newPhone.foreground();
+    await newPhone.importWriting(exported);
 }
 
 beforeEach(async () => {
@@ -80,6 +79,30 @@ describe('an imported entry whose event is already there', () => {
         await newPhone.remove(flight.id);
 
         expect(eventTitles()).toEqual([]);
+    });
+});
+
+describe('a second import, of a later export,', () => {
+    beforeEach(async () => {
+        await importOnNewPhone();
+        const later = { ...flight, title: 'Flight 50', updatedAt: new Date().toISOString() };
+        exported = { ...exported, entries: [later] };
+    });
+
+    it('does not undo what the calendar has had since', async () => {
+        editFirstEvent({ title: 'Flight 99' });
+
+        await importOnNewPhone();
+
+        expect(eventTitles()).toEqual(['Flight 99']);
+    });
+
+    it('brings the event what it has not had', async () => {
+        editFirstEvent({ span: inOctober });
+
+        await importOnNewPhone();
+
+        expect(systemCalendar.events()).toMatchObject([{ title: 'Flight 50', span: inOctober }]);
     });
 });
 

@@ -2,7 +2,7 @@
 import { addDays } from '@phaseleaf/astro';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
 import { phoneCalendar } from '@/phone/calendar';
-import { collectWriting, mergeWriting } from '@/services/backup/transfer';
+import { collectWriting } from '@/services/backup/transfer';
 import { createCalendarPhone, hourOn } from './calendarPhone';
 import { phone as system, systemCalendar } from './fakeSystemCalendar';
 import { anAppointment } from './records';
@@ -47,8 +47,7 @@ const actions = {
     async importFile({ user, file }) {
         if (!file) return;
         for (const { title, body } of file.entries) user.texts.add(title).add(body || title);
-        await mergeWriting(user.phone.diary, file);
-        await user.phone.foreground();
+        await user.phone.importWriting(file);
     },
     foreground: ({ user }) => user.phone.foreground(),
     look: ({ user }) => user.phone.lookAt(FIRST_DATE, LAST_DATE),

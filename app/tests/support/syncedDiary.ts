@@ -1,5 +1,6 @@
 import { createStandInCalendar } from '@phaseleaf/dev-stand-ins/calendar';
 import { createMemoryStorage } from '@phaseleaf/dev-stand-ins/storage';
+import { mergeWriting } from '@/services/backup/transfer';
 import { EMPTY_DAY, withCalendar } from '@/services/calendar/calendarDay';
 import { createDiary } from '@/services/diary/diary';
 import { entriesOn } from '@/services/entries/entryStore';
@@ -33,7 +34,12 @@ export async function createSyncedDiary({
         },
         save: (...saved) => change((entries) => storeAll(entries, saved)),
         remove: (id) => change((entries) => entries.remove(id)),
-        /** Stores entries as an import or a repeat's top-up does, without the editor. */
+        async importWriting(writing) {
+            const before = phone.diary.entries.get();
+            await mergeWriting(phone.diary, writing);
+            return phone.diary.calendarSync.sendImportSince(before);
+        },
+        /** Stores entries as a repeat's top-up does, without the editor. */
         async receive(...received) {
             await storeAll(phone.diary.entries, received);
             return phone.foreground();
