@@ -4,7 +4,7 @@ const LIMIT = 140;
 const ABBREVIATION = /^(Mrs?|Ms|Dr|St|e\.g|i\.e|[A-HJ-Z]|[12])\.$/;
 const SENTENCE_END = /[.!?…।][)"'”’]*$/;
 
-/** The first sentence of someone's writing. A very long one is cut after a whole word. */
+/** The first sentence of a text. A very long one is cut after a whole word. */
 export function firstWords(text: string): string {
     const characters = [...firstSentence(text)];
     if (characters.length <= LIMIT) return characters.join('');

@@ -11,6 +11,7 @@ import {
 import { i18n } from '@/i18n';
 import { createFormats, type Formats } from '../clock/formats';
 import { thoughtFor } from '../moon/dayTexts';
+import { firstWords } from '../moon/firstWords';
 import type { MoonCache } from '../moon/moonCache';
 import type { MoonLight } from '../moon/moonShape';
 import type { Region } from '../ports/region';
@@ -60,7 +61,7 @@ function sheetOf(day: MoonDay, zone: string, format: Formats): WidgetSheet {
         day.lunation?.kind === 'full'
             ? i18n.t('widget.fullMoonToday')
             : i18n.t('day.daysToFull', { count: day.daysToFull });
-    const thought = firstSentence(thoughtFor(date));
+    const thought = firstWords(thoughtFor(date));
 
     return {
         weekday: format.weekday(date),
@@ -72,8 +73,4 @@ function sheetOf(day: MoonDay, zone: string, format: Formats): WidgetSheet {
         thought,
         spoken: [format.day(date), phase, countdown, thought].join('. '),
     };
-}
-
-function firstSentence(text: string): string {
-    return text.match(/^.+?[.?](?=\s)/)?.[0] ?? text;
 }
