@@ -27,7 +27,7 @@ describe('local date and time', () => {
         expect(localTime(new Date('2027-03-22T10:44:00Z'), 'Asia/Kathmandu')).toBe('16:29');
     });
 
-    it('turns from 00:30 on a 25-hour day to the next date', () => {
+    it('goes from 00:30 on a 25-hour day to the next date', () => {
         const today = localDate(new Date('2027-11-07T00:30:00-07:00'), LOS_ANGELES);
 
         expect(addDays(today, 1)).toBe('2027-11-08');

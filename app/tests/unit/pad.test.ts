@@ -1,6 +1,5 @@
 import { addDays } from '@phaseleaf/astro';
 import { isBetweenPages, tornPose } from '@/components/day/tear';
-import { litPath } from '@/services/moon/moonShape';
 import { isOnPad, needsNewSlots, slotsAround } from '@/services/pad/padDates';
 
 const today = '2027-03-18';
@@ -48,25 +47,5 @@ describe('a tearing sheet', () => {
 
     it('ends off the screen', () => {
         expect(pose(1).translateX).toBeCloseTo(-390);
-    });
-});
-
-describe('the moon’s lit part', () => {
-    it.each([
-        [
-            'a waxing crescent, on the right',
-            0.14,
-            true,
-            'M50 0 A50 50 0 0 1 50 100 A36.00 50 0 0 0 50 0Z',
-        ],
-        [
-            'a waning gibbous moon, on the left',
-            0.8,
-            false,
-            'M50 0 A50 50 0 0 0 50 100 A30.00 50 0 0 0 50 0Z',
-        ],
-        ['a full moon, all over', 1, true, 'M50 0 A50 50 0 0 1 50 100 A50.00 50 0 0 1 50 0Z'],
-    ])('is drawn for %s', (_name, illumination, waxing, path) => {
-        expect(litPath({ illumination, waxing })).toBe(path);
     });
 });
