@@ -24,19 +24,24 @@ type Situation = {
 export function upcomingReminders(situation: Situation): Reminder[] {
     const { now, zone, preferences, moon } = situation;
     const forMoons = preferences.moonReminders ? moonReminders(moon, now, zone) : [];
-    return [...forMoons, ...entryReminders(situation)]
-        .sort((a, b) => a.at.getTime() - b.at.getTime())
-        .slice(0, PENDING_LIMIT);
+    return soonest([...forMoons, ...entryReminders(situation)]);
+}
+
+function soonest<T extends { at: Date }>(reminders: T[]): T[] {
+    return reminders.sort((a, b) => a.at.getTime() - b.at.getTime()).slice(0, PENDING_LIMIT);
 }
 
 function entryReminders({ now, zone, preferences, entries }: Situation): Reminder[] {
-    return stillToCome(entries, now, zone).flatMap((entry) => {
-        const span = spanOf(entry);
+    const due = stillToCome(entries, now, zone).flatMap((entry) => {
         const leadTime = leadTimeOfEntry(entry, preferences.appointmentReminder);
         if (leadTime === 'never') return [];
-        const at = reminderMoment(span, leadTime, zone);
-        if (at <= now) return [];
+        const at = reminderMoment(spanOf(entry), leadTime, zone);
+        return at > now ? { entry, leadTime, at } : [];
+    });
 
+    // A daily repeat alone has hundreds, so only those that can be scheduled are put into words.
+    return soonest(due).map(({ entry, leadTime, at }) => {
+        const span = spanOf(entry);
         const sheet = leadTime === 'dayBefore' ? 'onTomorrow' : 'onToday';
         return {
             id: entry.id,
