@@ -42,10 +42,13 @@ function afterTravel(series: Series, today: CalendarDate, sheetZone: string): Se
 
 /** They are stored in order, so the latest one shows how far an earlier top-up got. */
 function addOccurrences(entries: EntryStore, series: Series, today: CalendarDate): Promise<void> {
+    const lastSheet = addDays(today, PAD_REACH_DAYS);
+    // Any beyond the pad were made while the phone's clock was wrong, and may have left a gap.
     const filledTo = occurrencesOf(entries.get(), series.id)
         .map((entry) => entry.series.date)
+        .filter((date) => date <= lastSheet)
         .reduce((a, b) => (a > b ? a : b), addDays(today, -PAD_REACH_DAYS - 1));
-    const dates = wantedDates(series, addDays(filledTo, 1), addDays(today, PAD_REACH_DAYS));
+    const dates = wantedDates(series, addDays(filledTo, 1), lastSheet);
     const missing = new Map(
         dates.map((date) => [occurrenceId(series, date), occurrenceOn(series, date)]),
     );

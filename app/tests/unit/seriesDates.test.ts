@@ -50,6 +50,15 @@ it('fills the pad again after three years away, and not the years that it cannot
     expect(phone.days()).toEqual(['2027-06-01', '2029-06-01', '2030-06-01']);
 });
 
+it('leaves no gap after the phone’s clock was years ahead for a while', async () => {
+    const phone = await phoneWith('2027-06-01', every('year'));
+    await phone.restart('2030-03-18T09:00Z');
+
+    await phone.restart('2027-07-01T09:00Z');
+
+    expect(phone.days()).toContain('2028-06-01');
+});
+
 it('repeats an all-day appointment with all of its days', async () => {
     const weekend = { type: 'appointment', allDay: true, endDate: '2027-03-21' };
     const phone = await phoneWith('2027-03-20', { ...weekend, ...every('twoWeeks') });
