@@ -31,6 +31,7 @@ export function isWorthKeeping(entry: Entry, series: Series): boolean {
 export function hasOwnWords(entry: Entry, { template, changes }: Series): boolean {
     const versions = [template, ...changes.map(({ fields }) => fields)];
     const isOwn = (field: 'title' | 'body') =>
+        entry[field].trim() !== '' &&
         !versions.some((version) => isSameText(version[field] ?? '', entry[field]));
     return isOwn('title') || isOwn('body') || entry.keptWords.length > 0;
 }

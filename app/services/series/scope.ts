@@ -1,8 +1,10 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { keepsRepeat, type Draft, type Repeat } from '../entries/draft';
+import { onFirstRepeat } from '../entries/editTiming';
 import type { Entry, Occurrence } from '../entries/entry';
 import { occurrencesOf } from '../entries/entryStore';
 import type { Records } from '../storage/recordStore';
+import { changesTiming } from './draftTemplate';
 import { hasOwnWords } from './followSeries';
 import { frequenciesFor } from './repeatDates';
 import type { Series } from './series';
@@ -16,8 +18,13 @@ export const BOTH_SCOPES: Scope[] = ['thisOne', 'thisAndLater'];
 /** The scopes in which a draft can be saved. */
 export function scopesFor(draft: Draft): Scope[] {
     if (!keepsRepeat(draft)) return ['thisAndLater'];
-    const canRepeat = draft.repeat && frequenciesFor(draft.type).includes(draft.repeat.frequency);
-    return canRepeat ? BOTH_SCOPES : ['thisOne'];
+    return canLaterOnesFollow(draft) ? BOTH_SCOPES : ['thisOne'];
+}
+
+/** A whole series can neither become a daily appointment nor leave the days of its moon. */
+function canLaterOnesFollow(draft: Draft): boolean {
+    if (!draft.repeat || !frequenciesFor(draft.type).includes(draft.repeat.frequency)) return false;
+    return !changesTiming(draft) || onFirstRepeat(draft).startDate === draft.startDate;
 }
 
 export function repeatOf(entry: Entry, allSeries: Records<Series>): Repeat | null {

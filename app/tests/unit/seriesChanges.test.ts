@@ -1,4 +1,5 @@
 import { keepWords } from '@/services/entries/keptWords';
+import { scopesFor } from '@/services/series/scope';
 import { at, createSeriesPhone, every, startClock } from '../support/seriesPhone';
 
 const [FIRST, SECOND, THIRD, FOURTH] = ['2027-03-18', '2027-03-25', '2027-04-01', '2027-04-08'];
@@ -41,6 +42,15 @@ describe('this one', () => {
         await phone.changeOne(FOURTH, { startDate: '2027-03-20' });
 
         expect(phone.days()).toEqual([FIRST, '2027-03-20', SECOND, THIRD]);
+    });
+
+    it.each([
+        ['day', at('19:00', '21:00')],
+        ['fullMoon', { startDate: '2027-04-21' }],
+    ])('is the only choice when a repeat each %s is given %j', async (frequency, fields) => {
+        await phone.add('2027-04-20', every(frequency));
+
+        expect(scopesFor(phone.draftOn('2027-04-20', fields))).toEqual(['thisOne']);
     });
 
     it.each(WEEKS)('stays deleted on %s after a restart', async (date) => {
