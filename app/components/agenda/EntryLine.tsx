@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { openEntry } from '@/components/entries/openEntry';
 import { Icon } from '@/components/ui';
 import { useAppointmentReminder } from '@/hooks/useAppointmentReminder';
@@ -14,6 +15,7 @@ type Props = { entry: Entry; margin?: string; when?: string };
 
 export function EntryLine({ entry, margin, when }: Props) {
     const { t } = useTranslation();
+    const markSize = MARK_SIZE * useWindowDimensions().fontScale;
     const [usual] = useAppointmentReminder();
     const isCalledOff = useLinkState(entry.id) === 'removed';
     const isDone = entry.type === 'todo' && entry.done;
@@ -27,8 +29,8 @@ export function EntryLine({ entry, margin, when }: Props) {
             detail={[when, firstDetailOf(entry)].filter(Boolean).join(' · ')}
             marks={
                 <>
-                    {entry.series && <Icon name="repeat" size={MARK_SIZE} />}
-                    {reminds && <Icon name="bell" size={MARK_SIZE} />}
+                    {entry.series && <Icon name="repeat" size={markSize} />}
+                    {reminds && <Icon name="bell" size={markSize} />}
                 </>
             }
             accessibilityHint={spokenMarks.filter(Boolean).join(' ')}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.md,
-        paddingHorizontal: space.sm,
+        padding: space.sm,
     },
     label: { flex: 1 },
 });

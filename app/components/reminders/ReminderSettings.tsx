@@ -14,7 +14,11 @@ export function ReminderSettings() {
         <Section title={t('settings.notifications')}>
             <Card variant="rows">
                 <MoonReminderSwitch hidesWarning={remindsOfAppointments} />
-                <Row icon="bell" title={t('reminders.newAppointments')}>
+                <Row
+                    icon="bell"
+                    title={t('reminders.appointments')}
+                    detail={t('reminders.forNewOnes')}
+                >
                     <LeadTimeButton
                         isTimed
                         title={t('reminders.newAppointments')}

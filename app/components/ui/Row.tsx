@@ -90,6 +90,12 @@ const styles = StyleSheet.create({
         flexShrink: 1,
     },
     texts: { flexShrink: 1, paddingVertical: space.xs },
-    controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
+    controls: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        flexWrap: 'wrap',
+        flexShrink: 1,
+        gap: space.sm,
+    },
     switch: { pointerEvents: 'none' },
 });
