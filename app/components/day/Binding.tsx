@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     // Wider than most dates, so that the rivets stay in place from sheet to sheet.
     date: { minWidth: '52%', paddingHorizontal: space.xs },
     rivet: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.rivet },
-    stub: { height: 10, backgroundColor: colors.stub },
+    stub: { height: space.sm, backgroundColor: colors.stub },
 });

@@ -19,9 +19,9 @@ export function DaySheet({ date }: Props) {
 
 const styles = StyleSheet.create({
     sheet: {
-        gap: space.md,
+        gap: space.sm,
         paddingHorizontal: space.lg,
-        paddingTop: space.lg,
+        paddingTop: space.md,
         paddingBottom: space.xs,
     },
 });

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         left: space.xl + space.xs,
         right: space.xl + space.xs,
-        bottom: space.sm,
+        bottom: space.xs,
         height: space.xxxl,
         borderRadius: corners.lg,
         backgroundColor: colors.card,

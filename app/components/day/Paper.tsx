@@ -12,7 +12,7 @@ export const SHEET_FRAME: ViewStyle = {
     top: 0,
     left: SHEET_MARGIN,
     right: SHEET_MARGIN,
-    bottom: SHEET_MARGIN,
+    bottom: space.md,
     borderBottomLeftRadius: corners.lg,
     borderBottomRightRadius: corners.lg,
 };

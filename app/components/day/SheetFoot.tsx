@@ -4,13 +4,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, ErrorText, Icon, Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useTodoLine } from '@/hooks/useTodoLine';
-import { colors, corners, gradients, space, textStyles } from '@/theme';
-import { SHEET_MARGIN } from './Paper';
-
-const LINE_HEIGHT = 48;
+import { colors, corners, gradients, space, textStyles, TOUCH_SIZE } from '@/theme';
+import { SHEET_FRAME, SHEET_MARGIN } from './Paper';
 
 /** The foot's height while it has no message to show. */
-export const USUAL_FOOT_HEIGHT = space.xs + LINE_HEIGHT + space.md;
+export const USUAL_FOOT_HEIGHT = space.xs + TOUCH_SIZE + space.md;
 
 type Props = { onHeight: (height: number) => void };
 
@@ -73,7 +71,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         left: SHEET_MARGIN,
         right: SHEET_MARGIN,
-        bottom: SHEET_MARGIN,
+        bottom: SHEET_FRAME.bottom,
         gap: space.xs,
         paddingTop: space.xs,
         paddingRight: space.md,
@@ -90,7 +88,7 @@ const styles = StyleSheet.create({
     input: {
         flex: 1,
         minWidth: 0,
-        minHeight: LINE_HEIGHT,
+        minHeight: TOUCH_SIZE,
         paddingHorizontal: space.lg,
         paddingVertical: 0,
         borderRadius: corners.pill,
@@ -103,8 +101,8 @@ const styles = StyleSheet.create({
     },
     invalid: { borderColor: colors.error },
     plus: {
-        width: LINE_HEIGHT,
-        height: LINE_HEIGHT,
+        width: TOUCH_SIZE,
+        height: TOUCH_SIZE,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: corners.pill,

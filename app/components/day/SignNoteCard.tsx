@@ -1,5 +1,6 @@
 import type { MoonDay } from '@phaseleaf/astro';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CarriedLine } from '@/components/moon/CarriedLine';
 import { FeaturedMoonLine } from '@/components/moon/FeaturedMoonLine';
 import { Card, Text } from '@/components/ui';
@@ -9,6 +10,7 @@ import { useMoonLink } from '@/hooks/useMoonLink';
 import { useCarriedLine } from '@/hooks/useSheetReflection';
 import { signNoteFor } from '@/services/moon/dayTexts';
 import type { FeaturedMoon } from '@/services/moon/featuredMoon';
+import { space } from '@/theme';
 
 type Props = { day: MoonDay; featured: FeaturedMoon };
 
@@ -17,7 +19,7 @@ export function SignNoteCard({ day, featured }: Props) {
     const line = useCarriedLine(featured);
 
     return (
-        <Card variant="inset" {...moonLink}>
+        <Card variant="inset" {...moonLink} style={styles.card}>
             <SignLabel day={day} />
             <Text>{signNoteFor(day)}</Text>
             {line !== '' && <CarriedLine text={line} />}
@@ -51,3 +53,8 @@ function SignLabel({ day }: { day: MoonDay }) {
         </Text>
     );
 }
+
+const styles = StyleSheet.create({
+    // Tighter than other cards, to leave room for three entries below it.
+    card: { paddingVertical: space.sm + 2 },
+});

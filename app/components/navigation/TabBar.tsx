@@ -60,6 +60,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', paddingTop: space.xs, backgroundColor: colors.tabBar },
     tab: { flex: 1, alignItems: 'center' },
-    halo: { padding: space.sm, borderRadius: corners.pill, overflow: 'hidden' },
+    halo: { padding: 6, borderRadius: corners.pill, overflow: 'hidden' },
     lit: { backgroundColor: colors.goldWash },
 });
