@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NoticeBanner } from '@/components/feedback/NoticeBanner';
 import { SessionNotReadScreen } from '@/components/feedback/SessionNotReadScreen';
-import { AuthProvider, useAuth } from '@/contexts/AuthContext';
+import { AuthProvider, useAuthStore } from '@/contexts/AuthContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { MoonProvider } from '@/contexts/MoonContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
@@ -45,7 +45,7 @@ export default function RootLayout() {
 }
 
 function RootStack() {
-    const { status } = useObservable(useAuth());
+    const { status } = useObservable(useAuthStore());
     const isSignedIn = status === 'signedIn';
 
     useEffect(() => {

@@ -3,7 +3,7 @@ import { createContext, useEffect, useState, type ReactNode } from 'react';
 import type { Account } from '@/services/account/account';
 import { createQueryClient } from '@/services/api/queryClient';
 import { onForeground } from './appState';
-import { useAuth } from './AuthContext';
+import { useAuthStore } from './AuthContext';
 import { useRequired } from './required';
 import { ServicesContext, useServices } from './ServicesContext';
 
@@ -16,7 +16,7 @@ type Props = { account: Account; children: ReactNode };
 /** For another account it must be mounted anew, so that nothing of the last one outlives it. */
 export function AccountProvider({ account, children }: Props) {
     const phoneServices = useServices();
-    const { storage } = useAuth();
+    const { storage } = useAuthStore();
     const [services] = useState(() => ({ ...phoneServices, storage }));
     const [queryClient] = useState(() => createQueryClient(services.logError));
 

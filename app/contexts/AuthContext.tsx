@@ -6,7 +6,7 @@ import { useServices } from './ServicesContext';
 
 const AuthContext = createContext<Auth | null>(null);
 
-export const useAuth = () => useRequired(AuthContext);
+export const useAuthStore = () => useRequired(AuthContext);
 
 export function AuthProvider({ children }: { children: ReactNode }) {
     const services = useServices();

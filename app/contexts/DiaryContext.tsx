@@ -9,13 +9,13 @@ const DiaryContext = createContext<Diary | null>(null);
 
 export const useDiary = () => useRequired(DiaryContext);
 
-type Props = { userId: string; children: ReactNode };
+type Props = { storageId: string; children: ReactNode };
 
 /** For another user it must be mounted anew. */
-export function DiaryProvider({ userId, children }: Props) {
+export function DiaryProvider({ storageId, children }: Props) {
     const services = useServices();
     const { zone } = useClock();
-    const [diary] = useState(() => createDiary(services, userId));
+    const [diary] = useState(() => createDiary(services, storageId));
 
     useEffect(() => {
         diary.refresh();

@@ -3,7 +3,7 @@ import { createContext, useEffect, useState, useSyncExternalStore, type ReactNod
 import { createOutbox, type Outbox } from '@/services/account/outbox';
 import { useAccount } from './AccountContext';
 import { onForeground } from './appState';
-import { useAuth } from './AuthContext';
+import { useAuthStore } from './AuthContext';
 import { useRequired } from './required';
 import { useServices } from './ServicesContext';
 
@@ -23,7 +23,7 @@ export function useFullProfile(): FullProfile {
 
 export function ProfileProvider({ children }: { children: ReactNode }) {
     const services = useServices();
-    const { unsentReceipts } = useAuth();
+    const { unsentReceipts } = useAuthStore();
     const account = useAccount();
     const profile = useSyncExternalStore(account.profile.subscribe, account.profile.get);
     const [outbox] = useState(() => createOutbox(services, account, unsentReceipts));

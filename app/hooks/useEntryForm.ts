@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
-import { usePad, useShowDay, useShownDate } from '@/contexts/ShownDayContext';
+import { usePad, useShowDay, useShownDate } from '@/contexts/PadContext';
 import { hasChanges, type Draft } from '@/services/entries/draft';
 import { spanOf } from '@/services/entries/entry';
 import { datesOf } from '@/services/entries/span';

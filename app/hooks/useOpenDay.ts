@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@phaseleaf/astro';
 import { router } from 'expo-router';
-import { useShowDay } from '@/contexts/ShownDayContext';
+import { useShowDay } from '@/contexts/PadContext';
 
 /** Returns a function that opens a day's sheet from any screen. */
 export function useOpenDay() {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { usePad } from '@/contexts/ShownDayContext';
+import { usePad } from '@/contexts/PadContext';
 import { countRowsBelow, offsetShowing, type RowFrame } from '@/services/pad/viewport';
 import { space } from '@/theme';
 import { useObservable } from './useObservable';

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { usePad, useShowDay, useShownDate } from '@/contexts/ShownDayContext';
+import { usePad, useShowDay, useShownDate } from '@/contexts/PadContext';
 import { TITLE_LIMIT } from '@/services/entries/checkDraft';
 import { titleLength } from '@/services/pad/todoLine';
 import { useObservable } from './useObservable';

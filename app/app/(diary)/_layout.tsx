@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import { AccountProvider } from '@/contexts/AccountContext';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { DiaryProvider } from '@/contexts/DiaryContext';
+import { PadProvider } from '@/contexts/PadContext';
 import { ProfileProvider, useProfile } from '@/contexts/ProfileContext';
-import { ShownDayProvider } from '@/contexts/ShownDayContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useReminders } from '@/hooks/useReminders';
 
@@ -11,17 +11,17 @@ import { useReminders } from '@/hooks/useReminders';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function DiaryLayout() {
-    const auth = useObservable(useAuth());
+    const auth = useObservable(useAuthStore());
 
     if (auth.status !== 'signedIn') return null;
     const { account } = auth;
     return (
         <AccountProvider key={account.storageId} account={account}>
             <ProfileProvider>
-                <DiaryProvider userId={account.storageId}>
-                    <ShownDayProvider>
+                <DiaryProvider storageId={account.storageId}>
+                    <PadProvider>
                         <DiaryStack />
-                    </ShownDayProvider>
+                    </PadProvider>
                 </DiaryProvider>
             </ProfileProvider>
         </AccountProvider>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { usePad } from '@/contexts/ShownDayContext';
+import { usePad } from '@/contexts/PadContext';
 import { useOpenDay } from '@/hooks/useOpenDay';
 
 /** The widget's link. It opens today's sheet, wherever the app was left. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '@/contexts/ClockContext';
-import { usePad } from '@/contexts/ShownDayContext';
+import { usePad } from '@/contexts/PadContext';
 import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useObservable } from '@/hooks/useObservable';
 import { colors, corners, space } from '@/theme';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { usePad } from '@/contexts/ShownDayContext';
+import { usePad } from '@/contexts/PadContext';
 import { TearingSheet, type SheetProps } from './TearingSheet';
 
 /** Lets the app finish opening, so that the sheet is seen before it moves. */

@@ -4,7 +4,7 @@ import { JournalButton } from '@/components/journal/JournalButton';
 import { Masthead } from '@/components/navigation/Masthead';
 import { Button } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
-import { usePad, useShownDate } from '@/contexts/ShownDayContext';
+import { usePad, useShownDate } from '@/contexts/PadContext';
 import { isOnPad } from '@/services/pad/padDates';
 
 export function PadMasthead() {

@@ -6,8 +6,8 @@ import Animated, {
     useReducedMotion,
     useSharedValue,
 } from 'react-native-reanimated';
+import { usePad } from '@/contexts/PadContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePad } from '@/contexts/ShownDayContext';
 import { useOnChange } from '@/hooks/useOnChange';
 import type { PadState } from '@/services/pad/padState';
 import type { PagerHandle } from '@/services/ports/controls';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Message, Screen } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 
 export function SessionNotReadScreen() {
     const { t } = useTranslation();
-    const auth = useAuth();
+    const auth = useAuthStore();
 
     return (
         <Screen>

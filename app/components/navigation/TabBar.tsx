@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
-import { usePad } from '@/contexts/ShownDayContext';
+import { usePad } from '@/contexts/PadContext';
 import { colors, corners, space } from '@/theme';
 
 const TABS = [

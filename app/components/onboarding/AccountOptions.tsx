@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { useProfile } from '@/contexts/ProfileContext';
 
 /** The ways out for an account that cannot open Settings yet. */
 export function AccountOptions() {
     const { t } = useTranslation();
-    const { signOut } = useAuth();
+    const { signOut } = useAuthStore();
     const { email } = useProfile();
     const [isOpen, setOpen] = useState(false);
 

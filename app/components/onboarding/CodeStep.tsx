@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Field } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTask } from '@/hooks/useTask';
@@ -17,7 +17,7 @@ type Props = { email: string; onChangeAddress: () => void };
 export function CodeStep({ email, onChangeAddress }: Props) {
     const { t } = useTranslation();
     const { logError } = useServices();
-    const auth = useAuth();
+    const auth = useAuthStore();
     const showNotice = useShowNotice();
     const [code, setCode] = useState('');
     const [problem, setProblem] = useState<string>();

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Screen } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen() {
-    const { codeRequest } = useAuth();
+    const { codeRequest } = useAuthStore();
     const [step, setStep] = useState<'email' | 'code'>();
     const [email, setEmail] = useState('');
 

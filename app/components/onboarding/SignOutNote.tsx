@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { useObservable } from '@/hooks/useObservable';
 
 /** Says why the user is at sign-in, unless they chose to be. */
 export function SignOutNote() {
     const { t } = useTranslation();
-    const auth = useObservable(useAuth());
+    const auth = useObservable(useAuthStore());
 
     if (auth.status !== 'signedOut' || !auth.reason) return null;
     const { cause, unsaved } = auth.reason;

@@ -3,7 +3,7 @@ import { ActionTrouble } from '@/components/feedback/ServerTrouble';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackup } from '@/hooks/useBackup';
 import { useServerChange } from '@/hooks/useServerChange';
@@ -12,7 +12,7 @@ import { Offline } from '@/services/api/request';
 export function DeleteAccountScreen() {
     const { t } = useTranslation();
     const { confirm } = useServices();
-    const auth = useAuth();
+    const auth = useAuthStore();
     const { exporting } = useBackup();
     const account = useAccount();
     const deleting = useServerChange(() => auth.deleteAccount(account));

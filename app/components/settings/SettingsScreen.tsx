@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { StackBar } from '@/components/navigation/StackBar';
 import { Button, Card, Row, Screen, Section } from '@/components/ui';
-import { useAuth } from '@/contexts/AuthContext';
+import { useAuthStore } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { CalendarSettings } from '../calendar/CalendarSettings';
 import { PlaceSection } from '../moon/PlaceSection';
@@ -15,7 +15,7 @@ import { WritingSettings } from './WritingSettings';
 export function SettingsScreen() {
     const { t } = useTranslation();
     const { confirm } = useServices();
-    const auth = useAuth();
+    const auth = useAuthStore();
 
     async function signOut() {
         if (await confirm(t('settings.confirmSignOut', { returnObjects: true }))) auth.signOut();

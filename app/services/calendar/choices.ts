@@ -19,9 +19,9 @@ export type CalendarChoices = z.infer<typeof choicesSchema>;
 
 export const NO_CHOICES: CalendarChoices = { hidden: [], target: null };
 
-export function createCalendarChoices(services: StorageServices, userId: string) {
+export function createCalendarChoices(services: StorageServices, storageId: string) {
     return createStoredValue(services, {
-        key: userKey(userId, 'calendars'),
+        key: userKey(storageId, 'calendars'),
         format: { schema: choicesSchema, upgrades: [] },
         initial: NO_CHOICES,
     });

@@ -59,9 +59,9 @@ export type LinkStore = RecordStore<Link>;
 
 export const LINKS = 'link';
 
-export function createLinkStore(services: StorageServices, userId: string): LinkStore {
+export function createLinkStore(services: StorageServices, storageId: string): LinkStore {
     return createRecordStore(services, {
-        name: userKey(userId, LINKS),
+        name: userKey(storageId, LINKS),
         format: { schema: linkSchema, upgrades: [linkToVersion2] },
         groupsOf(link) {
             if (isPlaced(link)) return [`event:${link.eventId}`];

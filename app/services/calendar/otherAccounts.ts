@@ -8,12 +8,12 @@ import { isFoundById } from './recognise';
 export type OtherAccounts = Awaited<ReturnType<typeof loadOtherAccounts>>;
 
 /** The other accounts that have used this phone. Their links rest while they are signed out. */
-export async function loadOtherAccounts(services: StorageServices, ownUserId: string) {
+export async function loadOtherAccounts(services: StorageServices, ownStorageId: string) {
     const linkKey = new RegExp(`^${userKey('([^:]+)', LINKS)}:`);
-    const ownPrefix = userKey(ownUserId, '');
+    const ownPrefix = userKey(ownStorageId, '');
     const keys = (await services.storage.getAllKeys()).filter((key) => !key.startsWith(ownPrefix));
-    const userIds = new Set(keys.flatMap((key) => key.match(linkKey)?.[1] ?? []));
-    const stores = [...userIds].map((userId) => createLinkStore(services, userId));
+    const storageIds = new Set(keys.flatMap((key) => key.match(linkKey)?.[1] ?? []));
+    const stores = [...storageIds].map((storageId) => createLinkStore(services, storageId));
     // A store logs the links that it cannot read, and offers the rest.
     await Promise.allSettled(stores.map((store) => store.load()));
 

@@ -17,7 +17,7 @@ import { writeOut } from './writeOut';
 
 export type SyncOptions = {
     services: Pick<Services, 'storage' | 'logError' | 'calendar' | 'readRegion'>;
-    userId: string;
+    storageId: string;
     entries: EntryStore;
     links: LinkStore;
     preferences: { load: () => Promise<{ showPhoneEvents: boolean }> };
@@ -33,7 +33,7 @@ type ChooseIds = (context: SyncContext) => string[] | Promise<string[]>;
  * each leaves a state from which the next sync finishes the job without a loss or a duplicate.
  */
 export function createSyncRun(options: SyncOptions) {
-    const { services, userId, entries, links, calendarView: view } = options;
+    const { services, storageId, entries, links, calendarView: view } = options;
     const { calendar, logError } = services;
     const loggedCalendarIds = new Set<string | undefined>();
     let otherAccounts: OtherAccounts | undefined;
@@ -56,7 +56,7 @@ export function createSyncRun(options: SyncOptions) {
             entries.load(),
             links.load(),
         ]);
-        otherAccounts ??= await loadOtherAccounts(services, userId);
+        otherAccounts ??= await loadOtherAccounts(services, storageId);
         const { zone } = services.readRegion();
         const calendarIds = calendars.filter(({ visible }) => visible).map(({ id }) => id);
         const reader = createEventReader({ calendar, zone, calendarIds, onFailure });

@@ -18,21 +18,21 @@ export type Diary = ReturnType<typeof createDiary>;
 /** All that one account keeps on this phone. */
 export function createDiary(
     services: Pick<Services, 'storage' | 'logError' | 'calendar' | 'readRegion'>,
-    userId: string,
+    storageId: string,
 ) {
     const stores = {
-        entries: createEntryStore(services, userId),
-        series: createSeriesStore(services, userId),
-        links: createLinkStore(services, userId),
-        drafts: createDraftStore(services, userId),
-        reflections: createReflectionStore(services, userId),
-        place: createPlaceStore(services, userId),
-        reminderOffered: createReminderOfferStore(services, userId),
-        preferences: createPreferences(services, userId),
-        calendarChoices: createCalendarChoices(services, userId),
+        entries: createEntryStore(services, storageId),
+        series: createSeriesStore(services, storageId),
+        links: createLinkStore(services, storageId),
+        drafts: createDraftStore(services, storageId),
+        reflections: createReflectionStore(services, storageId),
+        place: createPlaceStore(services, storageId),
+        reminderOffered: createReminderOfferStore(services, storageId),
+        preferences: createPreferences(services, storageId),
+        calendarChoices: createCalendarChoices(services, storageId),
     };
     const calendarView = createCalendarView();
-    const calendarSync = createCalendarSync({ ...stores, services, userId, calendarView });
+    const calendarSync = createCalendarSync({ ...stores, services, storageId, calendarView });
 
     async function topUpSeries(): Promise<'done' | 'notRead' | 'failed'> {
         try {

@@ -14,9 +14,9 @@ const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export function createPreferences(services: StorageServices, userId: string) {
+export function createPreferences(services: StorageServices, storageId: string) {
     return createStoredValue(services, {
-        key: userKey(userId, 'preferences'),
+        key: userKey(storageId, 'preferences'),
         format: { schema: preferencesSchema, upgrades: [preferencesToVersion2] },
         initial: preferencesSchema.parse({}),
     });

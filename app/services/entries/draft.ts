@@ -41,8 +41,8 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const draftFormat: Format<Draft> = { schema: draftSchema, upgrades: [draftToVersion2] };
 
-export function createDraftStore(services: StorageServices, userId: string): RecordStore<Draft> {
-    return createRecordStore(services, { name: userKey(userId, 'draft'), format: draftFormat });
+export function createDraftStore(services: StorageServices, storageId: string): RecordStore<Draft> {
+    return createRecordStore(services, { name: userKey(storageId, 'draft'), format: draftFormat });
 }
 
 export function blankDraft(id: string, date: CalendarDate, zone: string, now: Date): Draft {

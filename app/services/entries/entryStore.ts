@@ -10,9 +10,9 @@ export type EntryStore = RecordStore<Entry>;
 const UNTICKED = 'unticked';
 const WITH_REMINDER = 'withReminder';
 
-export function createEntryStore(services: StorageServices, userId: string): EntryStore {
+export function createEntryStore(services: StorageServices, storageId: string): EntryStore {
     return createRecordStore(services, {
-        name: userKey(userId, 'entry'),
+        name: userKey(storageId, 'entry'),
         format: entryFormat,
         groupsOf,
     });

@@ -14,9 +14,9 @@ const placeSchema = z.object({
 /** The city that the user chose for moonrise and moonset. It never leaves the phone. */
 export type Place = z.infer<typeof placeSchema>;
 
-export function createPlaceStore(services: StorageServices, userId: string) {
+export function createPlaceStore(services: StorageServices, storageId: string) {
     return createStoredValue<Place | null>(services, {
-        key: userKey(userId, 'place'),
+        key: userKey(storageId, 'place'),
         format: { schema: placeSchema.nullable(), upgrades: [] },
         initial: null,
     });

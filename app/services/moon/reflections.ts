@@ -35,9 +35,12 @@ export const reflectionFormat: Format<Reflection> = {
     upgrades: [reflectionToVersion2],
 };
 
-export function createReflectionStore(services: StorageServices, userId: string): ReflectionStore {
+export function createReflectionStore(
+    services: StorageServices,
+    storageId: string,
+): ReflectionStore {
     return createRecordStore(services, {
-        name: userKey(userId, 'reflection'),
+        name: userKey(storageId, 'reflection'),
         format: reflectionFormat,
     });
 }

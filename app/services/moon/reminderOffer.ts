@@ -4,9 +4,9 @@ import { userKey } from '../storage/keys';
 import { createStoredValue } from '../storage/storedValue';
 
 /** Whether Moon has made its one offer of a reminder. */
-export function createReminderOfferStore(services: StorageServices, userId: string) {
+export function createReminderOfferStore(services: StorageServices, storageId: string) {
     return createStoredValue(services, {
-        key: userKey(userId, 'moon-reminder-offered'),
+        key: userKey(storageId, 'moon-reminder-offered'),
         format: { schema: z.boolean(), upgrades: [] },
         initial: false,
     });

@@ -14,21 +14,21 @@ const lastSeenSchema = z.object({ shownDate: dateSchema, lastToday: dateSchema }
 
 export type PadStore = Awaited<ReturnType<typeof loadPadStore>>;
 
-type Options = { userId: string; entries: EntryStore; isFromLink: boolean };
+type Options = { storageId: string; entries: EntryStore; isFromLink: boolean };
 
 /** The one owner of the shown day. A move takes effect at once, whenever React gets to draw it. */
 export async function loadPadStore(
     services: Pick<Services, 'storage' | 'logError' | 'readRegion'>,
-    { userId, entries, isFromLink }: Options,
+    { storageId, entries, isFromLink }: Options,
 ) {
     const { logError, readRegion } = services;
     const lastSeen = createStoredValue(services, {
-        key: userKey(userId, 'last-seen'),
+        key: userKey(storageId, 'last-seen'),
         format: { schema: lastSeenSchema, upgrades: [] },
         initial: null,
     });
     const [todoLine] = await Promise.all([
-        loadTodoLine(services, userId, entries),
+        loadTodoLine(services, storageId, entries),
         lastSeen.load().catch((error) => logError(error, 'The sheet last seen could not be read')),
     ]);
 

@@ -29,10 +29,14 @@ const titleIn = (text: string) => text.replace(/\s+/g, ' ').trim();
 export const titleLength = (text: string) => characterCount(titleIn(text));
 
 /** The line at the sheet's foot, with a spare copy in storage until its text is a to-do. */
-export async function loadTodoLine(services: StorageServices, userId: string, entries: EntryStore) {
+export async function loadTodoLine(
+    services: StorageServices,
+    storageId: string,
+    entries: EntryStore,
+) {
     const { logError } = services;
     const copy = createStoredValue(services, {
-        key: userKey(userId, 'todo-line'),
+        key: userKey(storageId, 'todo-line'),
         format: { schema: typedSchema, upgrades: [] },
         initial: BLANK,
     });

@@ -66,8 +66,14 @@ export type Series = z.infer<typeof seriesSchema>;
 
 export const seriesFormat: Format<Series> = { schema: seriesSchema, upgrades: [] };
 
-export function createSeriesStore(services: StorageServices, userId: string): RecordStore<Series> {
-    return createRecordStore(services, { name: userKey(userId, 'series'), format: seriesFormat });
+export function createSeriesStore(
+    services: StorageServices,
+    storageId: string,
+): RecordStore<Series> {
+    return createRecordStore(services, {
+        name: userKey(storageId, 'series'),
+        format: seriesFormat,
+    });
 }
 
 export function changesOn(series: Series, date: CalendarDate): SeriesChange[] {

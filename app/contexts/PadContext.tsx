@@ -25,17 +25,17 @@ export function useShowDay() {
 }
 
 /** It waits for storage, so that today's sheet does not show before the one that covers it. */
-export function ShownDayProvider({ children }: { children: ReactNode }) {
+export function PadProvider({ children }: { children: ReactNode }) {
     const services = useServices();
-    const userId = useAccount().storageId;
+    const { storageId } = useAccount();
     const { entries } = useDiary();
     const { today } = useClock();
     const [isFromLink] = useState(usePathname() !== '/');
     const [pad, setPad] = useState<PadStore>();
 
     useEffect(() => {
-        loadPadStore(services, { userId, entries, isFromLink }).then(setPad);
-    }, [services, userId, entries, isFromLink]);
+        loadPadStore(services, { storageId, entries, isFromLink }).then(setPad);
+    }, [services, storageId, entries, isFromLink]);
 
     useEffect(() => pad?.move({ type: 'midnight', isWriting: pad.isWriting() }), [pad, today]);
     useEffect(() => onBackground(() => pad?.move({ type: 'leave' })), [pad]);
