@@ -47,8 +47,11 @@ export function createDiary(
 
     /** Loads what has not loaded yet, tops up the repeats, and catches up with the phone's calendar. */
     async function refresh() {
+        const { links, ...others } = stores;
         // A store that fails to load says so in its own status.
-        await Promise.allSettled(Object.values(stores).map((store) => store.load()));
+        await Promise.allSettled(Object.values(others).map((store) => store.load()));
+        // There is a link for each appointment, and today's plans need not wait for them.
+        await Promise.allSettled([links.load()]);
         await topUpSeries();
         await calendarSync.syncAll();
     }

@@ -3,7 +3,7 @@ import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type Records, type RecordStore } from '../storage/recordStore';
 import { entryFormat, spanOf, type Entry, type Occurrence, type Todo } from './entry';
-import { datesOf, spansTouching } from './span';
+import { spansTouching } from './span';
 
 export type EntryStore = RecordStore<Entry>;
 
@@ -26,9 +26,13 @@ function groupsOf(entry: Entry): string[] {
     return groups;
 }
 
+const utcDateIn = (moment: string) => moment.slice(0, 'YYYY-MM-DD'.length);
+
 /** Entries are filed under UTC dates, so that a zone change needs no refiling. */
 function utcDatesOf(entry: Entry): CalendarDate[] {
-    const { first, last } = datesOf(spanOf(entry), 'UTC');
+    const span = spanOf(entry);
+    const first = span.allDay ? span.first : utcDateIn(span.start);
+    const last = span.allDay ? span.last : utcDateIn(span.end);
     if (first === last) return [first];
     return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
 }

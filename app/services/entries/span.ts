@@ -9,10 +9,12 @@ export const isCovered = (date: CalendarDate) => date >= FIRST_DATE && date <= L
 
 export const dateSchema = z.iso.date().refine(isCovered);
 
+const AS_DATE_WRITES_IT = /\.\d{3}Z$/;
+
 /** Comes out as `Date.toISOString` writes it, so that moments compare and sort as text. */
 export const momentSchema = z.iso
     .datetime({ offset: true, abort: true })
-    .overwrite((text) => new Date(text).toISOString());
+    .overwrite((text) => (AS_DATE_WRITES_IT.test(text) ? text : new Date(text).toISOString()));
 
 const allDaySpanSchema = z
     .object({ allDay: z.literal(true), first: dateSchema, last: dateSchema })
