@@ -1,5 +1,5 @@
 import type { CityTable } from './cityTable';
-import { isCalled, placesNamed, type Match } from './nameIndex';
+import { calledBy, placesNamed, type Match } from './nameIndex';
 import { MIN_PARTIAL_NAME_LENGTH, splitsOf, type QuerySplit } from './querySplits';
 
 /** Places that fit every word: a name, and maybe its county, region or country. Best first. */
@@ -36,9 +36,9 @@ function* placesWithin(
 function liesIn(table: CityTable, place: number, where: string, match: Match): boolean {
     const region = table.regions[table.places.region[place]];
     const country = table.countries[region.country];
-    if (isCalled(region, where, match) || isCalled(country, where, match)) return true;
+    if ([region, country].some(calledBy(where, match))) return true;
 
     return region.keys
         .split(',')
-        .some((key) => where.startsWith(key) && isCalled(country, where.slice(key.length), match));
+        .some((key) => where.startsWith(key) && calledBy(where.slice(key.length), match)(country));
 }

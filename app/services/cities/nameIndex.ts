@@ -26,8 +26,10 @@ export function* placesNamed({ index }: CityTable, key: string, match: Match): G
     }
 }
 
-export function isCalled({ keys }: Area, key: string, match: Match): boolean {
-    return keys.includes(match === 'whole' ? `,${key},` : `,${key}`);
+/** Returns a test for areas, which may be run on thousands of them. */
+export function calledBy(key: string, match: Match): (area: Area) => boolean {
+    const wanted = match === 'whole' ? `,${key},` : `,${key}`;
+    return ({ keys }) => keys.includes(wanted);
 }
 
 /** Without repeats, and without searching further than it must. */

@@ -1,5 +1,5 @@
 import { STEPS_PER_DEGREE, type CityTable } from './cityTable';
-import { isCalled, placesNamed } from './nameIndex';
+import { calledBy, placesNamed } from './nameIndex';
 
 const KM_PER_STEP = 111 / STEPS_PER_DEGREE;
 const MAX_PHRASE_WORDS = 4;
@@ -28,13 +28,13 @@ export const isLargeCity = (place: number) => place < LARGE_CITIES;
 export const isArea = ({ regions }: Surroundings) => regions.size > 0;
 
 function surroundingsCalled(table: CityTable, key: string): Surroundings {
+    const isCalled = calledBy(key, 'whole');
     const countries = Object.keys(table.countries).filter((code) =>
-        isCalled(table.countries[code], key, 'whole'),
+        isCalled(table.countries[code]),
     );
     const regions = new Set<number>();
     table.regions.forEach((region, index) => {
-        if (countries.includes(region.country) || isCalled(region, key, 'whole'))
-            regions.add(index);
+        if (countries.includes(region.country) || isCalled(region)) regions.add(index);
     });
 
     const towns: number[] = [];
@@ -76,6 +76,7 @@ function isWithin(
     const lonScale = Math.cos((lat[place] / STEPS_PER_DEGREE) * (Math.PI / 180));
     return others.some((other) => {
         const north = lat[other] - lat[place];
+        if (north > steps || north < -steps) return false;
         const east = (lon[other] - lon[place]) * lonScale;
         return north * north + east * east < steps * steps;
     });
