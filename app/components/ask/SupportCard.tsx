@@ -14,6 +14,7 @@ export function SupportCard({ harm }: Props) {
     const text = t(`ask.support.${harm}.text`);
     useAnnounce(text);
 
+    // Not logged, since a shared log must not tell that its owner tried to reach a helpline.
     function open(url: string) {
         Linking.openURL(url).catch(() => showNotice(t('ask.support.notOpened')));
     }

@@ -7,16 +7,13 @@ import { StepHead } from '@/components/forms/StepHead';
 import { Button, Card, Field } from '@/components/ui';
 import { useAuthStore } from '@/contexts/AuthContext';
 import { useShowNotice } from '@/contexts/NoticeContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useTask } from '@/hooks/useTask';
-import { logUnexpected } from '@/services/api/request';
 import { STEPS } from './steps';
 
 type Props = { email: string; onChangeAddress: () => void };
 
 export function CodeStep({ email, onChangeAddress }: Props) {
     const { t } = useTranslation();
-    const { logError } = useServices();
     const auth = useAuthStore();
     const showNotice = useShowNotice();
     const [code, setCode] = useState('');
@@ -30,10 +27,7 @@ export function CodeStep({ email, onChangeAddress }: Props) {
         if (!typed.success) return;
         const session = verified ?? (await auth.verifyCode(email, typed.data.code));
         setVerified(session);
-        await auth.signIn(session.token).catch((error) => {
-            logUnexpected(logError, 'A sign-in could not be finished')(error);
-            throw error;
-        });
+        await auth.signIn(session.token);
     });
 
     const resending = useTask(async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { allowLogged } from '../support/errorLog';
+import { allowLogged, loggedErrors } from '../support/errorLog';
 import { openApp } from '../support/phone';
 import {
     addAppointment,
@@ -211,6 +211,16 @@ describe('nothing typed is lost', () => {
 
         expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
         expect(screen.getByDisplayValue('Bins')).toBeOnTheScreen();
+    });
+
+    it('logs a save that failed', async () => {
+        const phone = await openApp();
+        await startTodo('Bins');
+        phone.fillStorage();
+
+        await tap('Save');
+
+        expect(loggedErrors()).toEqual([expect.stringMatching(/^An action failed/)]);
     });
 
     it('saves once on a double tap', async () => {
