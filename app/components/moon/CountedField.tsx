@@ -9,6 +9,7 @@ type Props = {
     label: string;
     placeholder: string;
     multiline?: boolean;
+    wraps?: boolean;
     limit: number;
     value: string;
     onChange: (value: string) => void;

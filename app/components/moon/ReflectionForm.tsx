@@ -26,6 +26,7 @@ export function ReflectionForm({ lunation }: Props) {
             />
             {lunation.kind === 'new' && (
                 <CountedField
+                    wraps
                     label={t('moon.line')}
                     placeholder={t('moon.linePlaceholder')}
                     limit={LINE_LIMIT}

@@ -4,12 +4,21 @@ import { colors, corners, shadows, space, textStyles } from '@/theme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
+const WRAPPING: TextInputProps = {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior: 'blurAndSubmit',
+    returnKeyType: 'done',
+};
+
 type Props = Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> & {
     label: string;
     error?: string;
+    /** For a sentence that has to be seen whole: it wraps, and Return ends it. */
+    wraps?: boolean;
 };
 
-export function Field({ label, error, ...input }: Props) {
+export function Field({ label, error, wraps, ...input }: Props) {
     const [focused, setFocused] = useState(false);
 
     return (
@@ -24,6 +33,7 @@ export function Field({ label, error, ...input }: Props) {
                 cursorColor={colors.gold}
                 // A field that grows lets the screen keep the caret above the keyboard.
                 scrollEnabled={!input.multiline}
+                {...(wraps && WRAPPING)}
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}
                 style={[
