@@ -44,6 +44,7 @@ export const textStyles = {
     smallWordmark: { fontFamily: fonts.serifBoldItalic, fontSize: 18, lineHeight: 26 },
     title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 32 },
     heading: { fontFamily: fonts.serif, fontSize: 19, lineHeight: 26 },
+    smallHeading: { fontFamily: fonts.serif, fontSize: 17, lineHeight: 24 },
     thought: { fontFamily: fonts.serifItalic, fontSize: 18, lineHeight: 26 },
     smallThought: { fontFamily: fonts.serifItalic, fontSize: 16, lineHeight: 23 },
     note: { fontFamily: fonts.serif, fontSize: 16, lineHeight: 24 },

@@ -36,7 +36,7 @@ export function SheetHead({ day, featured }: Props) {
                 <Text variant="dayNumber" allowFontScaling={false} style={styles.number}>
                     {dayOfMonth(day.date)}
                 </Text>
-                <Text variant="heading" color="lavender">
+                <Text variant="smallHeading" color="lavender">
                     {format.month(day.date)}
                 </Text>
             </View>
