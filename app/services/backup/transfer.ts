@@ -8,6 +8,8 @@ import { mergeDrafts, mergeEntries, mergeReflections } from './mergeCopies';
 
 type Stores = Pick<Diary, keyof Writing>;
 
+type Countable = { id: string; series?: { id: string } | null };
+
 export type Tally = { added: number; changed: number };
 
 /** Rejects unless all of it could be read. */
@@ -55,11 +57,17 @@ function mergeAll<T extends { id: string }>(
     });
 }
 
-/** An occurrence that goes, because the file has it as deleted, counts as changed. */
-function tallySince<T extends { id: string }>(before: T[], store: RecordStore<T>): Tally {
+/** An occurrence that goes, because the file has it as deleted, counts as a change. */
+function tallySince<T extends Countable>(before: T[], store: RecordStore<T>): Tally {
     const { all, byId } = store.get();
+    const idsBefore = new Set(before.map(({ id }) => id));
     return {
-        added: all().length - before.filter(({ id }) => byId(id)).length,
-        changed: before.filter((record) => byId(record.id) !== record).length,
+        added: countOf(all().filter(({ id }) => !idsBefore.has(id))),
+        changed: countOf(before.filter((record) => byId(record.id) !== record)),
     };
+}
+
+/** A repeat was written once, so its hundreds of occurrences count as one. */
+function countOf(records: Countable[]): number {
+    return new Set(records.map(({ id, series }) => series?.id ?? id)).size;
 }

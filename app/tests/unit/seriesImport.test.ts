@@ -18,6 +18,12 @@ async function startBothPhones() {
 
 beforeEach(startBothPhones);
 
+it('counts a repeat as one entry', async () => {
+    const { entries } = await createSeriesPhone().importFile(earlierExport);
+
+    expect(entries).toEqual({ added: 1, changed: 0 });
+});
+
 describe('importing an earlier export', () => {
     it('twice, after a deletion and a restart, neither doubles nor restores', async () => {
         await phone.deleteOne(SECOND);
@@ -84,12 +90,12 @@ describe('a second phone', () => {
         expect(other.days()).toEqual([FIRST, THIRD, FOURTH]);
     });
 
-    it('counts the entries that a changed series changes', async () => {
+    it('counts a changed series once', async () => {
         await phone.changeFrom(SECOND, { title: 'Glazing' });
 
         const { entries } = await other.importFile(await phone.exportFile());
 
-        expect(entries).toEqual({ added: 0, changed: 3 });
+        expect(entries).toEqual({ added: 0, changed: 1 });
     });
 
     it('keeps what it wrote on an occurrence that the first phone deleted', async () => {
