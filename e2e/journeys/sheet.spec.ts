@@ -20,3 +20,11 @@ test('on a small phone a new to-do scrolls into view', async ({ page, user }) =>
 
     await expect(user.find('checkbox', 'Done: Buy stamps')).toBeInViewport({ ratio: 0.9 });
 });
+
+test('on a small phone an entry from the editor scrolls into view', async ({ page, user }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await user.addEntry('Dentist', '15:00');
+
+    await expect(user.find('button', /Dentist/)).toBeInViewport({ ratio: 0.9 });
+});

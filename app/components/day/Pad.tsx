@@ -14,7 +14,9 @@ export function Pad() {
     const pad = usePad();
     const state = useObservable(pad);
     const { shownDate, lastToday } = state;
-    const [footHeight, setFootHeight] = useState(USUAL_FOOT_HEIGHT);
+    const [measuredFoot, setMeasuredFoot] = useState(0);
+    // Behind another screen the foot can measure nothing, though it keeps its room on the sheet.
+    const footHeight = Math.max(measuredFoot, USUAL_FOOT_HEIGHT);
 
     useAnnounceChange(format.day(shownDate));
 
@@ -26,7 +28,7 @@ export function Pad() {
         <View style={styles.pad}>
             <View style={styles.sheetsBelow} />
             <SheetPager key={state.pagerKey} state={state} footHeight={footHeight} />
-            <SheetFoot onHeight={setFootHeight} />
+            <SheetFoot onHeight={setMeasuredFoot} />
         </View>
     );
 }
