@@ -18,7 +18,7 @@ export function useEntryForm(initial: Draft) {
     const { entries } = useDiary();
     const shownDate = useShownDate();
     const show = useShowDay();
-    const { savedEntryId } = usePad();
+    const { rowToShow } = usePad();
     const actions = useEntryActions();
     const goBack = useEffectEvent(useGoBack());
     const { draft, edit, isCopyRefused, dropCopy } = useDraft(initial);
@@ -41,7 +41,7 @@ export function useEntryForm(initial: Draft) {
         if (!saved) return;
         const { first, last } = datesOf(spanOf(saved), zone);
         if (shownDate < first || shownDate > last) show(first);
-        savedEntryId.set(saved.id);
+        rowToShow.set(saved.id);
     }
 
     async function finish() {

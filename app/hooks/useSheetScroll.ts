@@ -12,10 +12,10 @@ const BLANK_END = space.md;
 /** The share of the view by which "More" scrolls, so that the last lines read stay in sight. */
 const SCROLL_STEP = 0.8;
 
-/** Knows what is out of view on one sheet, and scrolls to an entry that has just been saved. */
+/** Knows what is out of view on one sheet, and scrolls to the row that the pad asks for. */
 export function useSheetScroll(isOnTop: boolean) {
-    const { savedEntryId } = usePad();
-    const savedId = useObservable(savedEntryId);
+    const { rowToShow } = usePad();
+    const rowId = useObservable(rowToShow);
     const animated = !useReducedMotion();
     const scrollRef = useRef<ScrollView>(null);
     const contentRef = useRef<View>(null);
@@ -26,14 +26,14 @@ export function useSheetScroll(isOnTop: boolean) {
     const [contentHeight, setContentHeight] = useState(0);
 
     useEffect(() => {
-        if (!savedId || !isOnTop || height === 0) return;
-        savedEntryId.set(null);
-        const row = rows.get(savedId);
+        if (!rowId || !isOnTop || height === 0) return;
+        rowToShow.set(null);
+        const row = rows.get(rowId);
         if (!row || !contentRef.current) return;
         measure(row, contentRef.current).then((frame) =>
             scrollRef.current?.scrollTo({ y: offsetShowing(frame, { offset, height }), animated }),
         );
-    }, [savedEntryId, savedId, isOnTop, rows, offset, height, animated]);
+    }, [rowToShow, rowId, isOnTop, rows, offset, height, animated]);
 
     const handlers = {
         onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),

@@ -10,7 +10,7 @@ import { useObservable } from './useObservable';
 /** Its actions read the store, since the last letters and Return can come before one render. */
 export function useTodoLine() {
     const { t } = useTranslation();
-    const { todoLine, savedEntryId } = usePad();
+    const { todoLine, rowToShow } = usePad();
     const shownDate = useShownDate();
     const showDay = useShowDay();
     const { text, date } = useObservable(todoLine);
@@ -28,7 +28,7 @@ export function useTodoLine() {
         showDay(filedOn);
         const id = randomUUID();
         if (!(await todoLine.add(id))) return;
-        savedEntryId.set(id);
+        rowToShow.set(id);
         AccessibilityInfo.announceForAccessibility(t('pad.line.added'));
     }
 

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SheetRow } from '@/components/day/SheetRow';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { useClock } from '@/contexts/ClockContext';
 import { useDiary } from '@/contexts/DiaryContext';
 import { useLeftoversList } from '@/contexts/LeftoversContext';
+import { usePad } from '@/contexts/PadContext';
 import { useListSelector } from '@/hooks/useSelector';
 import { leftovers } from '@/services/entries/leftovers';
 import { space } from '@/theme';
 import { AgendaHeading } from './AgendaHeading';
 import { LeftoverList } from './LeftoverList';
+
+const ROW_ID = 'leftovers';
 
 /** The heading of today's agenda, which counts the to-dos left from earlier days and opens them. */
 export function Leftovers() {
@@ -16,15 +20,21 @@ export function Leftovers() {
     const { today } = useClock();
     const todos = useListSelector(useDiary().entries, (entries) => leftovers(entries, today));
     const { openedWith, open, close } = useLeftoversList();
+    const { rowToShow } = usePad();
     const isOpen = openedWith !== undefined;
+
+    function openInView() {
+        open(todos);
+        rowToShow.set(ROW_ID);
+    }
 
     if (todos.length === 0) return <AgendaHeading title={t('agenda.heading')} />;
     return (
-        <>
+        <SheetRow id={ROW_ID}>
             <AgendaHeading title={t('agenda.heading')}>
                 <Tappable
                     aria-expanded={isOpen}
-                    onPress={() => (isOpen ? close() : open(todos))}
+                    onPress={isOpen ? close : openInView}
                     style={styles.toggle}
                 >
                     <Text variant="smallStrong" color="lavender" style={styles.count}>
@@ -38,7 +48,7 @@ export function Leftovers() {
                 </Tappable>
             </AgendaHeading>
             {isOpen && <LeftoverList todos={todos} openedWith={openedWith} />}
-        </>
+        </SheetRow>
     );
 }
 

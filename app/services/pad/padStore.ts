@@ -47,8 +47,8 @@ export async function loadPadStore(
             lastSeen
                 .update(() => seen)
                 .catch((error) => logError(error, 'The sheet last seen could not be stored')),
-        /** An entry that has just been saved, until the top sheet has scrolled to it. */
-        savedEntryId: createObservable<string | null>(null),
+        /** The id of a row that has just been saved or opened, until the top sheet has scrolled to it. */
+        rowToShow: createObservable<string | null>(null),
         todoLine,
         /** Whether the to-do line holds text for the sheet on top. */
         isWriting: () => todoLine.get().date === state.get().shownDate,
