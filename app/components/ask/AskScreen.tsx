@@ -24,7 +24,7 @@ export function AskScreen() {
         <Masthead>
             <Button
                 variant="soft"
-                icon="book-open"
+                icon="compass"
                 label={t('readings.title')}
                 onPress={() => router.navigate('/readings')}
             />

@@ -27,7 +27,7 @@ export function Paywall({ suggested = 'yearlyUpfront', onGranted }: Props) {
                             {...t('paywall.benefits.ask', { returnObjects: true })}
                         />
                         <Row
-                            icon="book-open"
+                            icon="compass"
                             {...t('paywall.benefits.readings', { returnObjects: true })}
                         />
                         <Row

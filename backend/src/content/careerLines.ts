@@ -106,7 +106,7 @@ export const CAREER_LINES: WeeklyLines = {
         ],
         Virgo: [
             'A Virgo moon suits proofreading, filing and tying off ends.',
-            'The moon is in exact Virgo, so mend the step that always goes wrong.',
+            'The moon is in precise Virgo, so mend the step that always goes wrong.',
             'With the moon in Virgo, decide what good enough looks like before you start.',
         ],
         Libra: [
