@@ -71,6 +71,10 @@ export function createUser(page: Page, lastCode: (email: string) => string) {
                 await tap(/^(Next|See my result)$/);
             }
         },
+        async importFile(path: string) {
+            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(/^Import/)]);
+            await chooser.setFiles(path);
+        },
         /** Leaves the finger down. */
         async pullSheet(distance: number) {
             await page.mouse.move(290, 300);

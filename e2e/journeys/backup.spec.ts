@@ -20,8 +20,7 @@ test('an export brings the writing back after the account is deleted', async ({ 
 
     await user.signIn('monthly@phaseleaf.test');
     await user.tap('Settings');
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.tap(/^Import/)]);
-    await chooser.setFiles(await download.path());
+    await user.importFile(await download.path());
     await user.tap('Back');
 
     await expect(user.find('button', 'Repot the basil')).toBeVisible();

@@ -18,7 +18,7 @@ test('the editor', async ({ user, shoot }) => {
     await shoot('editor-scope');
 });
 
-test('a busy agenda', async ({ page, user, shoot }) => {
+test('a busy agenda', async ({ user, shoot }) => {
     await user.signIn('free@phaseleaf.test');
     for (const [title, date] of [
         ['Renew passport', '2027-03-15'],
@@ -50,6 +50,21 @@ test('a busy agenda', async ({ page, user, shoot }) => {
     await user.tap('2 left from earlier days');
     await user.find('button', 'Move both to today').scrollIntoViewIfNeeded();
     await shoot('agenda-leftovers');
-    await page.mouse.wheel(0, 2000);
-    await shoot('agenda-foot');
+});
+
+test('words that an import kept', async ({ user, shoot }) => {
+    await user.signIn('free@phaseleaf.test');
+    await user.tap('Settings');
+    await user.importFile('app/tests/fixtures/format-1/export.json');
+    await user.tap('Back');
+    await user.tap(/^Return library books/);
+    await user.type('Details', 'Only the atlas is due.');
+    await user.tap('Save');
+    await user.tap('Settings');
+    await user.importFile('app/tests/fixtures/format-1/export.json');
+    await user.tap(/^Changed 1 entry/);
+    await user.tap('Back');
+    await user.tap(/^Return library books/);
+    await user.find('button', 'Delete entry').scrollIntoViewIfNeeded();
+    await shoot('editor-kept-words');
 });

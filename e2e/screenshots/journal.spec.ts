@@ -12,8 +12,7 @@ test('the Journal', async ({ page, user, shoot }) => {
     await user.addEntry('Swimming lesson', '09:30');
     await user.addEntry('Find the swimming goggles');
     await user.tap('Settings');
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.tap(/^Import/)]);
-    await chooser.setFiles('app/tests/fixtures/format-1/export.json');
+    await user.importFile('app/tests/fixtures/format-1/export.json');
     await shoot('imported');
 
     await page.goto('/journal');
