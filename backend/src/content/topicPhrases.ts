@@ -46,9 +46,11 @@ export const TOPIC_PHRASES: Partial<Record<TopicId, string>> = {
     love: `
         ask(ing)? ((?!to )\\w+ ){1,5}out, i (love|like|fancy) (you|him|the$|them), how i feel,
         be the (girl|boy)friend, win (\\w+ ){1,2}back`,
-    work: '(for|about) (the )?(pay )?(raise|rise|promotion), give the (\\w+ )?talk, close the (deal|sale)',
+    work: `
+        (for|about) (the )?(pay )?(raise|rise|promotion), give the (\\w+ )?talk, close the (deal|sale),
+        apply(ing)? for the (\\w+ ){0,3}(role|job|post|position), open the (\\w+ )?(shop|store|cafe|studio)`,
     money: '^sell (?!the house)\\w+, pay (\\w+ ){1,3}(back|off)',
-    looks: '(paint|file|do) the nails',
+    looks: '(paint|file|do) the nails, roots (done|touched up)',
     rest: '(days?|weeks?|month|weekend|morning|afternoon|\\w+day|tomorrow) off',
 };
 
