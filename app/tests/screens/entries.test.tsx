@@ -117,7 +117,7 @@ describe('appointments and the clock', () => {
         await startAppointment('Party', '20:00');
         await pick('End time', end);
         await tap('Save');
-        expect(screen.getByText('Party')).toBeOnTheScreen();
+        await screen.findByText('Party');
 
         await swipe('left');
 

@@ -44,19 +44,27 @@ it('shows an invite as pending', async () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
 
-it('shows both users the joined status and the same score once the invited friend signs up', async () => {
-    await benStartsSignUpHere();
-    await tap('Continue');
-    await openTab('Friends');
-    expect(screen.getByText('Joined')).toBeOnTheScreen();
-    const bensScore = shownScore();
+describe('once the invited friend signs up', () => {
+    beforeEach(async () => {
+        await benStartsSignUpHere();
+        await tap('Continue');
+        await openTab('Friends');
+    });
 
-    await signOut();
-    await signIn(phone, ME);
-    await openTab('Friends');
+    it('they see the joined status', () => {
+        expect(screen.getByText('Joined')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Joined')).toBeOnTheScreen();
-    expect(shownScore()).toBe(bensScore);
+    it('the inviter sees it too, with the same score', async () => {
+        const bensScore = shownScore();
+
+        await signOut();
+        await signIn(phone, ME);
+        await openTab('Friends');
+
+        expect(screen.getByText('Joined')).toBeOnTheScreen();
+        expect(shownScore()).toBe(bensScore);
+    });
 });
 
 it('lets a new user untick who invited them', async () => {

@@ -78,11 +78,18 @@ describe('the piece', () => {
 });
 
 describe('the reflection', () => {
-    it('says that it is saved only once it is', async () => {
+    it('is not called saved before it is', async () => {
         await openMoonOn('2027-03-22');
 
         await type(FIELD, 'Ask Sam');
+
         expect(screen.queryByText('Saved on this phone')).toBeNull();
+    });
+
+    it('says within a second that it is saved', async () => {
+        await openMoonOn('2027-03-22');
+
+        await type(FIELD, 'Ask Sam');
         await wait(1000);
 
         expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();

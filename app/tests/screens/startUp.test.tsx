@@ -24,10 +24,13 @@ it('loads no cities', () => {
     expect(mockCitiesWereRead).toBe(false);
 });
 
-it('computes no planets until Sky is opened', async () => {
+it('computes no planets', async () => {
     await wait(5000);
-    expect(locatePlanet).not.toHaveBeenCalled();
 
+    expect(locatePlanet).not.toHaveBeenCalled();
+});
+
+it('leaves the planets for Sky to compute', async () => {
     await openTab('Sky');
     await wait(100);
 
