@@ -1,5 +1,9 @@
-import { tz, type MomentZone } from 'moment-timezone';
+import { tz, type MomentZone } from 'moment-timezone/moment-timezone';
 import { fixedOffsetOf } from './fixedOffsetZone';
+import zones from './zones.generated.json';
+
+// This build of the library comes without its table, half of which is for the years after 2200.
+tz.load(zones);
 
 export type ZoneRules = Pick<MomentZone, 'untils' | 'utcOffset'>;
 
