@@ -106,8 +106,8 @@ export async function readBackup(file: PickedFile): Promise<Writing> {
 }
 
 function causeOf(error: unknown): Reason {
-    const field = error instanceof z.ZodError && error.issues[0].path[0];
-    return DATE_FIELDS.includes(field) ? 'badDate' : 'damagedRecord';
+    const path = error instanceof z.ZodError ? error.issues[0].path : [];
+    return path.some((field) => DATE_FIELDS.includes(field)) ? 'badDate' : 'damagedRecord';
 }
 
 function listsIn(text: string) {

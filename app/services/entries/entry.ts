@@ -59,7 +59,7 @@ const seriesLinkSchema = z.object({
     date: dateSchema,
     frequency: frequencySchema,
     /** The changes to the series that have reached this occurrence, each named by its time. */
-    appliedChanges: z.array(z.string()),
+    appliedChanges: z.array(momentSchema),
 });
 
 export type SeriesLink = z.infer<typeof seriesLinkSchema>;

@@ -24,6 +24,16 @@ it('counts a repeat as one entry', async () => {
     expect(entries).toEqual({ added: 1, changed: 0 });
 });
 
+it('goes on following a series whose file has its moments written with an offset', async () => {
+    await phone.changeFrom(SECOND, { title: 'Glazing' });
+    await phone.changeOne(THIRD, { title: phone.on(FIRST).title });
+    const third = createSeriesPhone();
+
+    await third.importFile((await phone.exportFile()).replaceAll('Z"', '+00:00"'));
+
+    expect(third.on(THIRD)).toEqual(phone.on(THIRD));
+});
+
 describe('importing an earlier export', () => {
     it('twice, after a deletion and a restart, neither doubles nor restores', async () => {
         await phone.deleteOne(SECOND);
