@@ -2,7 +2,7 @@
 import { mock } from 'node:test';
 import { test as base } from '../fixtures';
 
-const IN_README = ['today', 'tearing', 'moon', 'month'];
+const IN_README = ['today-carried', 'tearing', 'moon', 'journal-search'];
 
 export type ShootOptions = { insets: { top: number; bottom: number }; now: string };
 
