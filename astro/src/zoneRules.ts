@@ -1,20 +1,20 @@
-import { tz, type MomentZone } from 'moment-timezone/moment-timezone';
+import moment, { type MomentZone } from 'moment-timezone/moment-timezone';
 import { fixedOffsetOf } from './fixedOffsetZone';
 import zones from './zones.generated.json';
 
 // This build of the library comes without its table, half of which is for the years after 2200.
-tz.load(zones);
+moment.tz.load(zones);
 
 export type ZoneRules = Pick<MomentZone, 'untils' | 'utcOffset'>;
 
 const START_OF_1970 = 0;
 
 export function isZone(name: string): boolean {
-    return tz.zone(name) !== null || fixedOffsetOf(name) !== null;
+    return moment.tz.zone(name) !== null || fixedOffsetOf(name) !== null;
 }
 
 export function rulesOf(zone: string): ZoneRules & { name: string } {
-    const rules = tz.zone(zone);
+    const rules = moment.tz.zone(zone);
     if (rules) return rules;
 
     const minutesAhead = fixedOffsetOf(zone);
@@ -34,7 +34,7 @@ export function historicalRulesOf(zone: string): ZoneRules {
     const packed = earlyZones[modern.name];
     if (packed === undefined) return modern;
 
-    const early = tz.unpack(packed);
+    const early = moment.tz.unpack(packed);
     return {
         untils: [
             ...early.untils.filter((until) => until < START_OF_1970),
