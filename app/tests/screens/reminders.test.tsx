@@ -11,6 +11,7 @@ async function openAndTurnOn(name: RegExp, options = {}) {
 it('asks for no permission until a switch is turned on', async () => {
     const { notifier } = await openApp({ url: '/settings' });
 
+    expect(screen.getByRole('switch', { name: /New and full moons/ })).not.toBeChecked();
     expect(await notifier.permission()).toBe('unasked');
 });
 
