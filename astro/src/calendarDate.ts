@@ -25,6 +25,11 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** Both ends are included. There are none if `last` is before `first`. */
+export function datesBetween(first: CalendarDate, last: CalendarDate): CalendarDate[] {
+    return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
+}
+
 /** 0 is Sunday. */
 export function weekdayOf(date: CalendarDate): number {
     return new Date(date).getUTCDay();

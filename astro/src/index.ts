@@ -4,6 +4,7 @@ export { birthMoments, type Birth, type BirthPlace } from './birth';
 export {
     addDays,
     addMonths,
+    datesBetween,
     DAY_MS,
     dayOfMonth,
     daysBetween,

@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@phaseleaf/astro';
+import { datesBetween, type CalendarDate } from '@phaseleaf/astro';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Permission } from '../ports/permission';
 import type { CalendarInfo } from '../ports/phoneCalendar';
 import { createObservable } from '../state/observable';
 import { EMPTY_DAY, type CalendarDay } from './calendarDay';
-import { datesIn, type DateRange } from './dateRanges';
+import type { DateRange } from './dateRanges';
 
 export type CalendarDays = Partial<Record<CalendarDate, CalendarDay>>;
 
@@ -55,7 +55,9 @@ export function createCalendarView() {
 
         /** The days that are being looked at and have to be read. */
         staleDates(): CalendarDate[] {
-            const dates = new Set([...watched].flatMap(datesIn));
+            const dates = new Set(
+                [...watched].flatMap(({ first, last }) => datesBetween(first, last)),
+            );
             return [...dates].filter((date) => !freshDates.has(date));
         },
     };

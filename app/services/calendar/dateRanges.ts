@@ -16,10 +16,6 @@ export function widened({ first, last }: DateRange, days: number): DateRange {
     return { first: addDays(first, -days), last: addDays(last, days) };
 }
 
-export function datesIn({ first, last }: DateRange): CalendarDate[] {
-    return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
-}
-
 /** Few ranges that cover all of `ranges`, none too long to be listed. */
 export function rangesToList(ranges: DateRange[]): DateRange[] {
     const joined: DateRange[] = [];

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type CalendarDate } from '@phaseleaf/astro';
+import { addDays, datesBetween, type CalendarDate } from '@phaseleaf/astro';
 import type { StorageServices } from '../services';
 import { userKey } from '../storage/keys';
 import { createRecordStore, type Records, type RecordStore } from '../storage/recordStore';
@@ -33,8 +33,9 @@ function utcDatesOf(entry: Entry): CalendarDate[] {
     const span = spanOf(entry);
     const first = span.allDay ? span.first : utcDateIn(span.start);
     const last = span.allDay ? span.last : utcDateIn(span.end);
+    // Most entries have one date, and at start-up the arithmetic on thousands would add up.
     if (first === last) return [first];
-    return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day));
+    return datesBetween(first, last);
 }
 
 export function entriesOn(entries: Records<Entry>, date: CalendarDate, zone: string): Entry[] {

@@ -1,7 +1,7 @@
 import {
     addDays,
     addMonths,
-    daysBetween,
+    datesBetween,
     localDate,
     weekdayOf,
     type CalendarDate,
@@ -22,20 +22,17 @@ export function monthDays(
     moon: MoonCache,
     sources: AgendaSources,
 ): MonthDay[] {
-    const length = daysBetween(month, addMonths(month, 1));
-    const lunations = moon.lunations(month, addDays(month, length - 1), zone);
+    const lastDay = addDays(addMonths(month, 1), -1);
+    const lunations = moon.lunations(month, lastDay, zone);
     const byDate = new Map(
         lunations.map((lunation) => [localDate(lunation.moment, zone), lunation]),
     );
 
-    return Array.from({ length }, (_, index) => {
-        const date = addDays(month, index);
-        return {
-            date,
-            lunation: byDate.get(date) ?? null,
-            itemCount: agendaOn(date, zone, sources).length,
-        };
-    });
+    return datesBetween(month, lastDay).map((date) => ({
+        date,
+        lunation: byDate.get(date) ?? null,
+        itemCount: agendaOn(date, zone, sources).length,
+    }));
 }
 
 /** Rows of seven, with null for the places that belong to other months. */

@@ -1,6 +1,7 @@
 import {
     addDays,
     addMonths,
+    datesBetween,
     daysBetween,
     firstOfMonth,
     weekdayOf,
@@ -38,6 +39,6 @@ export function lengthOf({ from, to }: Span): number {
     return daysBetween(from, to) + 1;
 }
 
-export function datesIn(span: Span): CalendarDate[] {
-    return Array.from({ length: lengthOf(span) }, (_, day) => addDays(span.from, day));
+export function datesIn({ from, to }: Span): CalendarDate[] {
+    return datesBetween(from, to);
 }
